@@ -1,9 +1,86 @@
 const reactNative = require('@react-native/eslint-config/flat')
+const globals = require('globals')
+
+const TESTS = ['**/*.test.{js,jsx}', '**/*.spec.js', '**/testing/**']
+const TOOLS = ['*.config.js', '**/*.mjs', '{bench,e2e,ios,scripts}/**']
+const APP = ['{App.jsx,index.js,routes.js}', '{device,helpers,hooks,rules,screens,store,theme,ui}/**/*.{js,jsx}']
+
+const DEVICE_LIBRARIES = [
+	'@notifee/[^/]+',
+	'@react-native-async-storage/[^/]+',
+	'@react-native-community/[^/]+',
+	'react-native-(blob-util|device-info|haptic-feedback|keychain|modal-datetime-picker|nfc-manager|share)',
+	'react-native-(nitro|quick|vision)-[^/]+',
+]
+const NETWORK = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource']
+const OFFLINE = 'Nothing leaves the phone.'
+
+const folders = (names, message) => ({ regex: `^(\\.\\.?/)+(${names.join('|')})(/|$)`, message })
+const packages = (names, message) => ({ regex: `^(${names.join('|')})(/|$)`, message })
+
+const noStandIns = { regex: '^\\..*/(preview|testing)(/|$)', message: 'The app never imports a stand-in.' }
+const noDeviceLibraries = packages(DEVICE_LIBRARIES, 'Use an adapter from device/.')
+const noDeviceModules = {
+	regex: '^react-native$',
+	importNames: ['AppState', 'Appearance', 'Linking', 'NativeEventEmitter', 'NativeModules', 'TurboModuleRegistry'],
+	message: 'Use an adapter from device/.',
+}
+const outsideDevice = [noDeviceLibraries, noDeviceModules]
+
+/** A later entry replaces a rule's options, so each layer names all of its limits. */
+const layer = (files, ...patterns) => ({
+	files,
+	ignores: TESTS,
+	rules: { 'no-restricted-imports': ['error', { patterns: [noStandIns, ...patterns] }] },
+})
 
 module.exports = [
-	{ ignores: ['dist/**', 'coverage/**', 'ios/Pods/**', '**/.build/**', 'vendor/**'] },
+	{ ignores: ['{coverage,dist,playwright-report,test-results,vendor}/**', 'ios/{Pods,build}/**', '**/.build/**'] },
 	...reactNative,
-	// The shared config's Flow plugin crashes on ESLint 9, and there is no Flow here.
-	{ files: ['**/*.js'], rules: { 'ft-flow/define-flow-type': 'off', 'ft-flow/use-flow-type': 'off' } },
-	{ files: ['**/*.test.jsx'], languageOptions: { globals: require('globals').jest } },
+	{
+		rules: {
+			// The shared config's Flow plugin crashes on ESLint 9, and there is no Flow here.
+			'ft-flow/define-flow-type': 'off',
+			'ft-flow/use-flow-type': 'off',
+			// Theme colours are merged in through style arrays.
+			'react-native/no-inline-styles': 'off',
+			'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
+			'no-bitwise': 'off',
+			'no-unused-vars': ['error', { args: 'none', ignoreRestSiblings: true }],
+			// With the automatic JSX runtime, an import of React that only JSX "uses" is unused.
+			'react/jsx-uses-react': 'off',
+		},
+	},
+	{ files: [...TOOLS, ...TESTS], languageOptions: { globals: globals.node } },
+	{ files: ['{bench,e2e,preview}/**', 'scripts/screenshots*'], languageOptions: { globals: globals.browser } },
+	{ files: TESTS, languageOptions: { globals: globals.jest } },
+	{
+		files: TESTS,
+		rules: { 'jest/expect-expect': ['error', { assertFunctionNames: ['expect*', '**.expect*', '**.assert'] }] },
+	},
+	{
+		files: APP,
+		ignores: TESTS,
+		rules: {
+			'no-restricted-globals': ['error', ...NETWORK.map((name) => ({ name, message: OFFLINE }))],
+			'no-restricted-properties': [
+				'error',
+				...[...NETWORK, 'sendBeacon'].map((property) => ({ property, message: OFFLINE })),
+				...['addEventListener', 'getInitialURL'].map((property) => ({
+					object: 'Linking',
+					property,
+					message: 'No link ever reaches the app, so none can unlock a block.',
+				})),
+			],
+		},
+	},
+	layer(APP, ...outsideDevice),
+	layer(['device/**'], folders(['screens', 'store', 'ui'], 'An adapter knows nothing of the app above it.')),
+	layer(['store/**'], ...outsideDevice, folders(['screens', 'ui'], 'The store knows nothing of the screens.')),
+	layer(['{theme,ui}/**'], ...outsideDevice, folders(['screens'], 'Shared parts know nothing of the screens.')),
+	layer(
+		['rules/**'],
+		packages(['@?react[^/]*', '@reduxjs', 'redux[^/]*', '@notifee'], 'The rules are pure.'),
+		folders(['device', 'hooks', 'screens', 'store', 'theme', 'ui'], 'The rules are pure.'),
+	),
 ]
