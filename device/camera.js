@@ -1,0 +1,9 @@
+import { VisionCamera } from 'react-native-vision-camera'
+
+import { failWith } from './parts/failure'
+
+/** iOS shows its prompt only once; after that this gives the stored answer. */
+export const requestCamera = async () => {
+	const granted = await VisionCamera.requestCameraPermission().catch(failWith('iOS could not ask for the camera.'))
+	return granted ? 'granted' : 'denied'
+}

@@ -1,0 +1,9 @@
+export const now = () => Math.floor(Date.now() / 1000)
+
+export const setTimer = (seconds, callback) => {
+	const timer = setTimeout(callback, seconds * 1000)
+	return () => clearTimeout(timer)
+}
+
+/** A timer goes through iOS's main thread. `setImmediate` is only a microtask here, and would let no tap through. */
+export const breathe = () => new Promise((resolve) => setTimeout(resolve, 0))
