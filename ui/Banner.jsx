@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native'
+
+import { SPACE } from '../theme/metrics'
+
+import { useAnnouncement } from './announce'
+import Button from './basics/Button'
+import Card from './basics/Card'
+import IconButton from './basics/IconButton'
+import IconCircle from './basics/IconCircle'
+import Stack from './basics/Stack'
+import Text from './basics/Text'
+
+/**
+ * News about the whole app, at the top of a tab.
+ *
+ * @param {object} [props.action] The props of its button.
+ */
+const Banner = ({ title, message, tone = 'warning', icon = 'triangle-exclamation', action, onDismiss, ...rest }) => {
+	useAnnouncement(title)
+	return (
+		<Card {...rest}>
+			<Stack row style={styles.top}>
+				<IconCircle name={icon} tone={tone} />
+				<Stack fill gap="xs" style={styles.words}>
+					<Text role="alert" variant="label">
+						{title}
+					</Text>
+					{message ? (
+						<Text variant="caption" tone="soft">
+							{message}
+						</Text>
+					) : null}
+				</Stack>
+				{onDismiss && (
+					<IconButton icon="xmark" label="Dismiss" variant="plain" onPress={onDismiss} style={styles.dismiss} />
+				)}
+			</Stack>
+			{action && <Button compact variant="tinted" {...action} />}
+		</Card>
+	)
+}
+
+const styles = StyleSheet.create({
+	top: { alignItems: 'flex-start' },
+	words: { alignSelf: 'center' },
+	dismiss: { margin: -SPACE.md },
+})
+
+export default Banner

@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native'
+
+import { openSettings } from '../device/lifecycle'
+import { SPACE } from '../theme/metrics'
+
+import { useAnnouncement } from './announce'
+import Button from './basics/Button'
+import Stack from './basics/Stack'
+import Message from './Message'
+
+/**
+ * Says why a screen cannot go on, and what to do about it.
+ *
+ * @param {boolean} [props.settings] Offers Open Settings, for a missing permission.
+ * @param {object} [props.action] The props of another button.
+ */
+const Notice = ({ icon = 'triangle-exclamation', tone = 'warning', title, message, settings, action, children }) => {
+	useAnnouncement(title)
+	return (
+		<Stack gap="xl" style={styles.notice}>
+			<Message icon={icon} iconSize={72} tone={tone} title={title} message={message} />
+			{children}
+			{(settings || action) && (
+				<Stack>
+					{settings && <Button title="Open Settings" icon="gear" onPress={() => openSettings()} />}
+					{action && <Button variant={settings ? 'outline' : 'main'} {...action} />}
+				</Stack>
+			)}
+		</Stack>
+	)
+}
+
+const styles = StyleSheet.create({ notice: { alignSelf: 'stretch', paddingVertical: SPACE.lg } })
+
+export default Notice

@@ -1,0 +1,8 @@
+import Toggle from './basics/Toggle'
+import Row from './Row'
+
+const SwitchRow = ({ value, onChange, ...rest }) => (
+	<Row role="switch" aria-checked={value} onPress={() => onChange(!value)} trailing={<Toggle on={value} />} {...rest} />
+)
+
+export default SwitchRow

@@ -1,0 +1,31 @@
+import { Toaster } from 'sonner-native'
+
+import { DEFAULT_MAX_SCALE, TYPE } from '../theme/type'
+import { useTheme } from '../theme/useTheme'
+
+import Icon from './basics/Icon'
+
+const ICONS = {
+	success: <Icon name="circle-check" size={20} tone="success" />,
+	info: <Icon name="circle-info" size={20} tone="accent" />,
+	error: <Icon name="circle-exclamation" size={20} tone="danger" />,
+}
+
+const ToastHost = () => {
+	const { scheme, colors } = useTheme()
+	return (
+		<Toaster
+			theme={scheme}
+			duration={3000}
+			visibleToasts={1}
+			icons={ICONS}
+			maxFontSizeMultiplier={DEFAULT_MAX_SCALE}
+			toastOptions={{
+				style: { backgroundColor: colors.card, borderColor: colors.border, borderWidth: 1 },
+				titleStyle: { ...TYPE.detail, fontWeight: 'normal', color: colors.text.main },
+			}}
+		/>
+	)
+}
+
+export default ToastHost

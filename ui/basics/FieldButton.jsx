@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native'
+
+import { SPACE } from '../../theme/metrics'
+import { useTheme } from '../../theme/useTheme'
+
+import Icon from './Icon'
+import Press from './Press'
+import Text from './Text'
+
+/** Looks like an input and opens a picker. `label` names it; put it in a `Field` to show the label too. */
+const FieldButton = ({ label, value, icon, ...rest }) => {
+	const { field } = useTheme()
+	return (
+		<Press
+			aria-label={label}
+			accessibilityValue={{ text: value }}
+			scaleTo={0.98}
+			surfaceStyle={[field, styles.box]}
+			{...rest}
+		>
+			<Text tabular>{value}</Text>
+			{icon && <Icon name={icon} tone="soft" />}
+		</Press>
+	)
+}
+
+const styles = StyleSheet.create({
+	box: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACE.sm },
+})
+
+export default FieldButton

@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native'
+
+import { CORNER, TARGET } from '../../theme/metrics'
+import { useTheme } from '../../theme/useTheme'
+
+import Icon from './Icon'
+import Press from './Press'
+
+/**
+ * @param {string} props.label The name that a screen reader gives it.
+ * @param {string} [props.variant] `card` on a page, `well` on a card, `main`, `overlay` on a camera view, or `plain`.
+ */
+const IconButton = ({ icon, label, variant = 'card', ...rest }) => {
+	const { colors } = useTheme()
+	const [backgroundColor, tone] = {
+		card: [colors.card, 'main'],
+		well: [colors.well, 'main'],
+		main: [colors.fill.accent, 'onFill'],
+		overlay: [colors.backdrop, 'onFill'],
+		plain: ['transparent', 'soft'],
+	}[variant]
+	return (
+		<Press aria-label={label} scaleTo={0.9} surfaceStyle={[styles.button, { backgroundColor }]} {...rest}>
+			<Icon name={icon} size={17} tone={tone} />
+		</Press>
+	)
+}
+
+const styles = StyleSheet.create({ button: { ...CORNER.card, minWidth: TARGET, alignItems: 'center' } })
+
+export default IconButton

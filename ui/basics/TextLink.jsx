@@ -1,0 +1,37 @@
+import { Pressable, StyleSheet } from 'react-native'
+
+import { SPACE, TARGET } from '../../theme/metrics'
+
+import Icon from './Icon'
+import Text from './Text'
+
+/** A quiet action. It is a button to a screen reader, since it never leaves the app for a web page. */
+const TextLink = ({ title, icon, tone = 'accent', center, style, ...rest }) => (
+	<Pressable
+		role="button"
+		aria-label={title}
+		style={({ pressed }) => [styles.link, center && styles.center, pressed && styles.pressed, style]}
+		{...rest}
+	>
+		{icon && <Icon name={icon} size={13} tone={tone} />}
+		<Text variant="detail" tone={tone} center={center}>
+			{title}
+		</Text>
+	</Pressable>
+)
+
+const styles = StyleSheet.create({
+	link: {
+		minWidth: TARGET,
+		minHeight: TARGET,
+		maxWidth: '100%',
+		alignSelf: 'flex-start',
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: SPACE.sm,
+	},
+	center: { alignSelf: 'center' },
+	pressed: { opacity: 0.6 },
+})
+
+export default TextLink
