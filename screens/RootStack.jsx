@@ -1,0 +1,70 @@
+import { useEffect, useState } from 'react'
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useSelector, useStore } from 'react-redux'
+
+import { Route } from '../routes'
+import { useTheme } from '../theme/useTheme'
+import BackBar from '../ui/BackBar'
+
+import BlockEditor from './block/BlockEditor'
+import Emergency from './emergency/Emergency'
+import Export from './export/Export'
+import KeySetup from './keys/KeySetup'
+import { firstRoutes } from './launch/firstRoutes'
+import { guardScreen } from './launch/guardScreen'
+import ScheduleEditor from './schedules/ScheduleEditor'
+import ReplaceKey from './settings/ReplaceKey'
+import Tabs from './Tabs'
+import Unlock from './unlock/Unlock'
+import Welcome from './welcome/Welcome'
+
+const { Navigator, Screen } = createNativeStackNavigator()
+
+const WITH_BACK_BAR = { header: ({ navigation }) => <BackBar onBack={() => navigation.goBack()} /> }
+const WITHOUT_BAR = { headerShown: false }
+
+/** Metro inlines each import where it is used, so a screen and its libraries load when it first opens. */
+const SCREENS = [
+	{ name: Route.TABS, getComponent: () => Tabs, options: WITHOUT_BAR },
+	{ name: Route.WELCOME, getComponent: () => Welcome, options: WITHOUT_BAR },
+	{ name: Route.BLOCK_EDITOR, getComponent: () => BlockEditor },
+	{ name: Route.KEY_SETUP, getComponent: () => KeySetup },
+	{ name: Route.UNLOCK, getComponent: () => Unlock },
+	{ name: Route.EMERGENCY, getComponent: () => Emergency },
+	{ name: Route.SCHEDULE_EDITOR, getComponent: () => ScheduleEditor },
+	{ name: Route.REPLACE_KEY, getComponent: () => ReplaceKey },
+	{ name: Route.EXPORT, getComponent: () => Export },
+]
+
+const RootStack = () => {
+	const theme = useTheme()
+	const store = useStore()
+	const navigation = useNavigationContainerRef()
+	const onboarded = useSelector((state) => state.live.prefs.onboarded)
+	const [initialState] = useState(() => ({ routes: firstRoutes(store.getState().live) }))
+
+	// Deleting all data leaves the app as after a fresh install.
+	useEffect(() => {
+		if (!onboarded && navigation.isReady() && navigation.getCurrentRoute().name !== Route.WELCOME) {
+			navigation.resetRoot({ routes: [{ name: Route.WELCOME }] })
+		}
+	}, [onboarded, navigation])
+
+	return (
+		<NavigationContainer
+			ref={navigation}
+			theme={theme.navigation}
+			initialState={initialState}
+			documentTitle={{ enabled: false }}
+		>
+			<Navigator screenOptions={WITH_BACK_BAR} screenLayout={guardScreen}>
+				{SCREENS.map((screen) => (
+					<Screen key={screen.name} {...screen} />
+				))}
+			</Navigator>
+		</NavigationContainer>
+	)
+}
+
+export default RootStack

@@ -1,0 +1,5 @@
+import Page from '../../ui/Page'
+
+const BlockEditor = () => <Page title="Block" />
+
+export default BlockEditor

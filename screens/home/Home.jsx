@@ -1,0 +1,5 @@
+import Page from '../../ui/Page'
+
+const Home = () => <Page kind="tab" title="Home" />
+
+export default Home

@@ -1,0 +1,5 @@
+import Page from '../../ui/Page'
+
+const Settings = () => <Page kind="tab" title="Settings" />
+
+export default Settings

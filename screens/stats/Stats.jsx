@@ -1,0 +1,5 @@
+import Page from '../../ui/Page'
+
+const Stats = () => <Page kind="tab" title="Stats" />
+
+export default Stats

@@ -1,0 +1,5 @@
+import Page from '../../ui/Page'
+
+const Unlock = () => <Page title="Unlock" />
+
+export default Unlock
