@@ -1,0 +1,36 @@
+import { DAY, dayOf, HOUR, MINUTE } from '../rules/time/units'
+
+// Built by hand from a UTC offset: `Date` knows only the present zone, and Intl is slow to start on Hermes.
+
+export const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat']
+const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec']
+
+const twoDigits = (number) => String(number).padStart(2, '0')
+
+/** A minute of the day: "22:05" or "10:05 PM". */
+export const clockText = (minuteOfDay, uses24Hour) => {
+	const hour = Math.floor(minuteOfDay / 60)
+	const minute = twoDigits(minuteOfDay % 60)
+	return uses24Hour ? `${twoDigits(hour)}:${minute}` : `${hour % 12 || 12}:${minute} ${hour < 12 ? 'AM' : 'PM'}`
+}
+
+export const timeText = (at, offset, uses24Hour) =>
+	clockText(Math.floor((at + offset - dayOf(at, offset) * DAY) / MINUTE), uses24Hour)
+
+/** A day since 1970: "Mar 8, 2027". */
+export const dayText = (day) => {
+	const date = new Date(day * DAY * 1000)
+	return `${MONTHS[date.getUTCMonth()]} ${date.getUTCDate()}, ${date.getUTCFullYear()}`
+}
+
+export const weekdayText = (day) => WEEKDAYS[new Date(day * DAY * 1000).getUTCDay()]
+
+/** Whole minutes, rounded down: "57 min" or "2 h 5 min". */
+export const lengthText = (seconds) => {
+	const hours = Math.floor(seconds / HOUR)
+	const minutes = Math.floor((seconds % HOUR) / MINUTE)
+	return hours > 0 ? `${hours} h ${minutes} min` : `${minutes} min`
+}
+
+/** Hours to one decimal, rounded down: "1.5". */
+export const hoursText = (seconds) => String(Math.floor((seconds * 10) / HOUR) / 10)

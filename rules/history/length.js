@@ -1,0 +1,6 @@
+import { MINUTE } from '../time/units'
+
+/** A session's length, or an open one's so far. Never negative, whatever the clock has done. */
+export const secondsOf = (session, now) => Math.max(0, (session.endedAt ?? now) - session.startedAt)
+
+export const minutesOf = (session, now) => Math.floor(secondsOf(session, now) / MINUTE)

@@ -1,0 +1,46 @@
+import { windowsBetween } from '../enforcer/windows'
+import { identityOf, sessionId } from '../sessions'
+import { weekOf, weekStart } from '../time/units'
+import { offsetAt } from '../time/zone'
+
+/**
+ * Stands in the outbox for one session for each window that lies between `from` and `to`, so that catching up on a
+ * year takes no longer than on a day.
+ */
+export const newRun = (block, { serial, windows, zone, from, to }) => ({
+	id: sessionId(from, serial),
+	...identityOf(block),
+	startedAt: from,
+	endedAt: to,
+	run: { serial, windows, zone },
+})
+
+/** The first and last week in which the sessions of an outbox item, or an open session, can start. */
+export const weekSpanOf = (item) => [weekOf(item.startedAt), weekOf(item.run ? item.endedAt : item.startedAt)]
+
+/** The sessions of an outbox item, or an open session, that start in one week. */
+export const sessionsInWeek = (item, week) => {
+	const [first, last] = weekSpanOf(item)
+	if (week < first || week > last) {
+		return []
+	}
+	if (!item.run) {
+		return [item]
+	}
+	const { serial, windows, zone } = item.run
+	const from = Math.max(item.startedAt, weekStart(week))
+	return windowsBetween(windows, zone, from, weekStart(week + 1) - 1)
+		.filter(({ start, end }) => start >= from && end <= item.endedAt)
+		.map(({ start, end }) => ({
+			id: sessionId(start, serial),
+			blockId: item.blockId,
+			blockName: item.blockName,
+			method: item.method,
+			source: 'SCHEDULE',
+			startedAt: start,
+			endedAt: end,
+			endReason: 'SCHEDULE_END',
+			startOffset: offsetAt(zone, start),
+			endOffset: offsetAt(zone, end),
+		}))
+}

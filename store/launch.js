@@ -1,0 +1,72 @@
+import { setTimer } from '../device/clock'
+import { onEnforcerChange } from '../device/enforcer'
+import { clearTempFiles } from '../device/files'
+import { isForeground, onForegroundChange } from '../device/lifecycle'
+import { nextChangeAt } from '../rules/nextChange'
+import { openLiveState } from './saved/openLiveState'
+import { sweepSecrets } from './secrets'
+import { launchChanged, proofDropped } from './slices'
+import { askEnforcer, sync, transactFrom } from './transact'
+import { unattended } from './unattended'
+
+const open = () => async (dispatch, getState, runtime) => {
+	const report = await dispatch(askEnforcer({}))
+	// Until the phone's first unlock, stored data looks gone.
+	if (!report.protectedData) {
+		throw new Error('Your data cannot be read until the phone has been unlocked.')
+	}
+	const state = await openLiveState(runtime.backup, report)
+	if (!state) {
+		dispatch(launchChanged({ status: 'newer' }))
+		return
+	}
+	runtime.opened = state
+	const first = dispatch(transactFrom(state, (same) => same))
+	// With the state on screen keys can be tried, so a plan that could not be written is no reason to stay shut.
+	await first.catch((error) => (getState().live ? dispatch(unattended('sync', () => first)) : Promise.reject(error)))
+	dispatch(unattended('tempFiles', clearTempFiles))
+	dispatch(sweepSecrets())
+}
+
+/** Opens the stored data, or catches up if it is open. Nothing runs in the background: that is the enforcer's job. */
+const refresh = () => async (dispatch, getState, runtime) => {
+	if (!isForeground()) {
+		return
+	}
+	if (getState().live) {
+		await dispatch(sync())
+		return
+	}
+	try {
+		await runtime.inOrder(() => getState().live || dispatch(open()))
+	} catch (error) {
+		dispatch(launchChanged({ status: 'failed', message: error.message }))
+	}
+}
+
+const listen = () => (dispatch, getState, runtime) => {
+	let cancelTimer = null
+	const setNextTimer = () => {
+		cancelTimer?.()
+		const { live, phone } = getState()
+		cancelTimer = isForeground() ? setTimer(nextChangeAt(live, phone.zone) - live.at, () => dispatch(refresh())) : null
+	}
+	runtime.afterWaking = setNextTimer
+	onEnforcerChange(() => dispatch(refresh()))
+	onForegroundChange(() => {
+		if (isForeground()) {
+			dispatch(refresh())
+		} else {
+			cancelTimer?.()
+			dispatch(proofDropped())
+		}
+	})
+}
+
+/** Starts the app, or tries again after a failure. */
+export const launch = () => (dispatch, _getState, runtime) => {
+	if (!runtime.afterWaking) {
+		dispatch(listen())
+	}
+	return dispatch(refresh())
+}
