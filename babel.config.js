@@ -5,18 +5,19 @@ const ON_FIRST_USE = [
 	'@react-native-community/geolocation',
 	'@react-native-community/slider',
 	'papaparse',
-	'react-native-blob-util',
+	'react-native-blob-util/fs',
+	'react-native-haptic-feedback',
+	'react-native-keychain',
 	'react-native-modal-datetime-picker',
 	'react-native-nfc-manager',
 	'react-native-qrcode-svg',
-	'react-native-quick-crypto',
+	'react-native-quick-crypto/src/hash',
+	'react-native-quick-crypto/src/random',
 	'react-native-share',
 	'react-native-vision-camera',
 ]
 
-const loadsOnFirstUse = (specifier) => ON_FIRST_USE.some((name) => `${specifier}/`.startsWith(`${name}/`))
-
 module.exports = {
-	presets: [['module:@react-native/babel-preset', { lazyImportExportTransform: loadsOnFirstUse }]],
+	presets: [['module:@react-native/babel-preset', { lazyImportExportTransform: ON_FIRST_USE }]],
 	plugins: ['react-native-worklets/plugin'],
 }

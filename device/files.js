@@ -21,7 +21,7 @@ const writeFailure = (cause) =>
 		: failure('The file could not be written. Check that there is free storage, then try again.', { cause })
 
 /** Each file has a folder of its own, so that two may have the same name. It exists from the first append. */
-export const createTempFile = (name) => {
+export const createTempFile = async (name) => {
 	const folder = `${tempFolder()}/${Date.now()}-${++made}`
 	const path = `${folder}/${name.replaceAll('/', '-')}`
 	let size = 0
@@ -39,7 +39,7 @@ export const createTempFile = (name) => {
 
 	const append = async (text) => {
 		if (!text.startsWith(BYTE_ORDER_MARK)) return write(text, 'utf8')
-		// Foundation drops a leading mark when it makes a string of UTF-8, so the mark crosses as bytes.
+		// React Native drops a leading mark from each string that it passes to iOS, so the mark crosses as bytes.
 		await write(BYTE_ORDER_MARK_BASE64, 'base64')
 		return append(text.slice(1))
 	}

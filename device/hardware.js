@@ -1,5 +1,4 @@
 import { isTablet } from 'react-native-device-info'
-import NfcManager, { NfcTech } from 'react-native-nfc-manager'
 
-/** Without a technology the library asks about the NDEF reader, which gives no tag id. */
-export const canReadTags = async () => !isTablet() && NfcManager.isSupported(NfcTech.MifareIOS)
+/** Every iPhone that runs iOS 16 reads tags, and no iPad does, so the NFC library need not be loaded to ask. */
+export const canReadTags = () => !isTablet()

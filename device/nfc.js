@@ -50,6 +50,7 @@ const scan = async (prompt, isWanted, tries = TRIES) => {
 	return tag.id
 }
 
+/** Cancelling never rejects, but a session that iOS has not answered never confirms it either. */
 const release = async () => {
 	await Promise.race([NfcManager.cancelTechnologyRequest(), pause(CLOSE_SECONDS)])
 	await pause(SETTLE_SECONDS)
@@ -65,7 +66,7 @@ export const readTag = async (prompt) => {
 		ready.then(() => scan(prompt, isWanted)).then(resolve, reject)
 	})
 	stopCurrent = stop
-	ready = reading.then(release, release)
+	ready = Promise.all([ready, reading.then(release, release)])
 	try {
 		return await reading
 	} finally {
@@ -73,7 +74,7 @@ export const readTag = async (prompt) => {
 	}
 }
 
-export const stopReading = () => {
+export const stopReading = async () => {
 	stopCurrent?.()
 	stopCurrent = null
 }
