@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { enableScreens } from 'react-native-screens'
+import { enableScreens, screensEnabled } from 'react-native-screens'
 
 import { haptic } from '../device/haptics'
 import { Route } from '../routes'
@@ -15,7 +15,7 @@ import Settings from './settings/Settings'
 import Stats from './stats/Stats'
 
 // Already so on iOS. In a browser, inactive tabs would otherwise stay on the page and in the tab order.
-enableScreens()
+if (!screensEnabled()) enableScreens()
 
 const { Navigator, Screen } = createBottomTabNavigator()
 

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native'
 
-import { openSettings } from '../device/lifecycle'
 import { SPACE } from '../theme/metrics'
 
 import { useAnnouncement } from './announce'
 import Button from './basics/Button'
 import Stack from './basics/Stack'
 import Message from './Message'
+import { OPEN_SETTINGS } from './settingsAction'
 
 /**
  * Says why a screen cannot go on, and what to do about it.
@@ -22,7 +22,7 @@ const Notice = ({ icon = 'triangle-exclamation', tone = 'warning', title, messag
 			{children}
 			{(settings || action) && (
 				<Stack>
-					{settings && <Button title="Open Settings" icon="gear" onPress={() => openSettings()} />}
+					{settings && <Button {...OPEN_SETTINGS} />}
 					{action && <Button variant={settings ? 'outline' : 'main'} {...action} />}
 				</Stack>
 			)}

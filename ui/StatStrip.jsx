@@ -15,7 +15,7 @@ const StatStrip = ({ stats }) => {
 			{stats.map(({ label, value, tone, testID }, index) => (
 				<Fragment key={label}>
 					{index > 0 && <View style={[styles.divider, { backgroundColor: colors.border }]} />}
-					<Stack accessible fill gap="xs">
+					<Stack accessible gap="xs" style={styles.stat}>
 						<Text testID={testID} variant="figure" tone={tone} center tabular numberOfLines={1} adjustsFontSizeToFit>
 							{value}
 						</Text>
@@ -31,6 +31,8 @@ const StatStrip = ({ stats }) => {
 
 const styles = StyleSheet.create({
 	card: { alignItems: 'flex-start', paddingHorizontal: 6 },
+	// Equal columns, until a long figure needs more.
+	stat: { flexGrow: 1, flexShrink: 1, minWidth: '27%' },
 	divider: { width: 1, height: 30, alignSelf: 'center' },
 })
 

@@ -1,3 +1,4 @@
+import { FadeInDown, FadeOutDown } from 'react-native-reanimated'
 import { Toaster } from 'sonner-native'
 
 import { DEFAULT_MAX_SCALE, TYPE } from '../theme/type'
@@ -11,6 +12,11 @@ const ICONS = {
 	error: <Icon name="circle-exclamation" size={20} tone="danger" />,
 }
 
+const ANIMATION = { enter: FadeInDown, exit: FadeOutDown }
+
+// Clears the tab bar and a pinned button. At the top a toast would cover Back and the title's action.
+const ABOVE_FOOTER = 88
+
 const ToastHost = () => {
 	const { scheme, colors } = useTheme()
 	return (
@@ -19,6 +25,9 @@ const ToastHost = () => {
 			duration={3000}
 			visibleToasts={1}
 			icons={ICONS}
+			animation={ANIMATION}
+			position="bottom-center"
+			offset={ABOVE_FOOTER}
 			maxFontSizeMultiplier={DEFAULT_MAX_SCALE}
 			toastOptions={{
 				style: { backgroundColor: colors.card, borderColor: colors.border, borderWidth: 1 },

@@ -27,7 +27,7 @@ const POINTS = [
 		tone: 'warning',
 		title: 'What no app can stop',
 		caption:
-			'Scanning a copy of your code, or turning off Screen Time access. A friend holding your Screen Time passcode stops the second.',
+			'Scanning a copy of your code, or turning off Screen Time access (unless a friend keeps your Screen Time passcode).',
 	},
 ]
 

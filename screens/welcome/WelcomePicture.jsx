@@ -6,7 +6,7 @@ import { useTheme } from '../../theme/useTheme'
 const WIDTH = 320
 const HEIGHT = 190
 const SHARE_OF_SCREEN = 0.225
-const TILES = [0, 1, 2, 3, 4].flatMap((row) => [0, 1, 2].map((column) => [124 + column * 26, 28 + row * 28]))
+const TILES = [31, 137].flatMap((y) => [126, 150, 174].map((x) => [x, y]))
 const CODE_CORNERS = [
 	[-17, -17],
 	[4, -17],
@@ -38,7 +38,7 @@ const WelcomePicture = () => {
 				<Rect key={`${x} ${y}`} x={x} y={y} width={20} height={20} rx={6} fill={colors.well} />
 			))}
 			<Rect x={146} y={174} width={28} height={3} rx={1.5} fill={colors.border} />
-			<Rect x={126} y={60} width={68} height={68} rx={22} fill={accent} stroke={colors.page} strokeWidth={5} />
+			<Rect x={126} y={60} width={68} height={68} rx={22} fill={accent} />
 			<Path d="M151.5 91V85a8.5 8.5 0 0 1 17 0V91" fill="none" stroke={white} strokeWidth={4.5} />
 			<Rect x={145} y={89} width={30} height={23} rx={6.5} fill={white} />
 			<Path d="M160 98V103" stroke={accent} strokeWidth={4.5} strokeLinecap="round" />

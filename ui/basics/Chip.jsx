@@ -30,7 +30,8 @@ const Chip = ({ label, checked, role = 'checkbox', fill, style, ...rest }) => {
 
 const styles = StyleSheet.create({
 	chip: { ...CORNER.round, borderWidth: 1, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
-	fill: { flexGrow: 1 },
+	// The limit keeps a chip that wraps onto a line of its own from filling it.
+	fill: { flexGrow: 1, maxWidth: 80 },
 	tight: { paddingHorizontal: SPACE.xs },
 })
 

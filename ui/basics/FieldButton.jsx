@@ -12,8 +12,8 @@ const FieldButton = ({ label, value, icon, ...rest }) => {
 	const { field } = useTheme()
 	return (
 		<Press
-			aria-label={label}
-			accessibilityValue={{ text: value }}
+			aria-label={`${label}, ${value}`}
+
 			scaleTo={0.98}
 			surfaceStyle={[field, styles.box]}
 			{...rest}
