@@ -1,4 +1,5 @@
 import { FadeInDown, FadeOutDown } from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Toaster } from 'sonner-native'
 
 import { DEFAULT_MAX_SCALE, TYPE } from '../theme/type'
@@ -19,6 +20,7 @@ const ABOVE_FOOTER = 88
 
 const ToastHost = () => {
 	const { scheme, colors } = useTheme()
+	const { bottom } = useSafeAreaInsets()
 	return (
 		<Toaster
 			theme={scheme}
@@ -27,10 +29,14 @@ const ToastHost = () => {
 			icons={ICONS}
 			animation={ANIMATION}
 			position="bottom-center"
-			offset={ABOVE_FOOTER}
+			offset={bottom + ABOVE_FOOTER}
 			maxFontSizeMultiplier={DEFAULT_MAX_SCALE}
 			toastOptions={{
-				style: { backgroundColor: colors.card, borderColor: colors.border, borderWidth: 1 },
+				style: {
+					backgroundColor: scheme === 'dark' ? colors.well : colors.page,
+					borderColor: colors.border,
+					borderWidth: 1,
+				},
 				titleStyle: { ...TYPE.detail, fontWeight: 'normal', color: colors.text.main },
 			}}
 		/>
