@@ -3,6 +3,7 @@ import { onEnforcerChange } from '../device/enforcer'
 import { clearTempFiles } from '../device/files'
 import { isForeground, onForegroundChange } from '../device/lifecycle'
 import { nextChangeAt } from '../rules/nextChange'
+import { keepHouse } from './housekeeping'
 import { openLiveState } from './saved/openLiveState'
 import { sweepSecrets } from './secrets'
 import { launchChanged, proofDropped } from './slices'
@@ -35,6 +36,9 @@ const refresh = () => async (dispatch, getState, runtime) => {
 	}
 	if (getState().live) {
 		await dispatch(sync())
+		if (getState().failures.storage) {
+			dispatch(keepHouse())
+		}
 		return
 	}
 	try {
@@ -63,7 +67,7 @@ const listen = () => (dispatch, getState, runtime) => {
 	})
 }
 
-/** Starts the app, or tries again after a failure. */
+/** Starts the app, or tries again whatever has failed. */
 export const launch = () => (dispatch, _getState, runtime) => {
 	if (!runtime.afterWaking) {
 		dispatch(listen())

@@ -39,7 +39,6 @@ export const addToPiece = async (week, added) => {
 		await keepDamaged(key, text)
 	}
 	const sessions = mergeSessions(piece?.sessions ?? [], added)
-	if (sessions !== piece?.sessions) {
-		await storage.setItem(key, encodePiece({ sessions, incomplete: piece?.incomplete ?? true }))
-	}
+	// Written even if nothing is new: after a failed write, AsyncStorage reads back the value that it could not store.
+	await storage.setItem(key, encodePiece({ sessions, incomplete: piece?.incomplete ?? true }))
 }

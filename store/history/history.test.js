@@ -1,0 +1,143 @@
+import fc from 'fast-check'
+
+import { phone } from '../../preview/phone/phone'
+import { DAY, HOUR, MINUTE } from '../../rules/time/units'
+import { freshPhone } from '../../testing/freshPhone'
+import { addBlock, addSchedule, relaunch, sessionsOf, startOnboarded, TAG } from '../../testing/storeSteps'
+import { blockNow, deleteBlock, saveBlock, unlock, unlockInEmergency } from '../blocks'
+import { readStats } from './readHistory'
+
+let app
+let work
+
+beforeEach(async () => {
+	app = await startOnboarded()
+	work = await addBlock(app)
+})
+
+const stats = async () => app.dispatch(readStats(await phone.now()))
+
+const focus = async (length, end = unlock(work.id, TAG)) => {
+	await app.dispatch(blockNow(work.id))
+	await phone.advance(length)
+	await app.dispatch(end)
+}
+
+const changeStorage = async (change) => {
+	await phone.quitApp()
+	const dump = await phone.dump()
+	change(dump.asyncStorage)
+	await phone.restore(dump)
+	await phone.openApp()
+}
+
+const pieceKeys = (storage) => Object.keys(storage).filter((key) => key.startsWith('history:week:'))
+
+test('sessions keep the name they ran under, and outlive their block', async () => {
+	await focus(60)
+	await app.dispatch(saveBlock({ ...work.form, name: 'Study' }))
+	await focus(60)
+	await app.dispatch(deleteBlock(work.id))
+	await relaunch()
+	expect((await sessionsOf(app)).map(({ blockName }) => blockName)).toEqual(['Work', 'Study'])
+})
+
+test('a kill at any write of a long catch-up neither loses nor doubles a session', async () => {
+	await addSchedule(app, work.id, '10:00-11:00')
+	await phone.quitApp()
+	await phone.setTime('2027-04-06T12:00:00-04:00')
+	const dump = await phone.dump()
+	for (let nth = 1; nth <= 11; nth += 1) {
+		await phone.quitApp()
+		await phone.restore(dump)
+		await phone.killAtWrite(nth)
+		await phone.openApp()
+		await phone.killAtWrite(null)
+		await relaunch()
+		const starts = (await sessionsOf(app)).map(({ startedAt }) => startedAt)
+		expect([starts.length, new Set(starts).size, (await stats()).focusSeconds]).toEqual([30, 30, 30 * HOUR])
+	}
+})
+
+test('a damaged piece is kept and reported, and the others still read', async () => {
+	await focus(HOUR)
+	await phone.advance(7 * DAY)
+	await focus(HOUR)
+	await changeStorage((storage) => (storage[pieceKeys(storage)[1]] = '{"version":1,"rows":[["s'))
+	expect(await sessionsOf(app)).toHaveLength(1)
+	expect((await stats()).incompleteWeeks).toHaveLength(1)
+
+	await focus(HOUR)
+	expect(await sessionsOf(app)).toHaveLength(2)
+	expect((await stats()).incompleteWeeks).toHaveLength(1)
+	expect(Object.values((await phone.dump()).asyncStorage)).toContain('{"version":1,"rows":[["s')
+})
+
+describe('streaks', () => {
+	test('an emergency spoils its day, but only at midnight', async () => {
+		for (let day = 0; day < 2; day += 1) {
+			await focus(45 * MINUTE)
+			await phone.advance(DAY)
+		}
+		await focus(45 * MINUTE)
+		expect(await stats()).toMatchObject({ current: 3, best: 3 })
+		await focus(MINUTE, unlockInEmergency(work.id, 'UNLOCK'))
+		expect(await stats()).toMatchObject({ current: 2, best: 2, lastQualifiedDay: '2027-03-09' })
+		await phone.advance(DAY)
+		expect(await stats()).toMatchObject({ current: 0, best: 2 })
+	})
+
+	test('two short sessions do not count, and one of 30 minutes does', async () => {
+		await focus(20 * MINUTE)
+		await focus(30 * MINUTE - 1)
+		expect((await stats()).current).toBe(0)
+		await focus(30 * MINUTE)
+		expect((await stats()).current).toBe(1)
+	})
+
+	test('a session split by midnight counts for the day it started, and an open one for each day it runs', async () => {
+		await phone.setTime('2027-03-08T23:40:00-05:00')
+		await focus(40 * MINUTE)
+		expect(await stats()).toMatchObject({ current: 1, lastQualifiedDay: '2027-03-08' })
+		await app.dispatch(blockNow(work.id))
+		await phone.advance(20 * DAY)
+		expect((await stats()).current).toBe(22)
+	})
+
+	test('travel does not move past sessions, and time that blocks share counts once', async () => {
+		const other = await addBlock(app)
+		await phone.setTime('2027-03-08T22:00:00-05:00')
+		await app.dispatch(blockNow(other.id))
+		await focus(HOUR)
+		await app.dispatch(unlock(other.id, TAG))
+		await phone.setZone('Asia/Tokyo')
+		expect(await stats()).toMatchObject({ lastQualifiedDay: '2027-03-08', focusSeconds: HOUR })
+	})
+})
+
+test('the checkpoint gives what a full recount gives, however the clock moves', async () => {
+	const visit = fc.record({
+		gap: fc.oneof({ weight: 6, arbitrary: fc.nat(30 * HOUR) }, fc.integer({ min: -20 * DAY, max: 20 * DAY })),
+		length: fc.oneof({ weight: 6, arbitrary: fc.nat(2 * HOUR) }, fc.nat(12 * DAY)),
+		togglesOther: fc.nat(5).map((roll) => roll === 0),
+	})
+	await fc.assert(
+		fc.asyncProperty(fc.array(visit, { minLength: 15, maxLength: 25 }), async (visits) => {
+			freshPhone()
+			app = await startOnboarded()
+			work = await addBlock(app)
+			const other = await addBlock(app)
+			for (const { gap, length, togglesOther } of visits) {
+				await phone.advance(gap)
+				if (togglesOther) {
+					await app.dispatch(app.getState().live.blocks[1].session ? unlock(other.id, TAG) : blockNow(other.id))
+				}
+				await focus(length)
+			}
+			const quick = await stats()
+			await changeStorage((storage) => (storage['history:checkpoint'] = 'damaged'))
+			expect(quick).toEqual(await stats())
+		}),
+		{ seed: 5, numRuns: 25 },
+	)
+})
