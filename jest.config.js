@@ -1,9 +1,14 @@
 module.exports = {
 	preset: '@react-native/jest-preset',
-	resolver: 'react-native-reanimated/jest/resolver.js',
-	transform: { '\\.[cm]?[jt]sx?$': 'babel-jest' },
+	resolver: '<rootDir>/testing/resolver.js',
+	transform: { '\\.[cm]?[jt]sx?$': 'babel-jest', '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
 	transformIgnorePatterns: [
 		'node_modules/(?!(@?react-native[^/]*|@react-navigation|@shopify|sonner-native|immer|react-redux|@reduxjs|standard-navigation)/)',
 	],
-	testPathIgnorePatterns: ['/node_modules/', '/e2e/', '/dist/'],
+	setupFiles: ['react-native-gesture-handler/jestSetup'],
+	setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
+	testMatch: ['**/*.test.js?(x)'],
+	modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/ios/Pods/'],
+	// A file's first render compiles React Native, which is slow on a small machine.
+	testTimeout: 120_000,
 }

@@ -61,7 +61,7 @@ export default defineConfig(({ mode }) => {
 			outDir: path.join(root, '..', 'dist', 'preview'),
 			emptyOutDir: true,
 			chunkSizeWarningLimit: 4000,
-			rolldownOptions: { moduleTypes },
+			rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
 		},
 	}
 })

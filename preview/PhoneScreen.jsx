@@ -1,0 +1,20 @@
+import { StyleSheet, View } from 'react-native'
+
+import PickerSheet from './PickerSheet'
+import { usePhone } from './usePhone'
+
+/** Mounts the app afresh for each process, with iOS's picker over it. */
+const PhoneScreen = ({ App }) => {
+	const processId = usePhone(({ live }) => live.app?.id)
+	const picker = usePhone(({ live }) => live.app?.picker)
+	return (
+		<View style={styles.fill}>
+			{processId && <App key={processId} />}
+			{picker && <PickerSheet picker={picker} />}
+		</View>
+	)
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } })
+
+export default PhoneScreen

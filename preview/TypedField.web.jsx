@@ -1,0 +1,27 @@
+import { useState } from 'react'
+import { unstable_createElement as createElement } from 'react-native'
+
+import { useSheetScheme } from './useSheetScheme'
+
+/** The browser's own input. While it is being edited it keeps half-typed text, which the app never sees. */
+const TypedField = ({ type, label, text, parse, onChange, style }) => {
+	const [draft, setDraft] = useState(null)
+	const colorScheme = useSheetScheme()
+	const edit = ({ target: { value } }) => {
+		const parsed = parse(value)
+		setDraft(parsed === null ? value : null)
+		if (parsed !== null) {
+			onChange(parsed)
+		}
+	}
+	return createElement('input', {
+		type,
+		'aria-label': label,
+		value: draft ?? text,
+		onChange: edit,
+		onBlur: () => setDraft(null),
+		style: [{ boxSizing: 'border-box', borderStyle: 'solid', borderWidth: 0, minWidth: 0, colorScheme }, style],
+	})
+}
+
+export default TypedField

@@ -1,0 +1,3 @@
+import { requestPermission } from '../phone/permissions'
+
+export const requestCamera = () => requestPermission('camera')

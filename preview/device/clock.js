@@ -1,0 +1,10 @@
+import { after } from '../phone/clock'
+import { call } from '../phone/process'
+import { soon } from '../phone/settle'
+import { state } from '../phone/state'
+
+export { now } from '../phone/clock'
+
+export const setTimer = (seconds, callback) => (state.live.app ? after(seconds, callback, state.live.app) : () => {})
+
+export const breathe = () => call(() => soon(() => {}))

@@ -1,0 +1,1 @@
+export { clearTempFiles, createTempFile } from '../phone/files'

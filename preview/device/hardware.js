@@ -1,0 +1,1 @@
+export { canReadTags } from '../phone/nfc'

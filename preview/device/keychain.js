@@ -1,0 +1,1 @@
+export { listSecrets, readSecret, removeSecret, writeSecret } from '../phone/keychain'

@@ -1,0 +1,1 @@
+export { readTag, stopReading } from '../phone/nfc'

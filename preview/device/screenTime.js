@@ -1,0 +1,1 @@
+export { countSelections, presentPicker, requestAuthorization } from '../phone/screenTime'

@@ -1,0 +1,1 @@
+export { saveToPhotos, shareFile } from '../phone/files'

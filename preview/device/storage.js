@@ -1,0 +1,1 @@
+export { storage as default } from '../phone/storage'

@@ -1,0 +1,44 @@
+import { peek } from '../../phone/peek'
+import { phone } from '../../phone/phone'
+import { DEFAULT_POSITION, state } from '../../phone/state'
+
+import Card from './Card'
+import Choice from './Choice'
+
+const METRES_PER_DEGREE = 111_320
+const SPOTS = { 'At the flat': 0, '50 m': 50, '200 m': 200, '400 m': 400, '5 km': 5000 }
+const ACCURACIES = { 10: '10 m', 60: '60 m', 100: '100 m', 250: '250 m (too poor)' }
+
+const PositionCard = () => {
+	const { position } = state.world
+	const move = (change) => phone.moveTo({ ...position, ...change })
+	return (
+		<Card icon="person-walking" title="Position" cue={peek.running().watches > 0 && 'GPS is on'}>
+			<div className="row">
+				{Object.entries(SPOTS).map(([label, metres]) => {
+					const spot = { lat: DEFAULT_POSITION.lat + metres / METRES_PER_DEGREE, lng: DEFAULT_POSITION.lng }
+					const isHere = spot.lat === position.lat && spot.lng === position.lng
+					return (
+						<button key={label} aria-pressed={isHere} onClick={() => move(spot)}>
+							{label}
+						</button>
+					)
+				})}
+			</div>
+			<Choice
+				label="Accuracy"
+				value={position.accuracy}
+				options={{ [position.accuracy]: `${position.accuracy} m`, ...ACCURACIES }}
+				onChange={(accuracy) => move({ accuracy: Number(accuracy) })}
+			/>
+			<Choice
+				label="Region events"
+				value={state.live.faults.regionEvents ?? ''}
+				options={{ '': 'On time', late: '4 minutes late', lost: 'Lost' }}
+				onChange={(fault) => phone.setFault('regionEvents', fault)}
+			/>
+		</Card>
+	)
+}
+
+export default PositionCard

@@ -1,0 +1,161 @@
+import { openScanner, showFrames } from './camera'
+import { moveClock, now } from './clock'
+import { setFault } from './faults'
+import { launchApp, pickUp, raiseRegionEvent, setForeground } from './lifecycle'
+import { feedWatches } from './location'
+import { answerReader, failReader, openReader } from './nfc'
+import { peek } from './peek'
+import { PERMISSIONS } from './permissions'
+import { emit, killProcess } from './process'
+import { closePicker, revoke } from './screenTime'
+import { settle, waitUntil } from './settle'
+import { changed, DEFAULT_POSITION, emptyDisk, resetState, state } from './state'
+import { zoneTable } from './zoneTable'
+
+const secondsOf = (time) => {
+	const at = typeof time === 'number' ? time : Date.parse(time) / 1000
+	if (!Number.isFinite(at)) {
+		throw new Error(`${time} is not a time.`)
+	}
+	return at
+}
+
+const clockChanged = () => {
+	pickUp()
+	emit('enforcer')
+	feedWatches()
+}
+
+/** Waits for something to open, and tells whether it did. */
+const onceOpen = async (find, act) => {
+	const found = await waitUntil(find)
+	if (found !== null) {
+		await act(found)
+	}
+	return found !== null
+}
+
+/** Replaces the phone with a new one, with the app closed. Options: `device`, `zone`, and `now` to stop its clock. */
+export const resetPhone = (options = {}) => {
+	resetState(options)
+	if (options.now !== undefined) {
+		moveClock(secondsOf(options.now))
+	}
+	changed()
+}
+
+const actions = {
+	/** Takes ISO text or seconds, or null to let the clock run. */
+	setTime: (time) => {
+		moveClock(time === null ? null : secondsOf(time))
+		clockChanged()
+	},
+	advance: (seconds) => actions.setTime(now() + seconds),
+	/** Time passes with the phone in a pocket: no schedule callback comes. */
+	sleepUntil: (time) => {
+		setForeground(false)
+		moveClock(secondsOf(time))
+	},
+	setZone: (name) => {
+		// An unknown name throws here, before anything has changed.
+		zoneTable(name, now(), now())
+		state.live.zone = name
+		clockChanged()
+	},
+
+	setPermission: async (name, value) => {
+		if (!PERMISSIONS[name]?.includes(value)) {
+			throw new Error(`The phone has no permission ${name} = ${value}.`)
+		}
+		const { answers, permissions } = state.disk
+		answers[name] = value
+		if (permissions[name] === 'notAsked' || permissions[name] === value) {
+			return
+		}
+		// Settings is another app, so ours goes to the background and comes back.
+		const wasInFront = Boolean(state.live.app?.foreground)
+		setForeground(false)
+		await settle()
+		permissions[name] = value
+		if (name === 'screenTime' && value === 'denied') {
+			revoke()
+		}
+		setForeground(wasInFront)
+		emit('enforcer')
+	},
+	setSystemScheme: (scheme) => {
+		state.disk.settings.scheme = scheme
+	},
+	set24Hour: (uses24Hour) => {
+		state.disk.settings.uses24Hour = uses24Hour
+		emit('enforcer')
+	},
+
+	tapTag: (id) => onceOpen(openReader, () => answerReader(id)),
+	failTag: (code) => onceOpen(openReader, () => failReader(code)),
+	cancelTag: () => actions.failTag('cancelled'),
+	showCode: (text, frames = 3) => onceOpen(openScanner, (scanner) => showFrames(scanner, text, frames)),
+	/** Answers the open picker with exactly these names; null cancels it. */
+	answerPicker: (names) =>
+		onceOpen(
+			() => state.live.app?.picker,
+			() => closePicker(names),
+		),
+
+	/** `warmUp` lists readings `{ lat, lng, accuracy, at }`, poor or cached, that come before the true one. */
+	moveTo: ({ lat, lng, accuracy = DEFAULT_POSITION.accuracy }, warmUp = []) => {
+		state.world.position = { lat, lng, accuracy }
+		raiseRegionEvent(warmUp)
+		warmUp.forEach((reading) => feedWatches(reading))
+		feedWatches()
+	},
+	/** One stray reading reaches the enforcer and the app, though the phone has not moved. */
+	sendFix: (reading) => {
+		raiseRegionEvent([reading])
+		feedWatches(reading)
+	},
+
+	quitApp: killProcess,
+	openApp: () => (state.live.app === null ? launchApp() : setForeground(true)),
+	leaveApp: () => setForeground(false),
+	/** Kills the app `before` or `after` its nth write from now, to the plan, storage or keychain. Null disarms. */
+	killAtWrite: (nth, when = 'after') => {
+		state.live.killAt = nth === null ? null : { write: state.live.counts.writes + nth, when }
+	},
+	setFault: (name, value) => {
+		setFault(name, value)
+		if (name === 'beforeFirstUnlock' && !value) {
+			emit('enforcer')
+		}
+	},
+
+	/** What the dump leaves out is as on a new phone. Its clock is taken only if this one was never set. */
+	restore: (dump) => {
+		if (state.live.app !== null) {
+			throw new Error('Quit the app before restoring the phone.')
+		}
+		const { stoppedAt = null, ...disk } = JSON.parse(JSON.stringify(dump))
+		state.disk = { ...emptyDisk(), ...disk }
+		state.world.stoppedAt ??= stoppedAt
+	},
+	settle: () => {},
+}
+
+const thenSettled =
+	(action) =>
+	async (...args) => {
+		const result = await action(...args)
+		changed()
+		await settle()
+		return result
+	}
+
+const onceSettled = (read) => async () => {
+	await settle()
+	return read()
+}
+
+const wrap = (methods, wrapper) => Object.entries(methods).map(([name, method]) => [name, wrapper(method)])
+
+/** All that a person or a test can do with the phone. Each promise resolves once the phone and the app have reacted. */
+export const phone = Object.fromEntries([...wrap(actions, thenSettled), ...wrap(peek, onceSettled)])

@@ -1,0 +1,225 @@
+import { DAY, HOUR, MINUTE } from '../../rules/time/units'
+import { NO_HOLDS } from '../../rules/enforcer/holds'
+import { freshPhone } from '../../testing/freshPhone'
+import { now, setTimer } from '../device/clock'
+import { onEnforcerChange, readPlan, wake, writePlan } from '../device/enforcer'
+import { requestLocationAccess, watchFixes } from '../device/location'
+import { readTag } from '../device/nfc'
+import { requestAuthorization } from '../device/screenTime'
+import storage from '../device/storage'
+
+import { CATALOGUE } from './catalogue'
+import { phone } from './phone'
+import { selectionOf } from './selection'
+import { state } from './state'
+
+const HOME = { lat: 48.8584, lng: 2.2945, radius: 150 }
+const AWAY = { lat: 48.87, lng: 2.2945, accuracy: 10 }
+const NOTICE = { title: 'Work', body: 'Changed' }
+
+const blockOf = (fields, names = ['Clips']) => ({
+	id: 'a',
+	selection: selectionOf(names),
+	windows: [],
+	place: null,
+	holds: NO_HOLDS,
+	notices: { left: NOTICE, returned: NOTICE, ended: NOTICE },
+	...fields,
+})
+const blocking = (names) => blockOf({ holds: { ...NO_HOLDS, manual: true } }, names)
+const daily = (start, end) => ({ name: `daily-${start}-${end}`, repeats: 'daily', start, end })
+
+const send = (fields) =>
+	writePlan(
+		JSON.stringify({
+			version: 1,
+			rev: 1,
+			ack: 0,
+			at: now(),
+			zone: 'America/New_York',
+			blocks: [],
+			accessNotice: NOTICE,
+			wakeUps: [],
+			switches: { denyAppRemoval: true, automaticClock: true },
+			...fields,
+		}),
+	)
+const callbacks = async () => (await phone.counts()).callbacks
+
+beforeEach(async () => {
+	await phone.openApp()
+	await requestAuthorization()
+})
+
+describe('Screen Time', () => {
+	test('50 app tokens are shielded, and 51 silently are not', async () => {
+		const names = CATALOGUE.map((item) => item.name)
+		await send({ blocks: [blocking(names.slice(0, 50))] })
+		expect(await phone.shielded()).toHaveLength(50)
+		expect(await send({ blocks: [blocking(names.slice(0, 51))] })).toEqual({ written: true, problems: [] })
+		expect(await phone.shielded()).toEqual([])
+	})
+
+	test('a category shields its apps', async () => {
+		await send({ blocks: [blocking(['Social'])] })
+		expect(await phone.shielded()).toEqual(['Chatter', 'Pictures'])
+	})
+
+	test('a revocation is noticed after a new grant, and its tokens stay void', async () => {
+		const block = blocking(['Clips'])
+		await send({ blocks: [block], wakeUps: [daily(0, HOUR)] })
+		await phone.quitApp()
+		await phone.setPermission('screenTime', 'denied')
+		await phone.setPermission('screenTime', 'granted')
+		expect((await phone.dump()).activities).toEqual([])
+		await phone.openApp()
+		expect((await wake()).journal).toMatchObject([{ type: 'accessLost' }])
+		expect((await send({ blocks: [block] })).written).toBe(false)
+		await send({ blocks: [block], ack: 1 })
+		expect(await phone.shielded()).toEqual([])
+	})
+
+	test('access is unknown at launch until iOS has said, unless the canary vouches for it', async () => {
+		await phone.setFault('accessDelay', 2)
+		await phone.quitApp()
+		await phone.openApp()
+		expect((await wake()).access).toBe('unknown')
+		await phone.advance(2)
+		await send({})
+		await phone.quitApp()
+		await phone.openApp()
+		expect((await wake()).access).toBe('granted')
+	})
+
+	test('an unreadable plan changes nothing', async () => {
+		await send({ blocks: [blockOf({ holds: { ...NO_HOLDS, windowEnd: now() + MINUTE } })] })
+		await phone.setFault('planReads', true)
+		await phone.advance(HOUR)
+		await wake()
+		await expect(readPlan()).rejects.toThrow('cannot be read')
+		expect(await phone.shielded()).toEqual(['Clips'])
+	})
+})
+
+describe('activities', () => {
+	test.each([
+		['a 21st', Array.from({ length: 21 }, (_, index) => daily(index, HOUR)), 20],
+		['one under 15 minutes', [daily(0, 15 * MINUTE), daily(0, 15 * MINUTE - 1)], 1],
+	])('%s is refused and reported', async (_, wakeUps, registered) => {
+		expect((await send({ wakeUps })).problems).toMatchObject([{ code: 'wakeUps' }])
+		expect((await phone.dump()).activities).toHaveLength(registered)
+	})
+
+	test('an interval that is slept through never calls back', async () => {
+		await send({ wakeUps: [daily(10 * HOUR, 11 * HOUR)] })
+		await phone.advance(3 * HOUR)
+		expect(await callbacks()).toBe(0)
+		await phone.advance(DAY - 2 * HOUR)
+		await phone.advance(MINUTE)
+		expect(await callbacks()).toBe(1)
+		await phone.advance(DAY)
+		expect(await callbacks()).toBe(2)
+	})
+
+	test('an hourly interval runs again in a repeated hour', async () => {
+		await phone.setTime('2027-11-07T01:10:00-04:00')
+		await send({ wakeUps: [{ name: 'hourly', repeats: 'hourly', start: 0, end: HOUR - 1 }] })
+		await phone.setTime('2027-11-07T01:10:00-05:00')
+		expect(await callbacks()).toBe(1)
+	})
+
+	test.each([
+		['lost', 0, 0],
+		['late', 0, 1],
+		['doubled', 2, 2],
+	])('a callback can be %s', async (fault, atOnce, later) => {
+		await send({ wakeUps: [daily(10 * HOUR, 11 * HOUR)] })
+		await phone.setFault('callbacks', fault)
+		await phone.advance(HOUR)
+		expect(await callbacks()).toBe(atOnce)
+		await phone.advance(MINUTE)
+		expect(await callbacks()).toBe(later)
+	})
+})
+
+describe('places', () => {
+	test.each([
+		['always', ['Clips']],
+		['whenInUse', []],
+		['approximate', []],
+	])('leaving with the app closed and %s access shields %j', async (permission, shielded) => {
+		await phone.setPermission('location', permission)
+		await requestLocationAccess()
+		await send({ blocks: [blockOf({ place: HOME })] })
+		await phone.quitApp()
+		await phone.moveTo(AWAY)
+		expect(await phone.shielded()).toEqual(shielded)
+	})
+
+	test('opening the app makes up for a lost region event', async () => {
+		await requestLocationAccess()
+		await send({ blocks: [blockOf({ place: HOME })] })
+		await phone.quitApp()
+		await phone.setFault('regionEvents', 'lost')
+		await phone.moveTo(AWAY)
+		expect(await phone.shielded()).toEqual([])
+		await phone.openApp()
+		expect(await phone.shielded()).toEqual(['Clips'])
+	})
+
+	test('a 21st region is refused and reported', async () => {
+		const blocks = Array.from({ length: 21 }, (_, index) => blockOf({ id: `${index}`, place: HOME }))
+		expect((await send({ blocks })).problems).toMatchObject([{ code: 'regions' }])
+	})
+})
+
+describe('the app process', () => {
+	test('once killed it hears nothing and changes nothing', async () => {
+		const heard = jest.fn()
+		await requestLocationAccess()
+		await phone.setFault('storageDelay', 5)
+		storage.setItem('slow', 'x').finally(heard)
+		readTag('Hold').finally(heard)
+		setTimer(1, heard)
+		onEnforcerChange(() => state.live.app ?? heard())
+		watchFixes(heard, heard)
+		await phone.quitApp()
+		storage.setItem('late', 'x').finally(heard)
+		await phone.advance(MINUTE)
+		await phone.openApp()
+		expect(heard).not.toHaveBeenCalled()
+		expect((await phone.dump()).asyncStorage).toEqual({})
+		expect(await phone.running()).toMatchObject({ watches: 0, reader: false, timers: 0 })
+	})
+
+	test.each([
+		['before', { a: '1' }],
+		['after', { a: '1', b: '2' }],
+	])('it can be killed just %s a write', async (when, stored) => {
+		await phone.killAtWrite(2, when)
+		storage.setMany({ a: '1', b: '2', c: '3' })
+		expect(await phone.isAppOpen()).toBe(false)
+		expect((await phone.dump()).asyncStorage).toEqual(stored)
+	})
+
+	test('one tap answers one read', async () => {
+		const ids = []
+		const read = async () => ids.push(await readTag('Hold'))
+		read().then(read)
+		await phone.tapTag('04A1')
+		expect(ids).toEqual(['04A1'])
+		expect((await phone.running()).reader).toBe(true)
+	})
+})
+
+test('a dump restores onto a phone in another zone', async () => {
+	await send({ blocks: [blocking(['News'])] })
+	const dump = await phone.dump()
+	freshPhone({ zone: 'Asia/Tokyo' })
+	await phone.restore(dump)
+	await phone.openApp()
+	const report = await wake()
+	expect(await phone.shielded()).toEqual(['News'])
+	expect(report.journal).toMatchObject([{ type: 'clock', zone: 'Asia/Tokyo' }])
+	expect(Object.keys(report.zones)).toEqual(['Asia/Tokyo', 'America/New_York'])
+})

@@ -1,0 +1,82 @@
+/** What the phone stores. This is the dump, so it is plain JSON. */
+export const emptyDisk = () => ({
+	asyncStorage: {},
+	keychain: {},
+	appGroup: { plan: null, memory: null, canaryWritten: false },
+	tempFiles: {},
+	photos: [],
+	/** What each permission reads now, and what its prompt will be answered with. */
+	permissions: {
+		screenTime: 'notAsked',
+		camera: 'notAsked',
+		location: 'notAsked',
+		notifications: 'notAsked',
+		photos: 'notAsked',
+	},
+	answers: {
+		screenTime: 'granted',
+		camera: 'granted',
+		location: 'always',
+		notifications: 'granted',
+		photos: 'granted',
+	},
+	screenTime: { grant: 1, canary: false, tokens: [], switches: { denyAppRemoval: false, automaticClock: false } },
+	activities: [],
+	intervalsAtLastUse: '',
+	regions: [],
+	notifications: [],
+	settings: { scheme: null, uses24Hour: false },
+})
+
+export const DEFAULT_POSITION = Object.freeze({ lat: 48.8584, lng: 2.2945, accuracy: 10 })
+
+/** What outlasts a reload without being stored on the phone, and so is no part of a dump. */
+export const emptyWorld = () => ({ stoppedAt: null, position: DEFAULT_POSITION, sharedFiles: [], printedCodes: [] })
+
+const emptyLive = (device, zone) => ({
+	device,
+	zone,
+	/** The running app process, or null. */
+	app: null,
+	onLaunch: null,
+	killAt: null,
+	usesWebcam: false,
+	faults: {},
+	problems: {},
+	timers: new Set(),
+	haptics: [],
+	counts: { bytesRead: 0, bytesWritten: 0, writes: 0, fixes: 0, callbacks: 0, wakeUps: 0, settingsOpened: 0 },
+})
+
+export const state = {}
+
+export const resetState = ({ device = 'phone', zone = Intl.DateTimeFormat().resolvedOptions().timeZone } = {}) =>
+	Object.assign(state, { disk: emptyDisk(), world: emptyWorld(), live: emptyLive(device, zone) })
+
+resetState()
+
+const observers = new Set()
+let version = 0
+
+export const stateVersion = () => version
+
+export const observe = (observer) => {
+	observers.add(observer)
+	return () => observers.delete(observer)
+}
+
+export const changed = () => {
+	version += 1
+	observers.forEach((observer) => observer())
+}
+
+const LOG_LENGTH = 500
+
+/** Logs are bounded so that a very long test run does not grow them without end. */
+export const log = (list, entry) => {
+	if (list.push(entry) > LOG_LENGTH) {
+		list.shift()
+	}
+}
+
+export const failure = (message, code) => Object.assign(new Error(message), { code })

@@ -1,0 +1,8 @@
+import { useSystemScheme } from './device/appearance'
+import { usePhone } from './usePhone'
+
+/** The theme of iOS's own sheets and controls: the app's if it has passed one, else the system's. */
+export const useSheetScheme = () => {
+	const system = useSystemScheme()
+	return usePhone(({ live }) => live.app?.scheme) ?? system
+}
