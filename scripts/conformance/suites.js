@@ -1,0 +1,83 @@
+import { zoneTable } from '../../preview/phone/zoneTable'
+import { NO_HOLDS, release } from '../../rules/enforcer/holds'
+import { step } from '../../rules/enforcer/step'
+import { windowsBetween } from '../../rules/enforcer/windows'
+import { newLiveState } from '../../rules/liveState'
+import { planOf } from '../../rules/plan'
+import { HOUR } from '../../rules/time/units'
+
+import { diceOf } from './dice'
+import { someFix, somePlace, someTown } from './places'
+import { FIRST, LAST, ZONES, someLaterTime, someSchedule, someStart, tableAround } from './times'
+
+const SEQUENCES = 400
+const STEPS = 30
+
+const someBlock = (dice, id, place) => ({
+	id,
+	name: `Café "${id}" 📵`,
+	appSelection: `{"apps":["${id}"]}`,
+	method: place ? 'LOCATION' : 'QR',
+	placeLat: place?.lat ?? null,
+	placeLng: place?.lng ?? null,
+	radiusM: place?.radius ?? null,
+	holds: { ...NO_HOLDS, manual: dice.chance(0.15) },
+})
+
+/** As the app would after a replay: it takes over the holds, then blocks or unlocks. Some entries stay unread. */
+const revise = (dice, state, memory, moment) => ({
+	...state,
+	rev: state.rev + 1,
+	ack: dice.chance(0.8) ? memory.seq : dice.whole(state.ack, memory.seq),
+	at: moment.now,
+	zone: moment.zoneName,
+	blocks: state.blocks.map((block) => {
+		const holds = memory.holds[block.id] ?? NO_HOLDS
+		return { ...block, holds: dice.pick([holds, release(holds, moment.now), { ...holds, manual: dice.chance(0.3) }]) }
+	}),
+})
+
+/** One phone's wake-ups. Plans come from the app's own `planOf`, so that Swift is also shown to decode those. */
+const sequence = (dice, odds) => {
+	let zoneName = dice.pick(ZONES)
+	let now = someStart(dice, zoneName)
+	const town = someTown(dice)
+	const blocks = dice.some(1, 4, (index) =>
+		someBlock(dice, `block${index}`, dice.chance(odds.place) ? somePlace(dice, town) : null),
+	)
+	const schedules = blocks.flatMap(({ id }) => dice.some(0, odds.schedules, () => someSchedule(dice, id)))
+	let state = { ...newLiveState({ now, zoneName }), blocks, schedules }
+	let plan = null
+	let memory = null
+
+	return Array.from({ length: STEPS }, () => {
+		const isNewPlan = plan === null || dice.chance(0.12)
+		if (isNewPlan) {
+			state = memory ? revise(dice, state, memory, { now, zoneName }) : state
+			plan = planOf(dice.chance(0.03) ? { ...state, blocks: [] } : state, tableAround(zoneName, now))
+		}
+		const edges = plan.blocks
+			.flatMap(({ windows }) => windowsBetween(windows, tableAround(zoneName, now), now, now + 6 * HOUR))
+			.flatMap(({ start, end }) => [start, end])
+		now = dice.chance(odds.jump) ? someLaterTime(dice, now, edges) : now + dice.whole(0, 40)
+		zoneName = dice.chance(odds.travel) ? dice.pick(ZONES) : zoneName
+
+		const places = plan.blocks.map(({ place }) => place).filter(Boolean)
+		const fix = places.length > 0 && dice.chance(odds.fix) ? someFix(dice, dice.pick(places), now) : null
+		const moment = { now, zoneName, fix, accessLost: dice.chance(odds.loss) }
+		const forgets = dice.chance(0.01)
+		const expected = step(plan, forgets ? null : memory, { ...moment, zone: tableAround(zoneName, now) })
+		memory = expected.memory
+		return { ...moment, plan: isNewPlan ? JSON.stringify(plan) : null, forgets, expected }
+	})
+}
+
+export const suites = (seed) => {
+	const dice = diceOf(seed)
+	const sequences = (odds) => Array.from({ length: SEQUENCES }, () => sequence(dice, odds))
+	return {
+		places: sequences({ place: 1, schedules: 1, fix: 1, jump: 0.15, travel: 0, loss: 0 }),
+		times: sequences({ place: 0.25, schedules: 3, fix: 0.3, jump: 1, travel: 0.06, loss: 0.01 }),
+		zones: ZONES.map((name) => ({ name, from: FIRST, to: LAST, rows: zoneTable(name, FIRST, LAST) })),
+	}
+}
