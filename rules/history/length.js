@@ -4,3 +4,6 @@ import { MINUTE } from '../time/units'
 export const secondsOf = (session, now) => Math.max(0, (session.endedAt ?? now) - session.startedAt)
 
 export const minutesOf = (session, now) => Math.floor(secondsOf(session, now) / MINUTE)
+
+/** What a session adds to those that started before it and ran to `coveredUntil`: shared time counts once. */
+export const unsharedSeconds = (start, end, coveredUntil) => Math.max(0, end - Math.max(start, coveredUntil))

@@ -1,5 +1,6 @@
+import { isoDate } from '../isoTime'
 import { DAY, dayOf, MINUTE } from '../time/units'
-import { secondsOf } from './length'
+import { secondsOf, unsharedSeconds } from './length'
 
 const QUALIFYING = 30 * MINUTE
 
@@ -43,8 +44,7 @@ export const addSessions = (tally, sessions, { now, offset }) => {
 	for (const session of sessions) {
 		const start = session.startedAt
 		const end = start + secondsOf(session, now)
-		// Time that two blocks share counts once.
-		seconds += Math.max(0, end - Math.max(start, coveredUntil))
+		seconds += unsharedSeconds(start, end, coveredUntil)
 		coveredUntil = Math.max(coveredUntil, end)
 		qualifyingDays(start, end, session.startOffset, session.endOffset ?? offset).forEach((day) => good.add(day))
 		if (session.endReason === 'EMERGENCY') {
@@ -79,7 +79,7 @@ export const statsOf = (tally, today) => {
 	return {
 		current: lastDay !== null && lastDay >= today - 1 ? run : 0,
 		best,
-		lastQualifiedDay: lastDay === null ? null : new Date(lastDay * DAY * 1000).toISOString().slice(0, 10),
+		lastQualifiedDay: lastDay === null ? null : isoDate(lastDay),
 		focusSeconds: seconds,
 	}
 }

@@ -1,0 +1,63 @@
+import { now } from '../device/clock'
+import { createTempFile } from '../device/files'
+import { shareFile } from '../device/share'
+import { createLineWriter, fileNameOn, HEADER } from '../rules/export/csv'
+import { matcherOf, weeksWithin } from '../rules/export/filter'
+import { dayOf } from '../rules/time/units'
+import { offsetAt } from '../rules/time/zone'
+import { openHistory } from './history/readHistory'
+import { unattended } from './unattended'
+
+/** In characters: about 1,200 rows. Each append crosses to iOS and checks the file, so a week is too little. */
+const CHUNK = 128 * 1024
+
+const writeSessions = async (file, history, filter, { at, signal, onProgress }) => {
+	const weeks = weeksWithin(history.weeks, filter)
+	const matches = matcherOf(filter)
+	const linesOf = createLineWriter(at)
+	const written = { count: 0, incompleteWeeks: [] }
+	let weeksDone = 0
+	let chunk = HEADER
+	await history.visit(weeks, async ({ week, sessions, incomplete }) => {
+		if (signal.aborted) {
+			return false
+		}
+		if (chunk.length >= CHUNK) {
+			await file.append(chunk)
+			chunk = ''
+		}
+		const kept = sessions.filter(matches)
+		chunk += linesOf(kept)
+		written.count += kept.length
+		if (incomplete) {
+			written.incompleteWeeks.push(week)
+		}
+		weeksDone += 1
+		onProgress(weeksDone / weeks.length)
+	})
+	if (written.count > 0 && !signal.aborted) {
+		await file.append(chunk)
+	}
+	return written
+}
+
+/**
+ * Writes the filter's sessions to a temporary file and opens the share sheet, which never sees a partial file.
+ *
+ * @param {object} controls - An abort `signal`, and `onProgress(fraction)`.
+ * @returns {Promise<object>} `{ shared, count, incompleteWeeks }`. Nothing is shared if there are no sessions, the
+ * signal was aborted or the sheet was dismissed.
+ */
+export const exportCsv = (filter, controls) => async (dispatch, getState) => {
+	const at = now()
+	const history = await dispatch(openHistory())
+	const file = await createTempFile(fileNameOn(dayOf(at, offsetAt(getState().phone.zone, at))))
+	try {
+		const written = await writeSessions(file, history, filter, { ...controls, at })
+		const isWanted = written.count > 0 && !controls.signal.aborted
+		return { ...written, shared: isWanted && (await shareFile({ path: file.path, type: 'text/csv' })) }
+	} finally {
+		// Failing to tidy up must not hide how the export went. The next launch tries again.
+		await dispatch(unattended('tempFiles', file.remove))
+	}
+}
