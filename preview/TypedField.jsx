@@ -1,13 +1,13 @@
 import { TextInput, View } from 'react-native'
 
 /** Stands in for iOS's wheels under Jest: the app's own field, and a text box that sets it. */
-const TypedField = ({ label, text, parse, onChange, renderField }) => (
+const TypedField = ({ label, text, parse, onChange, onClear, renderField }) => (
 	<>
 		<View aria-hidden>{renderField?.({ onPress: () => {} })}</View>
 		<TextInput
 			aria-label={label}
 			value={text}
-			onChangeText={(typed) => parse(typed) !== null && onChange(parse(typed))}
+			onChangeText={(typed) => (parse(typed) === null ? onClear?.() : onChange(parse(typed)))}
 		/>
 	</>
 )

@@ -3,14 +3,16 @@ import { unstable_createElement as createElement } from 'react-native'
 
 import { useSheetScheme } from './useSheetScheme'
 
-/** The browser's own input. While it is being edited it keeps half-typed text, which the app never sees. */
-const TypedField = ({ type, label, text, parse, onChange, style }) => {
+/** The browser's own input. While it is being edited it keeps half-typed text, of which only `onClear` tells. */
+const TypedField = ({ type, label, text, parse, onChange, onClear, style }) => {
 	const [draft, setDraft] = useState(null)
 	const colorScheme = useSheetScheme()
 	const edit = ({ target: { value } }) => {
 		const parsed = parse(value)
 		setDraft(parsed === null ? value : null)
-		if (parsed !== null) {
+		if (parsed === null) {
+			onClear?.()
+		} else {
 			onChange(parsed)
 		}
 	}

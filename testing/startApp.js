@@ -47,19 +47,29 @@ export const startApp = async (Root = App) => {
 /** The queries of one row on Home. */
 export const blockRow = (name) => within(screen.getByTestId(`block:${name}`))
 
+/** `fireEvent` waits for a handler's promise, which may be waiting for a tag or the picker. This waits only for rest. */
+const fire = async (event) => {
+	const errors = []
+	await act(async () => {
+		event().catch((error) => errors.push(error))
+		await settlePhone()
+	})
+	await settle()
+	if (errors.length > 0) {
+		throw errors[0]
+	}
+}
+
 const PRESSABLE = /^(button|link|tab|radio|checkbox)$/
 
 /** Presses the button, link, tab, radio or check box with this accessible name, on the screen or within a part of it. */
 export const press = async (name, scope = screen) => {
 	const find = () => scope.getByRole(PRESSABLE, { name })
-	await fireEvent.press(scope.queryByRole(PRESSABLE, { name }) ?? (await waitFor(find)))
-	await settle()
+	const element = scope.queryByRole(PRESSABLE, { name }) ?? (await waitFor(find))
+	await fire(() => fireEvent.press(element))
 }
 
-const change = async (label, event, value) => {
-	await fireEvent(screen.getByLabelText(label), event, value)
-	await settle()
-}
+const change = (label, event, value) => fire(() => fireEvent(screen.getByLabelText(label), event, value))
 
 /** Fills a text box. A time field takes `22:00` and a date field `2027-03-08`. */
 export const type = (label, text) => change(label, 'changeText', text)

@@ -1,3 +1,4 @@
-import { requestPermission } from '../phone/permissions'
+import { prompt } from '../phone/permissions'
+import { call } from '../phone/process'
 
-export const requestCamera = () => requestPermission('camera')
+export const requestCamera = () => call(() => prompt('camera'))

@@ -1,7 +1,7 @@
 import { post } from '../phone/notifications'
-import { requestPermission } from '../phone/permissions'
+import { prompt } from '../phone/permissions'
 import { call } from '../phone/process'
 
-export const requestNotifications = () => requestPermission('notifications')
+export const requestNotifications = () => call(() => prompt('notifications') === 'granted')
 
 export const notify = (notice) => call(() => post(notice, 'app'))

@@ -19,10 +19,7 @@ const Panel = () => {
 		<aside className="panel" aria-label="Simulation">
 			<header>
 				<h1>A simulated phone</h1>
-				<p>
-					The real app runs on it. This is a simulation: it blocks nothing on your computer. Make a block, then hold up
-					its key from here.
-				</p>
+				<p>The app is real; the phone is a simulation, so it blocks nothing on your computer. Its keys are below.</p>
 			</header>
 			<div className="columns">
 				<div>

@@ -5,7 +5,7 @@ import { prompt } from './permissions'
 import { call } from './process'
 import { failure, state } from './state'
 
-const FOLDER = '/tmp/'
+let made = 0
 
 const requireSpace = () => {
 	if (state.live.faults.diskFull) {
@@ -24,7 +24,8 @@ const piecesOf = (path) => {
 export const createTempFile = (name) =>
 	call(() => {
 		requireSpace()
-		const path = FOLDER + name
+		made += 1
+		const path = `/outgoing/${made}/${name.replaceAll('/', '-')}`
 		const add = (piece) =>
 			call(() => {
 				requireSpace()
@@ -49,7 +50,7 @@ export const clearTempFiles = () =>
 
 const copyOf = (path, type) => {
 	const pieces = piecesOf(path).map(({ text, base64 }) => (base64 ? toByteArray(base64) : utf8ToBytes(text ?? '')))
-	return { name: path.slice(FOLDER.length), type, base64: fromByteArray(concatBytes(...pieces)) }
+	return { name: path.split('/').at(-1), type, base64: fromByteArray(concatBytes(...pieces)) }
 }
 
 export const shareFile = ({ path, type }) =>

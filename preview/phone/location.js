@@ -52,7 +52,7 @@ const feed = (watch, reading) => {
 		return
 	}
 	if (!canLocate()) {
-		watch.onError?.(failure('Location access is off.'))
+		watch.onError?.(failure('Location access is off. Turn it on in Settings.', 'denied'))
 	} else if (hasSignal()) {
 		watch.onFix(takeFix(reading))
 	}

@@ -1,4 +1,3 @@
-import { call } from './process'
 import { state } from './state'
 
 const YES_OR_NO = ['granted', 'denied']
@@ -19,5 +18,3 @@ export const prompt = (name) => {
 	}
 	return permissions[name]
 }
-
-export const requestPermission = (name) => call(() => prompt(name))

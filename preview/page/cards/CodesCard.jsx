@@ -27,7 +27,7 @@ const CodesCard = () => {
 					</button>
 				))}
 			</fieldset>
-			<p>Each code that the app shows is printed here, newest first.</p>
+			<p>Each code that the app shows is printed here.</p>
 			<Toggle label="Use this computer’s camera" value={state.live.usesWebcam} onChange={switchWebcam} />
 		</Card>
 	)
