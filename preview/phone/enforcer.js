@@ -86,7 +86,8 @@ export const writePlan = (text) =>
 		if (plan === null) {
 			throw failure('The plan is not valid.')
 		}
-		if (!canReadMemory() || state.live.faults.planWrites || state.live.faults.diskFull) {
+		// A full disk does not stop this write: the enforcer keeps a reserve of space for it.
+		if (!canReadMemory() || state.live.faults.planWrites) {
 			throw failure('The plan could not be stored.')
 		}
 		const memory = loadMemory()
