@@ -1,5 +1,100 @@
-import Page from '../../ui/Page'
+import { useCallback } from 'react'
+import { useFocusEffect } from '@react-navigation/native'
+import { useSelector } from 'react-redux'
 
-const Settings = () => <Page kind="tab" title="Settings" />
+import { useAction } from '../../hooks/useAction'
+import { version } from '../../package.json'
+import { Route } from '../../routes'
+import { Entitlements } from '../../rules/entitlements'
+import { setPref } from '../../store/prefs'
+import Stack from '../../ui/basics/Stack'
+import Text from '../../ui/basics/Text'
+import ErrorStrip from '../../ui/ErrorStrip'
+import OptionCard from '../../ui/OptionCard'
+import Page from '../../ui/Page'
+import RadioGroup from '../../ui/RadioGroup'
+import Row from '../../ui/Row'
+import RowGroup from '../../ui/RowGroup'
+import Section from '../../ui/Section'
+import SwitchRow from '../../ui/SwitchRow'
+
+import DeleteAllRow from './DeleteAllRow'
+
+const THEME_CHOICES = [
+	{ theme: 'LIGHT', title: 'Light', icon: 'sun' },
+	{ theme: 'DARK', title: 'Dark', icon: 'moon' },
+	{ theme: 'SYSTEM', title: 'System', icon: 'circle-half-stroke', caption: 'Follows this device' },
+]
+
+const TAMPER_SWITCHES = [
+	{
+		pref: 'denyAppRemoval',
+		title: 'Prevent deleting apps',
+		caption: 'So this app cannot be removed. iOS applies it to every app on the device.',
+	},
+	{
+		pref: 'automaticClock',
+		title: 'Keep the clock automatic',
+		caption: 'So the time cannot be moved to skip a schedule or refill emergency unblocks.',
+	},
+]
+
+const Settings = ({ navigation }) => {
+	const prefs = useSelector((state) => state.live.prefs)
+	const { run, busy, error, clearError } = useAction()
+	useFocusEffect(useCallback(() => clearError, [clearError]))
+
+	return (
+		<Page kind="tab" title="Settings" footer={error && <ErrorStrip error={error} />}>
+			<Section title="Theme">
+				<RadioGroup label="Theme">
+					{THEME_CHOICES.map(({ theme, ...choice }) => (
+						<OptionCard
+							key={theme}
+							checked={prefs.theme === theme}
+							onPress={() => run(setPref('theme', theme))}
+							{...choice}
+						/>
+					))}
+				</RadioGroup>
+			</Section>
+
+			<Section title="While blocking" note="Both act only while a block is on, and cannot be turned off until it ends.">
+				<RowGroup>
+					{TAMPER_SWITCHES.map(({ pref, ...words }) => (
+						<SwitchRow key={pref} value={prefs[pref]} onChange={(on) => run(setPref(pref, on))} {...words} />
+					))}
+				</RowGroup>
+			</Section>
+
+			<Section title="Keys and data">
+				<RowGroup>
+					<Row
+						icon="key"
+						title="Re-register key"
+						caption="Give a block a new key"
+						onPress={() => navigation.navigate(Route.REPLACE_KEY)}
+					/>
+					<Row
+						icon="file-export"
+						title="Export CSV"
+						caption="Your history, for a spreadsheet"
+						onPress={() => navigation.navigate(Route.EXPORT)}
+					/>
+					<DeleteAllRow run={run} busy={busy} />
+				</RowGroup>
+			</Section>
+
+			<Stack gap="xs">
+				<Text variant="detail" tone="soft" center>{`Physical Blocker ${version}`}</Text>
+				{Entitlements.isUnlocked() && (
+					<Text variant="caption" tone="soft" center>
+						Everything is included, with no subscription.
+					</Text>
+				)}
+			</Stack>
+		</Page>
+	)
+}
 
 export default Settings
