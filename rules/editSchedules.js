@@ -1,6 +1,7 @@
 import { produce } from 'immer'
 
-import { findBlock } from './blockState'
+import { findBlock, hasApps, isBlocking } from './blockState'
+import { enterWindow, isHeld } from './enforcer/holds'
 import { windowAt, windowsBetween } from './enforcer/windows'
 import { Refusal, whileBlocking } from './Refusal'
 import { DAY_MINUTES } from './time/units'
@@ -51,6 +52,14 @@ const requireNoWeakening = (state, saved, next, { now, zone }) => {
 	}
 }
 
+/** A spent window stays spent through an edit that cuts off the instant of its release. For use on a draft. */
+const keepSpent = (state, saved, now) => {
+	const holds = saved && findBlock(state, saved.blockId).holds
+	if (holds && holds.spentAt !== null) {
+		holds.spentAt = now
+	}
+}
+
 export const requireRoomForSchedule = (state) => {
 	if (state.schedules.length >= MAX_SCHEDULES) {
 		throw new Refusal('tooManySchedules', `You can have up to ${MAX_SCHEDULES} schedules. Delete one to make room.`)
@@ -76,15 +85,34 @@ export const putSchedule = (before, form, moment) => {
 	const coversNow = (candidate) => windowAt(windowsFor(candidate, schedule.blockId), moment.zone, moment.now) !== null
 	return produce(before, (state) => {
 		state.schedules = schedules
-		// A schedule that newly covers the present starts now. Editing one that the key has spent leaves it spent.
+		keepSpent(state, saved, moment.now)
+		// A schedule that newly covers the present starts now.
 		if (coversNow(schedule) && !coversNow(saved)) {
 			findBlock(state, schedule.blockId).holds.spentAt = null
 		}
 	})
 }
 
-export const removeSchedule = (state, scheduleId, moment) => {
-	const saved = state.schedules.find(({ id }) => id === scheduleId)
-	requireNoWeakening(state, saved, undefined, moment)
-	return { ...state, schedules: state.schedules.filter((schedule) => schedule !== saved) }
+/** Whether saving this form would start a session. A form that would be refused starts none. */
+export const blocksAtOnce = (before, form, moment) => {
+	try {
+		const state = putSchedule(before, form, moment)
+		const block = findBlock(state, form.blockId)
+		const covering = windowAt(weeklyWindows(state.schedules, block.id), moment.zone, moment.now)
+		return hasApps(block) && !isBlocking(block) && isHeld(enterWindow(block.holds, covering))
+	} catch (error) {
+		if (error instanceof Refusal) {
+			return false
+		}
+		throw error
+	}
+}
+
+export const removeSchedule = (before, scheduleId, moment) => {
+	const saved = before.schedules.find(({ id }) => id === scheduleId)
+	requireNoWeakening(before, saved, undefined, moment)
+	return produce(before, (state) => {
+		state.schedules = before.schedules.filter((schedule) => schedule !== saved)
+		keepSpent(state, saved, moment.now)
+	})
 }

@@ -1,5 +1,108 @@
-import Page from '../../ui/Page'
+import { useEffect, useRef, useState } from 'react'
 
-const ScheduleEditor = () => <Page title="Schedule" />
+import { WEEKDAYS } from '../../helpers/timeText'
+import { Route } from '../../routes'
+import Button from '../../ui/basics/Button'
+import Chip from '../../ui/basics/Chip'
+import Field from '../../ui/basics/Field'
+import Stack from '../../ui/basics/Stack'
+import CheckRow from '../../ui/CheckRow'
+import ConfirmDialog from '../../ui/ConfirmDialog'
+import ErrorStrip from '../../ui/ErrorStrip'
+import Notice from '../../ui/Notice'
+import Page from '../../ui/Page'
+import RadioGroup from '../../ui/RadioGroup'
+import RowGroup from '../../ui/RowGroup'
+import Strip from '../../ui/Strip'
+import SwitchRow from '../../ui/SwitchRow'
+
+import ScheduleTimes from './ScheduleTimes'
+import { useScheduleForm } from './useScheduleForm'
+
+const ScheduleEditor = ({ navigation, route }) => {
+	const scheduleId = route.params?.scheduleId
+	const { form, blocks, startsAtOnce, busy, error, clearError, change, toggleDay, save, remove } =
+		useScheduleForm(scheduleId)
+	const [askingToDelete, setAskingToDelete] = useState(false)
+	const scroller = useRef(null)
+
+	// A long list of blocks can leave the field at fault off screen.
+	useEffect(() => {
+		if (error?.field) scroller.current.scrollToEnd()
+	}, [error])
+
+	if (blocks.length === 0) {
+		return (
+			<Page centered>
+				<Notice
+					icon="calendar-days"
+					tone="accent"
+					title="You need a block first"
+					message="A block says which apps to shut and which key opens them. A schedule says when."
+					action={{ title: 'Create a block', onPress: () => navigation.replace(Route.BLOCK_EDITOR) }}
+				/>
+			</Page>
+		)
+	}
+
+	const errorAt = (field) => (error?.field === field ? error.message : undefined)
+	const confirmDeletion = () => {
+		setAskingToDelete(false)
+		remove()
+	}
+
+	const footer = (
+		<>
+			<ErrorStrip error={error?.field ? null : error} onUnlock={clearError} />
+			{startsAtOnce && <Strip tone="warning" message="These times include now, so saving starts blocking at once." />}
+			<Button title="Save" loading={busy} onPress={save} />
+		</>
+	)
+
+	return (
+		<Page title={scheduleId ? 'Edit schedule' : 'New schedule'} footer={footer} scrollRef={scroller}>
+			<Field label="Block" error={errorAt('block')}>
+				<RadioGroup label="Block">
+					<RowGroup>
+						{blocks.map(({ id, name }) => (
+							<CheckRow
+								key={id}
+								role="radio"
+								title={name}
+								checked={form.blockId === id}
+								onPress={() => change({ blockId: id })}
+							/>
+						))}
+					</RowGroup>
+				</RadioGroup>
+			</Field>
+
+			<Field label="Days" error={errorAt('weekdays')}>
+				<Stack row wrap gap="xs" role="group" aria-label="Days">
+					{WEEKDAYS.map((label, day) => (
+						<Chip key={label} fill label={label} checked={form.weekdays.includes(day)} onPress={() => toggleDay(day)} />
+					))}
+				</Stack>
+			</Field>
+
+			<ScheduleTimes form={form} error={errorAt('times')} onChange={change} />
+
+			<RowGroup>
+				<SwitchRow title="Enabled" value={form.enabled} onChange={(enabled) => change({ enabled })} />
+			</RowGroup>
+
+			{scheduleId && <Button title="Delete schedule" variant="dangerOutline" onPress={() => setAskingToDelete(true)} />}
+			<ConfirmDialog
+				danger
+				visible={askingToDelete}
+				icon="trash-can"
+				title="Delete this schedule?"
+				message="Its block and its history stay."
+				onConfirm={confirmDeletion}
+				onCancel={() => setAskingToDelete(false)}
+			/>
+		</Page>
+	)
+}
 
 export default ScheduleEditor

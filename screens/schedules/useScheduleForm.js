@@ -1,0 +1,55 @@
+import { useState } from 'react'
+import { useNavigation } from '@react-navigation/native'
+import { useSelector } from 'react-redux'
+
+import { now } from '../../device/clock'
+import { useAction } from '../../hooks/useAction'
+import { blocksAtOnce } from '../../rules/editSchedules'
+import { deleteSchedule, saveSchedule } from '../../store/schedules'
+import { showToast } from '../../ui/toast'
+
+const NEW_SCHEDULE = { blockId: null, weekdays: [], startMin: 9 * 60, endMin: 17 * 60, enabled: true }
+
+export const useScheduleForm = (scheduleId) => {
+	const navigation = useNavigation()
+	const live = useSelector((state) => state.live)
+	const zone = useSelector((state) => state.phone.zone)
+	const { run, busy, error, clearError } = useAction()
+	const [form, setForm] = useState(
+		() =>
+			live.schedules.find(({ id }) => id === scheduleId) ?? {
+				...NEW_SCHEDULE,
+				blockId: live.blocks.length === 1 ? live.blocks[0].id : null,
+			},
+	)
+
+	const change = (fields) => {
+		setForm((old) => ({ ...old, ...fields }))
+		clearError()
+	}
+
+	const toggleDay = (day) =>
+		change({
+			weekdays: form.weekdays.includes(day) ? form.weekdays.filter((other) => other !== day) : [...form.weekdays, day],
+		})
+
+	const finish = async (thunk, news) => {
+		if (await run(thunk)) {
+			showToast(news)
+			navigation.goBack()
+		}
+	}
+
+	return {
+		form,
+		blocks: live.blocks,
+		startsAtOnce: blocksAtOnce(live, form, { now: now(), zone }),
+		busy,
+		error,
+		clearError,
+		change,
+		toggleDay,
+		save: () => finish(saveSchedule(form), 'Schedule saved'),
+		remove: () => finish(deleteSchedule(scheduleId), 'Schedule deleted'),
+	}
+}
