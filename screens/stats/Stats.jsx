@@ -1,5 +1,104 @@
-import Page from '../../ui/Page'
+import { useMemo } from 'react'
+import { StyleSheet } from 'react-native'
+import { FlashList } from '@shopify/flash-list'
+import { useSelector } from 'react-redux'
 
-const Stats = () => <Page kind="tab" title="Stats" />
+import { countText } from '../../helpers/countText'
+import { dayOf } from '../../rules/time/units'
+import { offsetAt } from '../../rules/time/zone'
+import { SPACE } from '../../theme/metrics'
+import Stack from '../../ui/basics/Stack'
+import Text from '../../ui/basics/Text'
+import EmptyState from '../../ui/EmptyState'
+import Page from '../../ui/Page'
+import Skeleton from '../../ui/Skeleton'
+import Strip from '../../ui/Strip'
+
+import Figures from './Figures'
+import { historyItems } from './historyItems'
+import SessionRow from './SessionRow'
+import { dayHeading } from './sessionText'
+import { useStats } from './useStats'
+
+// By default the list would hold on to its first row, and push the figures out of view when a newer one arrives.
+const STAY_PUT = { disabled: true }
+
+const keyOf = (item) => item.key
+const typeOf = (item) => item.type
+
+const Stats = () => {
+	const { at, stats, pieces, hasOlder, error, loadOlder, retry } = useStats()
+	const zone = useSelector((state) => state.phone.zone)
+	const uses24Hour = useSelector((state) => state.phone.uses24Hour)
+	const items = useMemo(() => historyItems(pieces ?? []), [pieces])
+
+	const renderItem = ({ item: { type, day, session, first, last } }) =>
+		type === 'day' ? (
+			<Text variant="label" tone="soft" level={2} style={styles.day}>
+				{dayHeading(day, dayOf(at, offsetAt(zone, at)))}
+			</Text>
+		) : (
+			<SessionRow session={session} first={first} last={last} at={at} uses24Hour={uses24Hour} />
+		)
+
+	// Damage to an old week comes to light only when the list reaches it.
+	const damagedWeeks = new Set([
+		...(stats?.incompleteWeeks ?? []),
+		...(pieces ?? []).filter(({ incomplete }) => incomplete).map(({ week }) => week),
+	]).size
+
+	const header = (
+		<Stack gap="lg">
+			<Figures stats={stats} />
+			{damagedWeeks > 0 && (
+				<Strip
+					tone="warning"
+					message={`Sessions from ${countText(damagedWeeks, 'week')} could not be read, so history has a gap and these figures may be too low.`}
+				/>
+			)}
+		</Stack>
+	)
+
+	const end = (
+		<Stack style={styles.end}>
+			{!error && (pieces === null || hasOlder) && <Skeleton label="Loading history" rows={hasOlder ? 1 : 3} />}
+			{pieces !== null && items.length === 0 && (
+				<EmptyState icon="chart-simple" title="No sessions yet" message="Each time a block runs, it shows up here." />
+			)}
+		</Stack>
+	)
+
+	const failure = error && (
+		<Strip
+			tone="danger"
+			message={`Your history could not be read. ${error.message}`}
+			action={{ title: 'Retry', onPress: retry }}
+		/>
+	)
+
+	return (
+		<Page kind="tab" title="Stats" scroll={false} footer={failure}>
+			<FlashList
+				testID="history"
+				tabIndex={0}
+				data={items}
+				renderItem={renderItem}
+				keyExtractor={keyOf}
+				getItemType={typeOf}
+				onEndReached={loadOlder}
+				onEndReachedThreshold={1}
+				maintainVisibleContentPosition={STAY_PUT}
+				showsVerticalScrollIndicator={false}
+				ListHeaderComponent={header}
+				ListFooterComponent={end}
+			/>
+		</Page>
+	)
+}
+
+const styles = StyleSheet.create({
+	day: { paddingTop: SPACE.xl, paddingBottom: SPACE.sm },
+	end: { paddingVertical: SPACE.xl },
+})
 
 export default Stats

@@ -1,0 +1,18 @@
+import { dayOf } from '../../rules/time/units'
+
+/**
+ * The list's items: a heading for each day on which sessions started, then its sessions, newest first. Days are worked
+ * out across pieces, since a UTC week can end in the middle of a local day.
+ */
+export const historyItems = (pieces) => {
+	const dated = pieces
+		.flatMap(({ sessions }) => sessions)
+		.map((session) => ({ session, day: dayOf(session.startedAt, session.startOffset) }))
+		.sort((a, b) => b.day - a.day || b.session.startedAt - a.session.startedAt)
+
+	return dated.flatMap(({ session, day }, index) => {
+		const first = dated[index - 1]?.day !== day
+		const row = { type: 'session', key: session.id, session, first, last: dated[index + 1]?.day !== day }
+		return first ? [{ type: 'day', key: `day:${day}`, day }, row] : [row]
+	})
+}

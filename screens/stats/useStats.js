@@ -1,0 +1,88 @@
+import { useEffect, useRef, useState } from 'react'
+import { useIsFocused } from '@react-navigation/native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { now } from '../../device/clock'
+import { openHistory, readStats } from '../../store/history/readHistory'
+
+/** Two or three screens of rows. */
+const PAGE = 30
+
+/** Reads on from `pieces` (newest first) to older ones, a week at a time, so that years cost no more than days. */
+const readOlder = async (history, pieces, backToWeek = Infinity) => {
+	const read = [...pieces]
+	let count = 0
+	for (let index = history.weeks.length - 1 - pieces.length; index >= 0; index -= 1) {
+		const week = history.weeks[index]
+		if (count >= PAGE && week < backToWeek) break
+		await history.visit([week], (piece) => {
+			read.push(piece)
+			count += piece.sessions.length
+		})
+	}
+	return read
+}
+
+const readAfresh = (backToWeek) => async (dispatch) => {
+	const at = now()
+	const [stats, history] = await Promise.all([dispatch(readStats(at)), dispatch(openHistory())])
+	return { at, stats, history, pieces: await readOlder(history, [], backToWeek) }
+}
+
+/**
+ * The figures and the newest history, read on focus and at each change of the live state while in view. `stats` is null
+ * until it is up to date. `pieces` is null until the first read, and then stays, so that the list keeps its place.
+ */
+export const useStats = () => {
+	const dispatch = useDispatch()
+	const focused = useIsFocused()
+	const live = useSelector((state) => (focused ? state.live : null))
+	const [shown, setShown] = useState(null)
+	const [error, setError] = useState(null)
+	const [attempt, setAttempt] = useState(0)
+	// How far the user has scrolled, which a refresh must reach again.
+	const oldestWeek = useRef()
+	const isExtending = useRef(false)
+
+	useEffect(() => {
+		if (!live) return
+		let isWanted = true
+		dispatch(readAfresh(oldestWeek.current)).then(
+			(read) => {
+				if (!isWanted) return
+				setShown({ ...read, live })
+				setError(null)
+			},
+			(failure) => isWanted && setError(failure),
+		)
+		return () => {
+			isWanted = false
+		}
+	}, [dispatch, live, attempt])
+
+	const hasOlder = shown !== null && shown.pieces.length < shown.history.weeks.length
+
+	const loadOlder = async () => {
+		if (!hasOlder || isExtending.current) return
+		isExtending.current = true
+		try {
+			const pieces = await readOlder(shown.history, shown.pieces)
+			oldestWeek.current = pieces.at(-1).week
+			setShown((latest) => (latest === shown ? { ...shown, pieces } : latest))
+		} catch (failure) {
+			setError(failure)
+		} finally {
+			isExtending.current = false
+		}
+	}
+
+	return {
+		at: shown?.at,
+		stats: shown && (!live || shown.live === live) ? shown.stats : null,
+		pieces: shown?.pieces ?? null,
+		hasOlder,
+		error,
+		loadOlder,
+		retry: () => setAttempt(attempt + 1),
+	}
+}
