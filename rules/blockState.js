@@ -47,3 +47,12 @@ export const secondsBlocked = (block, now, zone) => {
 	}
 	return block.today?.day === dayOf(now, offsetAt(zone, now)) ? block.today.seconds : 0
 }
+
+/** When the block will end by itself: only if a schedule's window is all that holds it. */
+export const scheduledEnd = ({ holds }) => (holds.manual || holds.away ? null : holds.windowEnd)
+
+/** Whether the user has yet to be clearly outside the place, without which a return ends no manual or window hold. */
+export const needsTrip = ({ holds }) => holds.side !== 'far'
+
+/** Whether being inside the place would leave the block on. */
+export const waitsForTrip = (block) => needsTrip(block) && (block.holds.manual || block.holds.windowEnd !== null)

@@ -10,6 +10,8 @@ import { launchChanged, proofDropped } from './slices'
 import { askEnforcer, sync, transactFrom } from './transact'
 import { unattended } from './unattended'
 
+const sweepTempFiles = () => unattended('tempFiles', clearTempFiles)
+
 const open = () => async (dispatch, getState, runtime) => {
 	const report = await dispatch(askEnforcer({}))
 	// Until the phone's first unlock, stored data looks gone.
@@ -25,7 +27,7 @@ const open = () => async (dispatch, getState, runtime) => {
 	const first = dispatch(transactFrom(state, (same) => same))
 	// With the state on screen keys can be tried, so a plan that could not be written is no reason to stay shut.
 	await first.catch((error) => (getState().live ? dispatch(unattended('sync', () => first)) : Promise.reject(error)))
-	dispatch(unattended('tempFiles', clearTempFiles))
+	dispatch(sweepTempFiles())
 	dispatch(sweepSecrets())
 }
 
@@ -68,9 +70,17 @@ const listen = () => (dispatch, getState, runtime) => {
 }
 
 /** Starts the app, or tries again whatever has failed. */
-export const launch = () => (dispatch, _getState, runtime) => {
+export const launch = () => (dispatch, getState, runtime) => {
 	if (!runtime.afterWaking) {
 		dispatch(listen())
+	}
+	const { failures } = getState()
+	// Not at every refresh: one can come while a temporary file is being shared.
+	if (failures.tempFiles) {
+		dispatch(sweepTempFiles())
+	}
+	if (failures.keychain) {
+		dispatch(sweepSecrets())
 	}
 	return dispatch(refresh())
 }

@@ -62,4 +62,4 @@ export const failuresSlice = createSlice({
 
 export const { launchChanged } = launchSlice.actions
 export const { keyProved, proofDropped } = proofSlice.actions
-export const { taskFailed, taskSucceeded } = failuresSlice.actions
+export const { taskFailed, taskSucceeded, taskSucceeded: failureDismissed } = failuresSlice.actions

@@ -1,13 +1,10 @@
-import { useSyncExternalStore } from 'react'
-import { useIsFocused } from '@react-navigation/native'
 import { useReducedMotion } from 'react-native-reanimated'
 
-import { isForeground, onForegroundChange } from '../device/lifecycle'
+import { useInView } from '../hooks/useInView'
 
 /** Whether an endless animation may run: only where it is seen, and not under Reduce Motion. */
 export const useLoopsAllowed = () => {
-	const focused = useIsFocused()
-	const foreground = useSyncExternalStore(onForegroundChange, isForeground)
+	const inView = useInView()
 	const reduced = useReducedMotion()
-	return focused && foreground && !reduced
+	return inView && !reduced
 }

@@ -1,0 +1,64 @@
+import { StyleSheet } from 'react-native'
+import { shallowEqual, useSelector } from 'react-redux'
+
+import { timeText, weekdayText } from '../../helpers/timeText'
+import { isBlocking, scheduledEnd } from '../../rules/blockState'
+import { dayOf } from '../../rules/time/units'
+import { offsetAt } from '../../rules/time/zone'
+import Icon from '../../ui/basics/Icon'
+import Stack from '../../ui/basics/Stack'
+import Text from '../../ui/basics/Text'
+import { OPEN_SETTINGS } from '../../ui/settingsAction'
+import Strip from '../../ui/Strip'
+import { METHOD_VIEWS } from '../methods/methodViews'
+
+import { useTimeBlocked } from './useTimeBlocked'
+
+const endText = (block, { live, phone }) => {
+	const end = scheduledEnd(block)
+	if (end === null) return null
+	const offset = offsetAt(phone.zone, end)
+	const day = dayOf(end, offset)
+	const isToday = day === dayOf(live.at, offsetAt(phone.zone, live.at))
+	return `Ends ${isToday ? '' : `${weekdayText(day)} `}at ${timeText(end, offset, phone.uses24Hour)}`
+}
+
+const Fact = ({ icon, text }) => (
+	<Stack row gap="sm" style={styles.fact}>
+		<Icon name={icon} size={13} tone="soft" style={styles.icon} />
+		<Text variant="caption" tabular>
+			{text}
+		</Text>
+	</Stack>
+)
+
+const TimeFact = ({ block }) => (
+	<Fact icon="stopwatch" text={`${useTimeBlocked(block)} ${isBlocking(block) ? 'so far' : 'today'}`} />
+)
+
+/** The lines of a row: its time, what ends it, and whatever its method has to add. */
+const BlockFacts = ({ block }) => {
+	const view = METHOD_VIEWS[block.method]
+	const ends = useSelector((state) => endText(block, state))
+	const status = useSelector((state) => view.statusOf?.(block, state.phone), shallowEqual)
+	return (
+		<>
+			<Stack accessible gap="xs">
+				<TimeFact block={block} />
+				{ends && <Fact icon="calendar-day" text={ends} />}
+				<Fact icon="key" text={view.keyLine} />
+				{status?.tone === 'soft' && <Fact icon={view.icon} text={status.text} />}
+			</Stack>
+			{status && status.tone !== 'soft' && (
+				<Strip tone={status.tone} message={status.text} action={status.needsSettings && OPEN_SETTINGS} />
+			)}
+		</>
+	)
+}
+
+const styles = StyleSheet.create({
+	fact: { alignItems: 'flex-start' },
+	icon: { marginTop: 3, minWidth: 16, textAlign: 'center' },
+})
+
+export default BlockFacts

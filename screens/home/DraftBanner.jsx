@@ -1,0 +1,52 @@
+import { useState } from 'react'
+import { useNavigation } from '@react-navigation/native'
+import { useSelector } from 'react-redux'
+
+import { useAction } from '../../hooks/useAction'
+import { useInView } from '../../hooks/useInView'
+import { Route } from '../../routes'
+import { discardDraft } from '../../store/codes'
+import Banner from '../../ui/Banner'
+import ConfirmDialog from '../../ui/ConfirmDialog'
+import ErrorStrip from '../../ui/ErrorStrip'
+
+/** A QR set-up that is still waiting for its printed code. */
+const DraftBanner = () => {
+	const navigation = useNavigation()
+	const draft = useSelector((state) => state.live.draft)
+	const inView = useInView()
+	const [asking, setAsking] = useState(false)
+	const { run, error } = useAction()
+	// Set-up makes its draft while it covers Home, and the banner would be read out over it.
+	if (!draft || !inView) return null
+
+	const discard = () => {
+		setAsking(false)
+		run(discardDraft(draft.id))
+	}
+
+	return (
+		<>
+			<Banner
+				tone="accent"
+				icon="qrcode"
+				title={`Finish setting up “${draft.name.trim()}”`}
+				message="Its new code works once you have scanned it."
+				action={{ title: 'Finish set-up', onPress: () => navigation.navigate(Route.KEY_SETUP, { form: draft }) }}
+				onDismiss={() => setAsking(true)}
+			/>
+			<ErrorStrip error={error} />
+			<ConfirmDialog
+				danger
+				visible={asking}
+				icon="trash"
+				title="Discard this set-up?"
+				message="If you have printed its code, that printout will never work."
+				onConfirm={discard}
+				onCancel={() => setAsking(false)}
+			/>
+		</>
+	)
+}
+
+export default DraftBanner

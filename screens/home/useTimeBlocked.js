@@ -1,0 +1,25 @@
+import { useEffect, useReducer } from 'react'
+import { useSelector } from 'react-redux'
+
+import { now, setTimer } from '../../device/clock'
+import { lengthText } from '../../helpers/timeText'
+import { useInView } from '../../hooks/useInView'
+import { isBlocking, secondsBlocked } from '../../rules/blockState'
+import { MINUTE } from '../../rules/time/units'
+
+/** A block's time so far, as text. It renders its caller again each minute, so call it from a leaf. */
+export const useTimeBlocked = (block) => {
+	const running = useInView() && isBlocking(block)
+	const zone = useSelector((state) => state.phone.zone)
+	// The store catches up when the clock is changed, and at midnight.
+	const caughtUpAt = useSelector((state) => state.live.at)
+	const [ticks, tick] = useReducer((count) => count + 1, 0)
+	const seconds = secondsBlocked(block, now(), zone)
+
+	useEffect(
+		() => (running ? setTimer(MINUTE - (seconds % MINUTE), tick) : undefined),
+		[running, seconds, ticks, caughtUpAt],
+	)
+
+	return lengthText(seconds)
+}

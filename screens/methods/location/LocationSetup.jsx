@@ -1,0 +1,60 @@
+import { placeOf } from '../../../rules/blockState'
+import { distanceBetween } from '../../../rules/enforcer/place'
+import { whileBlocking } from '../../../rules/Refusal'
+import Button from '../../../ui/basics/Button'
+import Stack from '../../../ui/basics/Stack'
+import ErrorStrip from '../../../ui/ErrorStrip'
+import Page from '../../../ui/Page'
+import Strip from '../../../ui/Strip'
+
+import AccessNotice from './AccessNotice'
+import { distanceText } from './distanceText'
+import PlaceCard from './PlaceCard'
+import RadiusField from './RadiusField'
+import SignalStrip from './SignalStrip'
+import { usePlaceChoice } from './usePlaceChoice'
+
+const movingText = (saved, fix) => {
+	const shift = fix ? `, ${distanceText(distanceBetween(fix, placeOf(saved)))} from the old one` : ''
+	return `The centre will become where you are now${shift}.`
+}
+
+const LocationSetup = ({ saved, replace, onSave, busy, error }) => {
+	const choice = usePlaceChoice(saved, replace)
+	const { gap, frozen, locating, keeps, fix, place } = choice
+	const showsPlace = keeps || !gap
+
+	const footer = (
+		<>
+			<ErrorStrip error={(!frozen || !error?.blockId ? error : null) ?? choice.error} />
+			<Button title="Save" disabled={!choice.canSave} loading={busy} onPress={() => onSave(choice.evidence)} />
+		</>
+	)
+
+	return (
+		<Page
+			title={saved ? 'Your place' : 'Set your place'}
+			subtitle="Blocking starts when you leave this circle, and lasts until you are back."
+			footer={footer}
+		>
+			{gap && <AccessNotice gap={gap} />}
+			<Stack>
+				{showsPlace && <PlaceCard place={place} fix={fix} />}
+				{frozen ? (
+					<ErrorStrip tone="accent" icon="lock" error={whileBlocking(saved, 'change its place')} />
+				) : (
+					<Button title="Use current location" icon="location-crosshairs" variant="tinted" onPress={choice.locate} />
+				)}
+				{locating && !gap && <SignalStrip signal={choice.signal} fix={fix} />}
+				{keeps && !frozen && <Strip tone="soft" message="The place stays as it is unless you change it here." />}
+				{saved && locating && (
+					<Strip message={movingText(saved, fix)} action={{ title: 'Keep the old place', onPress: choice.revert }} />
+				)}
+			</Stack>
+			{showsPlace && !frozen && <RadiusField radius={place.radius} onChange={choice.setRadius} />}
+			<Strip tone="soft" icon="route" message="Do not block the maps or ticket apps that you need to get back." />
+		</Page>
+	)
+}
+
+export default LocationSetup

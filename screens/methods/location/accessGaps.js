@@ -1,0 +1,32 @@
+/**
+ * Each value of `phone.location` under which iOS will not watch a place. `why` finishes Home's line, `title` and
+ * `advice` make the notice, and `canLocate` says whether an open screen still gets good fixes.
+ */
+export const ACCESS_GAPS = {
+	notAsked: {
+		why: 'location access has not been given',
+		title: 'Location access is needed',
+		advice: 'Allow it while using the app, then choose Change to Always Allow, so that it works from your pocket.',
+	},
+	denied: {
+		why: 'location access is off',
+		title: 'Location access is off',
+		advice: 'In Settings, tap Location and choose Always.',
+	},
+	whenInUse: {
+		why: 'location access is not set to Always',
+		title: 'Set location access to Always',
+		advice: 'With While Using, nothing happens when the app is closed. In Settings, tap Location and choose Always.',
+		canLocate: true,
+	},
+	approximate: {
+		why: 'Precise Location is off',
+		title: 'Precise Location is off',
+		advice: 'Without it, iOS cannot tell when you cross the circle. In Settings, tap Location and turn it on.',
+	},
+	servicesOff: {
+		why: 'Location Services are off',
+		title: 'Location Services are off',
+		advice: 'Go to the top of Settings, then Privacy & Security, and turn on Location Services.',
+	},
+}

@@ -1,0 +1,37 @@
+import { getGreatCircleBearing } from 'geolib'
+
+import { distanceBetween, WORST_ACCURACY_M } from '../../../rules/enforcer/place'
+
+/** The drawing runs this far from its middle, in its own units, and a grid square is half of that. */
+export const REACH = 100
+
+const MARGIN = 1.15
+const ROUND_STEPS = [1, 2, 3, 4, 6, 8, 10]
+
+/** The scale moves in steps, so that the circle visibly grows with its radius and the grid has a round size. */
+const roundUp = (metres) => {
+	const power = 10 ** Math.floor(Math.log10(metres))
+	return ROUND_STEPS.find((step) => step * power >= metres) * power
+}
+
+/**
+ * Fits a place and a fix into the drawing, to one scale, north up. Without a fix, or without the place's coordinates,
+ * the circle is in the middle.
+ *
+ * @returns {object} `circle` and `user` (or null) as `{ cx, cy, r }`, and the metres that a grid square stands for.
+ */
+export const placeLayout = (place, fix) => {
+	const distance = fix ? distanceBetween(place, fix) : 0
+	const bearing = distance > 0 ? (getGreatCircleBearing(place, fix) * Math.PI) / 180 : 0
+	// A very poor fix spills over the edge rather than shrink the place to a dot.
+	const farEdge = Math.max(place.radius, distance + Math.min(fix?.accuracy ?? 0, WORST_ACCURACY_M))
+	const middle = distance > 0 ? (farEdge - place.radius) / 2 : 0
+	const reach = roundUp((farEdge - middle) * MARGIN)
+	const scale = REACH / reach
+	const circleAt = (along, radius) => ({
+		cx: (along - middle) * Math.sin(bearing) * scale,
+		cy: (middle - along) * Math.cos(bearing) * scale,
+		r: radius * scale,
+	})
+	return { circle: circleAt(0, place.radius), user: fix ? circleAt(distance, fix.accuracy) : null, square: reach / 2 }
+}

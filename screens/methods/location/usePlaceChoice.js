@@ -1,0 +1,46 @@
+import { useState } from 'react'
+
+import { isBlocking, placeOf } from '../../../rules/blockState'
+import { RADIUS_M } from '../../../rules/methods'
+
+import { useFixes } from './useFixes'
+import { useLocationAccess } from './useLocationAccess'
+
+/**
+ * The state of Location set-up. While `keeps`, Save leaves the saved place as it is; otherwise the place is centred on
+ * the latest fix, so that what is saved is never an old position.
+ */
+export const usePlaceChoice = (saved, replace) => {
+	const savedPlace = saved && placeOf(saved)
+	const firstRadius = savedPlace?.radius ?? RADIUS_M.initial
+	const [radius, setRadius] = useState(firstRadius)
+	const [wantsHere, setWantsHere] = useState(Boolean(replace))
+	const access = useLocationAccess()
+
+	const frozen = Boolean(saved) && isBlocking(saved)
+	const locating = !frozen && (wantsHere || (Boolean(saved) && radius !== firstRadius))
+	const keeps = Boolean(saved) && !locating
+	const { signal, fix, error } = useFixes(locating && !access.gap)
+
+	return {
+		gap: access.gap,
+		error: access.error ?? error,
+		frozen,
+		locating,
+		keeps,
+		signal,
+		fix,
+		place: keeps ? savedPlace : { lat: fix?.lat, lng: fix?.lng, radius },
+		canSave: keeps || (fix !== null && signal === 'good'),
+		evidence: keeps ? undefined : { fix, radius },
+		setRadius,
+		locate: () => {
+			setWantsHere(true)
+			if (access.gap) access.ask()
+		},
+		revert: () => {
+			setWantsHere(false)
+			setRadius(firstRadius)
+		},
+	}
+}
