@@ -20,6 +20,11 @@ export const passTime = (state, block, { windows, zone, from, to }) => {
 		setHolds(state, block, leaveEndedWindow(block.holds, at), 'SCHEDULE_END', windowEnd, zone)
 	}
 
+	// After a change of clock or zone another window can overlap the running one, and then extends it.
+	const { windowEnd: heldUntil } = block.holds
+	if (heldUntil !== null && heldUntil <= to) {
+		begin(windowAt(windows, zone, heldUntil - 1), heldUntil)
+	}
 	const runningEnd = block.holds.windowEnd ?? from
 	finishBy(to)
 	if (windows.length > 0 && to > from && !isHeld(block.holds)) {
@@ -30,9 +35,8 @@ export const passTime = (state, block, { windows, zone, from, to }) => {
 			state.outbox.push(newRun(block, { serial: nextSerial(state), windows, zone, from: earliest, to: recent }))
 		}
 		for (const window of windowsBetween(windows, zone, recent, to)) {
-			// One that overlaps the window that was running, after a change of zone, takes over from it.
 			if (window.start > from) {
-				begin(window, Math.max(window.start, earliest))
+				begin(window, window.start)
 				finishBy(to)
 			}
 		}
