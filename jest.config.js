@@ -5,7 +5,7 @@ module.exports = {
 	transformIgnorePatterns: [
 		'node_modules/(?!(@?react-native[^/]*|@react-navigation|@shopify|sonner-native|immer|react-redux|@reduxjs|standard-navigation)/)',
 	],
-	setupFiles: ['react-native-gesture-handler/jestSetup'],
+	setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
 	setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
 	testMatch: ['**/*.test.js?(x)'],
 	modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/ios/Pods/'],

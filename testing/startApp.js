@@ -69,6 +69,12 @@ export const press = async (name, scope = screen) => {
 	await fire(() => fireEvent.press(element))
 }
 
+/** Flips the switch with this accessible name. */
+export const flip = async (name) => {
+	await fireEvent.press(screen.getByRole('switch', { name }))
+	await settle()
+}
+
 const change = (label, event, value) => fire(() => fireEvent(screen.getByLabelText(label), event, value))
 
 /** Fills a text box. A time field takes `22:00` and a date field `2027-03-08`. */
