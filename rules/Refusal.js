@@ -15,3 +15,5 @@ export class Refusal extends Error {
 /** The refusal of something that would weaken a blocking block; `action` finishes "Unlock it to…". */
 export const whileBlocking = (block, action) =>
 	new Refusal('blocking', `“${block.name}” is blocking. Unlock it to ${action}.`, { blockId: block.id })
+
+export const wrongKey = () => new Refusal('wrongKey', "This isn't the key for this block.")

@@ -4,7 +4,7 @@ import { hasApps, isBlocking, requireBlock } from './blockState'
 import { allowanceAt, spendOne } from './emergency'
 import { release } from './enforcer/holds'
 import { METHODS } from './methods'
-import { Refusal } from './Refusal'
+import { Refusal, wrongKey } from './Refusal'
 import { setHolds } from './sessions'
 
 export const EMERGENCY_WORD = 'UNLOCK'
@@ -26,7 +26,7 @@ export const startBlocking = produce((state, blockId, { now, zone, access }) => 
 export const requireKey = (block, scan, sha256) => {
 	const { keyText } = METHODS[block.method]
 	if (!keyText || sha256(keyText(scan)) !== block.keyHash) {
-		throw new Refusal('wrongKey', "This isn't the key for this block.")
+		throw wrongKey()
 	}
 }
 

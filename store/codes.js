@@ -2,9 +2,11 @@ import { randomHex, sha256 } from '../device/crypto'
 import { readSecret, writeSecret } from '../device/keychain'
 import { findBlock, isBlocking, requireBlock } from '../rules/blockState'
 import { codeText, mayReplaceKey, SECRET_BYTES } from '../rules/keys'
-import { whileBlocking } from '../rules/Refusal'
+import { whileBlocking, wrongKey } from '../rules/Refusal'
 import { secretName, sweepSecrets } from './secrets'
+import { proofDropped } from './slices'
 import { check, transact } from './transact'
+import { unattended } from './unattended'
 
 // A code is given as `{ text, problem }`. With an unreadable keychain `text` is null and `problem` is the phone's
 // message, and the printed code still works, because a scan is matched by its hash.
@@ -73,11 +75,22 @@ export const openDraftCode = (form) => async (dispatch, getState) => {
 	return readCode(draft)
 }
 
-export const isDraftCode = (text) => (_dispatch, getState) => sha256(text) === getState().live.draft?.keyHash
+/** Throws unless the scanned text is the draft's code. */
+export const requireDraftCode = (text) => (_dispatch, getState) => {
+	if (sha256(text) !== getState().live.draft?.keyHash) {
+		throw wrongKey()
+	}
+}
 
 export const discardDraft = (blockId) => async (dispatch) => {
 	await dispatch(transact((state) => (state.draft?.id === blockId ? { ...state, draft: null } : state)))
 	dispatch(sweepSecrets())
+}
+
+/** For leaving the set-up of a replacement key: the proof lapses, and a code that was not saved is discarded. */
+export const abandonNewKey = (blockId) => (dispatch) => {
+	dispatch(proofDropped())
+	return dispatch(unattended('sync', () => dispatch(discardDraft(blockId))))
 }
 
 /** A saved block's code, to print it again. */

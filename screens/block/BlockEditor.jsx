@@ -1,5 +1,89 @@
-import Page from '../../ui/Page'
+import { useEffect, useRef } from 'react'
+import { Keyboard } from 'react-native'
+import { useIsFocused } from '@react-navigation/native'
 
-const BlockEditor = () => <Page title="Block" />
+import { useAction } from '../../hooks/useAction'
+import { Route } from '../../routes'
+import { MAX_NAME, nameLength } from '../../rules/blockForm'
+import { hasApps, isBlocking } from '../../rules/blockState'
+import { checkBlockForm, chooseApps } from '../../store/blocks'
+import Button from '../../ui/basics/Button'
+import Input from '../../ui/basics/Input'
+import ErrorStrip from '../../ui/ErrorStrip'
+import Page from '../../ui/Page'
+import Strip from '../../ui/Strip'
+
+import AppsField from './AppsField'
+import DeleteBlock from './DeleteBlock'
+import LeaveQuestion from './LeaveQuestion'
+import MethodField from './MethodField'
+import { useBlockForm } from './useBlockForm'
+
+const BlockEditor = ({ navigation, route }) => {
+	const blockId = route.params?.blockId
+	const { block, form, hasDraft, unsaved, change } = useBlockForm(blockId)
+	const { run, error, clearError } = useAction()
+	const scroll = useRef(null)
+	const focused = useIsFocused()
+	const deleted = Boolean(blockId) && !block
+
+	useEffect(() => {
+		if (deleted && focused) navigation.popToTop()
+	}, [deleted, focused, navigation])
+
+	// Next is pinned to the bottom, so the field at fault may be out of sight.
+	useEffect(() => {
+		if (error?.field) scroll.current?.scrollTo({ y: 0 })
+	}, [error])
+
+	if (deleted) return null
+
+	const edit = (fields) => {
+		clearError()
+		change(fields)
+	}
+	const choose = () => {
+		Keyboard.dismiss()
+		run(async (dispatch) => change(await dispatch(chooseApps(form))))
+	}
+	const next = async () => {
+		Keyboard.dismiss()
+		if (await run(checkBlockForm(form))) navigation.navigate(Route.KEY_SETUP, { form })
+	}
+	const errorAt = (field) => (error?.field === field ? error.message : undefined)
+
+	const footer = (
+		<>
+			{!error?.field && <ErrorStrip error={error} onUnlock={clearError} />}
+			<Button title="Next" onPress={next} />
+		</>
+	)
+
+	return (
+		<Page title={block ? 'Edit block' : 'New block'} footer={footer} scrollRef={scroll}>
+			{block && isBlocking(block) && !error?.blockId && (
+				<Strip
+					icon="lock"
+					message="While it is blocking, its apps and unlock method are locked. You can still rename it."
+					action={{ title: 'Unlock', icon: 'lock-open', onPress: () => navigation.navigate(Route.UNLOCK, { blockId }) }}
+				/>
+			)}
+			<Input
+				label="Name"
+				placeholder="Work, Evenings, Study…"
+				value={form.name}
+				onChangeText={(name) => edit({ name })}
+				counter={{ count: nameLength(form.name), max: MAX_NAME }}
+				error={errorAt('name')}
+				autoFocus={!block && !hasDraft}
+				returnKeyType="done"
+			/>
+			<AppsField form={form} voided={Boolean(block) && !hasApps(block)} error={errorAt('apps')} onChoose={choose} />
+			<MethodField method={form.method} savedMethod={block?.method} onChange={(method) => edit({ method })} />
+			{block && <DeleteBlock block={block} />}
+			<LeaveQuestion blockId={form.id} unsaved={unsaved} hasDraft={hasDraft} />
+		</Page>
+	)
+}
 
 export default BlockEditor

@@ -1,5 +1,59 @@
-import Page from '../../ui/Page'
+import { useEffect, useState } from 'react'
+import { useDispatch, useSelector, useStore } from 'react-redux'
 
-const KeySetup = () => <Page title="Set up the key" />
+import { useAction } from '../../hooks/useAction'
+import { findBlock, isBlocking } from '../../rules/blockState'
+import { mayReplaceKey } from '../../rules/keys'
+import { saveBlock } from '../../store/blocks'
+import { abandonNewKey } from '../../store/codes'
+import { showToast } from '../../ui/toast'
+import { METHOD_VIEWS } from '../methods/methodViews'
+
+import KeyLocked from './KeyLocked'
+
+/** A new code that was under way when the app closed may be printed by now, so its set-up goes on. */
+const hasNewKeyWaiting = ({ draft }, block) =>
+	draft?.id === block.id && draft.method === block.method && !isBlocking(block)
+
+const KeySetup = ({ navigation, route }) => {
+	const { form } = route.params
+	const dispatch = useDispatch()
+	const store = useStore()
+	const block = useSelector((state) => findBlock(state.live, form.id))
+	const mayReplace = useSelector((state) => mayReplaceKey(findBlock(state.live, form.id), state.proof))
+	const { run, busy, error } = useAction()
+	// Fixed on opening, or saving would swap the page just before it closes.
+	const [hasKey] = useState(block?.method === form.method)
+	const [replace, setReplace] = useState(
+		() => hasKey && (route.params.replace || hasNewKeyWaiting(store.getState().live, block)),
+	)
+
+	// Any other draft belongs to the editor, which asks before it is discarded.
+	useEffect(() => {
+		if (replace) return navigation.addListener('beforeRemove', () => dispatch(abandonNewKey(form.id)))
+	}, [replace, navigation, dispatch, form.id])
+
+	const save = (evidence) =>
+		run(async () => {
+			await dispatch(saveBlock(form, evidence))
+			navigation.popToTop()
+			if (replace) showToast('The new key is in use')
+		})
+
+	if ((replace || !hasKey) && !mayReplace && !busy) return <KeyLocked block={block} replace={replace} />
+
+	const Setup = METHOD_VIEWS[form.method].getSetup()
+	return (
+		<Setup
+			form={form}
+			saved={hasKey ? block : undefined}
+			replace={replace}
+			onReplace={() => setReplace(true)}
+			onSave={save}
+			busy={busy}
+			error={error}
+		/>
+	)
+}
 
 export default KeySetup

@@ -1,5 +1,53 @@
-import Page from '../../ui/Page'
+import { useDispatch, useSelector } from 'react-redux'
 
-const Unlock = () => <Page title="Unlock" />
+import { Route } from '../../routes'
+import { findBlock } from '../../rules/blockState'
+import { proveKey, unlock } from '../../store/blocks'
+import TextLink from '../../ui/basics/TextLink'
+import Strip from '../../ui/Strip'
+import { useAllowance } from '../emergency/useAllowance'
+import { METHOD_VIEWS } from '../methods/methodViews'
+
+import { useFinishUnlock } from './useFinishUnlock'
+
+const PURPOSES = {
+	unlock: { title: 'Unlock', scan: unlock },
+	delete: {
+		title: 'Unlock to delete',
+		scan: unlock,
+		note: { tone: 'warning', icon: 'trash', message: 'The block and its schedules are deleted as soon as it ends.' },
+	},
+	replaceKey: {
+		title: 'Old key first',
+		scan: proveKey,
+		note: { message: 'Blocking goes on. If the key is lost, use the link below.' },
+	},
+}
+
+const Unlock = ({ navigation, route }) => {
+	const { blockId, purpose = 'unlock' } = route.params
+	const dispatch = useDispatch()
+	const block = useSelector((state) => findBlock(state.live, blockId))
+	const { left } = useAllowance()
+	useFinishUnlock({ blockId, purpose })
+	if (!block) return null
+
+	const { title, scan, note } = PURPOSES[purpose]
+	const MethodUnlock = METHOD_VIEWS[block.method].getUnlock()
+	const footer = (
+		<>
+			{note && <Strip {...note} />}
+			<TextLink
+				title={`Emergency unblock (${left} left)`}
+				tone="soft"
+				icon="life-ring"
+				center
+				onPress={() => navigation.navigate(Route.EMERGENCY, { blockId, purpose })}
+			/>
+		</>
+	)
+
+	return <MethodUnlock block={block} title={title} onScan={(key) => dispatch(scan(blockId, key))} footer={footer} />
+}
 
 export default Unlock

@@ -1,0 +1,49 @@
+import { useState } from 'react'
+import { useNavigation } from '@react-navigation/native'
+
+import { useAction } from '../../hooks/useAction'
+import { Route } from '../../routes'
+import { isBlocking } from '../../rules/blockState'
+import { deleteBlock } from '../../store/blocks'
+import Button from '../../ui/basics/Button'
+import ConfirmDialog from '../../ui/ConfirmDialog'
+import ErrorStrip from '../../ui/ErrorStrip'
+import { showToast } from '../../ui/toast'
+
+const DeleteBlock = ({ block }) => {
+	const navigation = useNavigation()
+	const [asking, setAsking] = useState(false)
+	const { run, busy, error, clearError } = useAction()
+
+	const start = () =>
+		isBlocking(block) ? navigation.navigate(Route.UNLOCK, { blockId: block.id, purpose: 'delete' }) : setAsking(true)
+
+	const close = () => {
+		setAsking(false)
+		clearError()
+	}
+
+	const confirm = async () => {
+		if (await run(deleteBlock(block.id))) showToast('Block deleted')
+	}
+
+	return (
+		<>
+			<Button title="Delete block" icon="trash" variant="dangerOutline" onPress={start} />
+			<ConfirmDialog
+				visible={asking}
+				danger
+				icon="trash"
+				title={`Delete “${block.name}”?`}
+				message="Its schedules go with it. Its past sessions stay in your history."
+				busy={busy}
+				onConfirm={confirm}
+				onCancel={close}
+			>
+				<ErrorStrip error={error} purpose="delete" onUnlock={close} />
+			</ConfirmDialog>
+		</>
+	)
+}
+
+export default DeleteBlock

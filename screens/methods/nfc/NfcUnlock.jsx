@@ -1,0 +1,34 @@
+import Button from '../../../ui/basics/Button'
+import ErrorStrip from '../../../ui/ErrorStrip'
+import Page from '../../../ui/Page'
+import { useWrongKey } from '../useWrongKey'
+
+import TagStatus from './TagStatus'
+import { TAG_PROMPT, useTagReader } from './useTagReader'
+
+const NfcUnlock = ({ block, title, onScan, footer }) => {
+	const { wrong, attempt } = useWrongKey(onScan)
+	// iOS's sheet dims the page, so it repeats the refusal.
+	const reader = useTagReader(wrong.message ? `${wrong.message} ${TAG_PROMPT}` : TAG_PROMPT, attempt)
+
+	const actions = (
+		<>
+			{reader.error && <Button title="Retry" icon="rotate-right" onPress={reader.restart} />}
+			{footer}
+		</>
+	)
+
+	return (
+		<Page title={title} subtitle={block.name} footer={actions}>
+			<ErrorStrip error={reader.error ?? (wrong.message && wrong)} />
+			<TagStatus
+				title={reader.error ? 'The reader is closed' : TAG_PROMPT}
+				tone={reader.error ? 'soft' : 'accent'}
+				active={reader.open}
+				shakes={wrong.count}
+			/>
+		</Page>
+	)
+}
+
+export default NfcUnlock

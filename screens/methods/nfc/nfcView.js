@@ -1,0 +1,14 @@
+import { canReadTags } from '../../../device/hardware'
+
+import NfcSetup from './NfcSetup'
+import NfcUnlock from './NfcUnlock'
+
+export const nfcView = {
+	title: 'NFC',
+	icon: 'tag',
+	summary: 'Tap a sticker or card that you keep out of reach. Quickest, and hardest to copy.',
+	isAvailable: () => canReadTags(),
+	keyLine: 'Unlocks with your tag',
+	getSetup: () => NfcSetup,
+	getUnlock: () => NfcUnlock,
+}

@@ -1,0 +1,73 @@
+import { useRef } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { useAction } from '../../../hooks/useAction'
+import Button from '../../../ui/basics/Button'
+import Stack from '../../../ui/basics/Stack'
+import Text from '../../../ui/basics/Text'
+import ErrorStrip from '../../../ui/ErrorStrip'
+import Notice from '../../../ui/Notice'
+import { OPEN_SETTINGS } from '../../../ui/settingsAction'
+import Strip from '../../../ui/Strip'
+
+import CodeCard from './CodeCard'
+import PrintSheet from './PrintSheet'
+import { sendSheet, toPhotos, toShareSheet } from './sendSheet'
+
+/**
+ * A code with the ways to print it, or why it cannot be shown.
+ *
+ * @param {function} props.guard A thunk that rejects unless the code may be seen at this moment.
+ */
+const CodePanel = ({ name, code, error, guard, onRetry, onRenew, children }) => {
+	const sheet = useRef(null)
+	const sending = useAction()
+
+	if (error) return <ErrorStrip error={error} action={{ title: 'Retry', onPress: onRetry }} />
+	if (code && !code.text) {
+		return (
+			<Notice
+				icon="key"
+				title="Key unavailable, re-register"
+				message={`${code.problem} A copy that you have printed still works.`}
+				action={{ title: 'Make a new code', variant: 'outline', onPress: onRenew }}
+			/>
+		)
+	}
+
+	const sender = (title, icon, deliver) => (
+		<Button
+			compact
+			variant="tinted"
+			title={title}
+			icon={icon}
+			disabled={!code}
+			onPress={() => sending.run(sendSheet({ svg: sheet.current, name, guard, deliver }))}
+			style={styles.sender}
+		/>
+	)
+
+	return (
+		<Stack gap="lg">
+			<CodeCard text={code?.text} guard={guard} />
+			{code && <PrintSheet ref={sheet} name={name} text={code.text} />}
+			<Stack row wrap>
+				{sender('Save Image', 'download', toPhotos)}
+				{sender('Share', 'arrow-up-from-bracket', toShareSheet)}
+			</Stack>
+			<ErrorStrip error={sending.error} action={sending.error?.code === 'denied' ? OPEN_SETTINGS : undefined} />
+			{code?.problem && (
+				<Strip tone="warning" message={`${code.problem} Print this code now: it cannot be shown again later.`} />
+			)}
+			<Text variant="caption" tone="soft" center>
+				iCloud Photos may sync a saved picture to your other devices. Delete it once it is printed, since any copy
+				unlocks.
+			</Text>
+			{children}
+		</Stack>
+	)
+}
+
+const styles = StyleSheet.create({ sender: { flexGrow: 1, minWidth: '45%' } })
+
+export default CodePanel

@@ -1,0 +1,55 @@
+import { useEffect, useEffectEvent } from 'react'
+import { useIsFocused, useNavigation } from '@react-navigation/native'
+import { useSelector, useStore } from 'react-redux'
+
+import { haptic } from '../../device/haptics'
+import { Route } from '../../routes'
+import { formOf } from '../../rules/blockForm'
+import { findBlock, isBlocking } from '../../rules/blockState'
+import { mayReplaceKey } from '../../rules/keys'
+import { deleteBlock } from '../../store/blocks'
+import { showToast } from '../../ui/toast'
+
+const EARNED = ['KEY', 'RETURNED']
+
+/** Swaps Unlock and Emergency for key set-up, or returns to the one that sent the user here. */
+const goOnToNewKey = (navigation, block) => {
+	const routes = navigation.getState().routes.filter(({ name }) => name !== Route.UNLOCK && name !== Route.EMERGENCY)
+	if (routes.at(-1).name !== Route.KEY_SETUP) {
+		routes.push({ name: Route.KEY_SETUP, params: { form: formOf(block), replace: true } })
+	}
+	navigation.reset({ index: routes.length - 1, routes })
+}
+
+/**
+ * Once the block stops blocking, for whatever reason, finishes what the user came for and leaves. For `replaceKey`,
+ * proof of the old key is enough. Only the screen in front acts, so Unlock and Emergency can both call it.
+ */
+export const useFinishUnlock = ({ blockId, purpose }) => {
+	const navigation = useNavigation()
+	const store = useStore()
+	const focused = useIsFocused()
+	const done = useSelector(({ live, proof }) =>
+		mayReplaceKey(findBlock(live, blockId), purpose === 'replaceKey' ? proof : null),
+	)
+
+	const finish = useEffectEvent(async () => {
+		const block = findBlock(store.getState().live, blockId)
+		if (!block) return navigation.popToTop()
+		if (isBlocking(block) || EARNED.includes(block.lastEnd?.reason)) haptic('success')
+		if (purpose === 'replaceKey') return goOnToNewKey(navigation, block)
+
+		navigation.popToTop()
+		if (purpose !== 'delete') return
+		try {
+			await store.dispatch(deleteBlock(blockId))
+			showToast('Block deleted')
+		} catch (error) {
+			showToast(error.message, 'error')
+		}
+	})
+
+	useEffect(() => {
+		if (focused && done) finish()
+	}, [focused, done])
+}
