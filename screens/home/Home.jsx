@@ -1,5 +1,65 @@
-import Page from '../../ui/Page'
+import { useCallback } from 'react'
+import { useFocusEffect, useNavigation } from '@react-navigation/native'
+import { useSelector } from 'react-redux'
 
-const Home = () => <Page kind="tab" title="Home" />
+import { useAction } from '../../hooks/useAction'
+import { Route } from '../../routes'
+import { requireRoomForBlock } from '../../rules/blockForm'
+import Button from '../../ui/basics/Button'
+import Stack from '../../ui/basics/Stack'
+import EmptyState from '../../ui/EmptyState'
+import ErrorStrip from '../../ui/ErrorStrip'
+import Page from '../../ui/Page'
+import Section from '../../ui/Section'
+
+import AccessPrompt from './AccessPrompt'
+import BlockRow from './BlockRow'
+import DraftBanner from './DraftBanner'
+import Headline from './Headline'
+import TroubleBanners from './TroubleBanners'
+
+const Home = () => {
+	const navigation = useNavigation()
+	const blocks = useSelector((state) => state.live.blocks)
+	const lacksAccess = useSelector(({ phone }) => phone.access === 'denied' || phone.access === 'notAsked')
+	const { run, error, clearError } = useAction()
+	useFocusEffect(useCallback(() => clearError, [clearError]))
+
+	const create = {
+		title: 'Create',
+		icon: 'plus',
+		onPress: () =>
+			run((_dispatch, getState) => {
+				requireRoomForBlock(getState().live)
+				navigation.navigate(Route.BLOCK_EDITOR)
+			}),
+	}
+	const isEmpty = blocks.length === 0
+
+	return (
+		<Page kind="tab" title="Home" action={!isEmpty && <Button compact variant="tinted" {...create} />}>
+			<ErrorStrip error={error} />
+			<TroubleBanners />
+			{lacksAccess ? <AccessPrompt /> : <Headline blocks={blocks} />}
+			<DraftBanner />
+			<Section title="Your blocks">
+				<Stack>
+					{blocks.map((block) => (
+						<BlockRow key={block.id} block={block} />
+					))}
+					{isEmpty && (
+						<EmptyState
+							icon="lock"
+							title="No blocks yet"
+							message="Choose the apps that pull you away, and the key that opens them."
+							action={create}
+						/>
+					)}
+					{isEmpty && lacksAccess && <Button title="Block Now" icon="lock" disabled />}
+				</Stack>
+			</Section>
+		</Page>
+	)
+}
 
 export default Home

@@ -32,7 +32,7 @@ const RETRIED = {
 	memory: 'Blocks may not start or end on time',
 	sync: 'Your blocks could not be updated',
 	storage: 'Your history could not be saved',
-	keychain: 'An old code could not be removed',
+	keychain: 'Old codes could not be cleared',
 	tempFiles: 'Temporary files could not be removed',
 }
 
