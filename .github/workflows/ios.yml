@@ -25,7 +25,6 @@ jobs:
           ruby-version: '3.3'
           bundler-cache: true
       - run: npm ci
-      - run: npm run test:swift
       - run: bundle exec pod install
         working-directory: ios
       - name: Build
@@ -36,3 +35,4 @@ jobs:
         run: |
           cd "$RUNNER_TEMP/build/Build/Products/Release-iphoneos/PhysicalBlocker.app"
           ls main.jsbundle PlugIns/BlockerMonitor.appex/BlockerMonitor PlugIns/BlockerShield.appex/BlockerShield
+      - run: npm run test:swift
