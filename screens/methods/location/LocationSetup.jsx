@@ -6,6 +6,7 @@ import Stack from '../../../ui/basics/Stack'
 import ErrorStrip from '../../../ui/ErrorStrip'
 import Page from '../../../ui/Page'
 import Strip from '../../../ui/Strip'
+import SaveFooter from '../SaveFooter'
 
 import AccessNotice from './AccessNotice'
 import { distanceText } from './distanceText'
@@ -24,18 +25,14 @@ const LocationSetup = ({ saved, replace, onSave, busy, error }) => {
 	const { gap, frozen, locating, keeps, fix, place } = choice
 	const showsPlace = keeps || !gap
 
-	const footer = (
-		<>
-			<ErrorStrip error={(!frozen || !error?.blockId ? error : null) ?? choice.error} />
-			<Button title="Save" disabled={!choice.canSave} loading={busy} onPress={() => onSave(choice.evidence)} />
-		</>
-	)
+	// While it is blocking, the page itself gives that refusal.
+	const failure = (frozen && error?.blockId ? null : error) ?? choice.error
 
 	return (
 		<Page
 			title={saved ? 'Your place' : 'Set your place'}
 			subtitle="Blocking starts when you leave this circle, and lasts until you are back."
-			footer={footer}
+			footer={<SaveFooter ready={choice.canSave} busy={busy} error={failure} onSave={() => onSave(choice.evidence)} />}
 		>
 			{gap && <AccessNotice gap={gap} />}
 			<Stack>

@@ -15,8 +15,7 @@ const roundUp = (metres) => {
 }
 
 /**
- * Fits a place and a fix into the drawing, to one scale, north up. Without a fix, or without the place's coordinates,
- * the circle is in the middle.
+ * Fits a place and a fix into the drawing, to one scale, north up. Without a fix, the place needs only its radius.
  *
  * @returns {object} `circle` and `user` (or null) as `{ cx, cy, r }`, and the metres that a grid square stands for.
  */
@@ -24,8 +23,10 @@ export const placeLayout = (place, fix) => {
 	const distance = fix ? distanceBetween(place, fix) : 0
 	const bearing = distance > 0 ? (getGreatCircleBearing(place, fix) * Math.PI) / 180 : 0
 	// A very poor fix spills over the edge rather than shrink the place to a dot.
-	const farEdge = Math.max(place.radius, distance + Math.min(fix?.accuracy ?? 0, WORST_ACCURACY_M))
-	const middle = distance > 0 ? (farEdge - place.radius) / 2 : 0
+	const error = Math.min(fix?.accuracy ?? 0, WORST_ACCURACY_M)
+	const nearEdge = Math.min(-place.radius, distance - error)
+	const farEdge = Math.max(place.radius, distance + error)
+	const middle = (nearEdge + farEdge) / 2
 	const reach = roundUp((farEdge - middle) * MARGIN)
 	const scale = REACH / reach
 	const circleAt = (along, radius) => ({

@@ -1,0 +1,59 @@
+import { blockNow, blockRow, button, NOW, onboard, pickApps, press } from './steps'
+import { expect, test } from './support/fixtures'
+
+const PROMPT = 'Blocking needs Screen Time access'
+const LOST = 'Screen Time access lost'
+
+test('acceptance check 1: with access declined, Block Now is disabled and the settings prompt shows', async ({
+	page,
+	open,
+	phone,
+}) => {
+	await open({ now: NOW })
+	await phone.setPermission('screenTime', 'denied')
+	await onboard(page)
+	await expect(page.getByText(PROMPT)).toBeVisible()
+	await onboard(page)
+	await press(page, 'Back')
+	await expect(page.getByText(PROMPT)).toBeVisible()
+	await expect(button(page, 'Open Settings')).toBeVisible()
+	await expect(button(page, 'Block Now')).toBeDisabled()
+	await expect(button(page, 'Create')).toHaveCount(1)
+})
+
+test('a block runs, loses its access, and works again once its apps are chosen', async ({ page, open, phone }) => {
+	await open({ history: 0, now: NOW })
+	await blockNow(page)
+	await phone.advance(57 * 60 + 14)
+	await expect(blockRow(page, 'Work')).toContainText('57 min so far')
+
+	await phone.setPermission('screenTime', 'denied')
+	await expect(page.getByText(LOST)).toBeVisible()
+	await expect(blockRow(page, 'Work')).not.toContainText(/blocking/i)
+
+	await phone.setPermission('screenTime', 'granted')
+	await expect(button(page, 'Block Now')).toBeDisabled()
+	await press(page, 'Choose them again')
+	await pickApps(page, ['News'])
+	await press(page, 'Next')
+	await press(page, 'Save')
+	await blockNow(page)
+	await expect(page.getByText(LOST)).toBeHidden()
+	expect(await phone.shielded()).toEqual(['News'])
+})
+
+test('with no emergency unblocks left, Block Now warns first', async ({ page, open, phone }) => {
+	await open({ history: 0, now: NOW })
+	for (const left of [3, 2, 1]) {
+		await blockNow(page)
+		await press(page, 'Unlock')
+		await press(page, `Emergency unblock (${left} left)`)
+		await page.getByRole('textbox', { name: 'Type UNLOCK' }).fill('UNLOCK')
+		await press(page, 'Confirm')
+	}
+	await press(page, 'Block Now')
+	await expect(page.getByText('no emergency unblocks left until')).toBeVisible()
+	expect(await phone.shielded()).toEqual([])
+	await press(page, 'Confirm')
+	await expect(blockRow(page, 'Work')).toContainText('Blocking')
+})

@@ -1,0 +1,132 @@
+import { screen } from '@testing-library/react-native'
+
+import { blockNow, newBlockForm } from '../../store/blocks'
+import { makeCode } from '../../store/codes'
+import { freshPhone } from '../../testing/freshPhone'
+import { blockRow, phone, pickApps, press, startApp } from '../../testing/startApp'
+import { addBlock, appsOf, startOnboarded } from '../../testing/storeSteps'
+
+const PROMPT = 'Blocking needs Screen Time access'
+const LOST = 'Screen Time access lost'
+
+const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen()
+const blockNowButton = () => screen.getByRole('button', { name: 'Block Now' })
+
+/** Leaves the app closed, with one block blocking. */
+const startWork = async (more) => {
+	const app = await startOnboarded()
+	await app.dispatch(blockNow((await addBlock(app)).id))
+	const result = await more?.(app)
+	await phone.quitApp()
+	return result
+}
+
+test('acceptance check 1: with access declined, Block Now is disabled and the settings prompt shows', async () => {
+	await phone.setPermission('screenTime', 'denied')
+	await startApp()
+	await press('Continue')
+	await press('Continue')
+	await press('Back')
+	expectText(PROMPT)
+	expect(blockNowButton()).toBeDisabled()
+	await press('Open Settings')
+	expect(await phone.counts()).toMatchObject({ settingsOpened: 1 })
+
+	await phone.setPermission('screenTime', 'granted')
+	expect(screen.queryByText(PROMPT)).toBeNull()
+})
+
+test('lost access ends the block with a banner, and it works again once its apps are chosen', async () => {
+	await startWork()
+	await startApp()
+	await phone.setPermission('screenTime', 'denied')
+	expectText(LOST)
+	expectText(PROMPT)
+	expect(blockRow('Work').getByText('Idle')).toBeOnTheScreen()
+
+	await phone.setPermission('screenTime', 'granted')
+	expect(blockNowButton()).toBeDisabled()
+	await press('Choose them again', blockRow('Work'))
+	await pickApps('News')
+	await press('Next')
+	await press('Save')
+	expect(screen.queryByText(LOST)).toBeNull()
+	await press('Block Now')
+	expect(await phone.shielded()).toEqual(['News'])
+})
+
+test('data restored onto a phone with no access never reads Blocking', async () => {
+	await startWork()
+	const { asyncStorage, appGroup } = await phone.dump()
+	freshPhone()
+	await phone.restore({ asyncStorage, appGroup: { plan: appGroup.plan } })
+	await phone.setFault('accessDelay', 3)
+	await startApp()
+	expect(blockRow('Work').getByText('Checking…')).toBeOnTheScreen()
+	expect(screen.queryByText(/^Blocking|apps? blocked/)).toBeNull()
+
+	await phone.advance(3)
+	expectText(LOST)
+	expect(blockRow('Work').getByText('Idle')).toBeOnTheScreen()
+	await press('Try again')
+	expect(screen.queryByText(PROMPT)).toBeNull()
+	await press('Dismiss')
+	expect(screen.queryByText(LOST)).toBeNull()
+})
+
+test('recovery from damaged storage is reported until dismissed', async () => {
+	await startWork()
+	const dump = await phone.dump()
+	await phone.restore({ ...dump, asyncStorage: { 'persist:live': '{' } })
+	await startApp()
+	expectText('Your blocks were recovered')
+	expect(blockRow('Work').getByText('Blocking')).toBeOnTheScreen()
+	await press('Dismiss')
+	expect(screen.queryByText('Your blocks were recovered')).toBeNull()
+})
+
+test.each([
+	['storageWrites', 'Your history could not be saved'],
+	['planWrites', 'Your blocks could not be updated'],
+	['keychain', 'Old codes could not be cleared'],
+	['regions', 'A place is not being watched'],
+])('the fault %s shows until Retry succeeds', async (fault, title) => {
+	await startWork((app) => addBlock(app, { name: 'Flat', method: 'LOCATION' }))
+	await phone.setFault(fault, true)
+	await startApp()
+	await press('Retry')
+	expectText(title)
+	await phone.setFault(fault, null)
+	await press('Retry')
+	expect(screen.queryByText(title)).toBeNull()
+})
+
+describe('an unfinished QR set-up', () => {
+	const openWithDraft = async () => {
+		const { text } = await startWork((app) =>
+			app.dispatch(makeCode({ ...newBlockForm('QR'), name: 'Evening', ...appsOf(app, ['News']) })),
+		)
+		await startApp()
+		return text
+	}
+
+	test('is finished with the code that was printed', async () => {
+		const text = await openWithDraft()
+		await press('Finish set-up')
+		await press('Scan to confirm')
+		await phone.showCode(text)
+		await press('Save')
+		expect(blockRow('Evening').getByText('Idle')).toBeOnTheScreen()
+		expect(screen.queryByText(/Finish setting up/)).toBeNull()
+	})
+
+	test('is discarded only after a question', async () => {
+		await openWithDraft()
+		await press('Dismiss')
+		await press('Cancel')
+		expectText('Finish setting up “Evening”')
+		await press('Dismiss')
+		await press('Confirm')
+		expect(screen.queryByText(/Finish setting up/)).toBeNull()
+	})
+})
