@@ -70,10 +70,7 @@ export const press = async (name, scope = screen) => {
 }
 
 /** Flips the switch with this accessible name. */
-export const flip = async (name) => {
-	await fireEvent.press(screen.getByRole('switch', { name }))
-	await settle()
-}
+export const flip = (name) => fire(() => fireEvent.press(screen.getByRole('switch', { name })))
 
 const change = (label, event, value) => fire(() => fireEvent(screen.getByLabelText(label), event, value))
 
