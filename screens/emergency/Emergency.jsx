@@ -1,5 +1,82 @@
+import { useState } from 'react'
+import { useSelector } from 'react-redux'
+
+import { useAction } from '../../hooks/useAction'
+import { EMERGENCY_WORD } from '../../rules/blocking'
+import { findBlock } from '../../rules/blockState'
+import { ALLOWANCE } from '../../rules/emergency'
+import { unlockInEmergency } from '../../store/blocks'
+import Button from '../../ui/basics/Button'
+import Card from '../../ui/basics/Card'
+import IconCircle from '../../ui/basics/IconCircle'
+import Input from '../../ui/basics/Input'
+import Stack from '../../ui/basics/Stack'
+import Text from '../../ui/basics/Text'
+import ErrorStrip from '../../ui/ErrorStrip'
+import Notice from '../../ui/Notice'
 import Page from '../../ui/Page'
 
-const Emergency = () => <Page title="Emergency unblock" />
+import { useFinishUnlock } from '../unlock/useFinishUnlock'
+import { useAllowance } from './useAllowance'
+
+const Emergency = ({ route }) => {
+	const { blockId, purpose } = route.params
+	const name = useSelector(({ live }) => findBlock(live, blockId)?.name ?? '')
+	const { left, refreshDate } = useAllowance()
+	const { run, busy, error, clearError } = useAction()
+	const [typed, setTyped] = useState('')
+	useFinishUnlock({ blockId, purpose })
+
+	if (left <= 0) {
+		return (
+			<Page title="Emergency" centered>
+				<Notice
+					icon="life-ring"
+					title={`No emergency unblocks until ${refreshDate}.`}
+					message={`You have used all ${ALLOWANCE}. “${name}” still unlocks the usual way.`}
+				/>
+			</Page>
+		)
+	}
+
+	const confirm = () => run(unlockInEmergency(blockId, typed))
+	const edit = (text) => {
+		setTyped(text)
+		clearError()
+	}
+
+	const outcome = purpose === 'delete' ? 'and deletes the block' : 'without its key'
+	const footer = (
+		<>
+			<ErrorStrip error={error?.field ? null : error} />
+			<Button title="Confirm" variant="danger" loading={busy} onPress={confirm} />
+		</>
+	)
+
+	return (
+		<Page title="Emergency" subtitle={`This ends the current session of “${name}” ${outcome}.`} footer={footer}>
+			<Card row accessible gap="lg">
+				<IconCircle name="life-ring" tone="warning" size={56} />
+				<Stack fill gap="xs">
+					<Text variant="figure">{`${left} left`}</Text>
+					<Text variant="caption" tone="soft">{`Refreshes on ${refreshDate}`}</Text>
+				</Stack>
+			</Card>
+			<Input
+				label={`Type ${EMERGENCY_WORD}`}
+				hint="It uses one unblock, and today will not count toward your streak."
+				error={error?.field && error.message}
+				value={typed}
+				onChangeText={edit}
+				onSubmitEditing={confirm}
+				autoCapitalize="characters"
+				autoCorrect={false}
+				autoComplete="off"
+				spellCheck={false}
+				returnKeyType="done"
+			/>
+		</Page>
+	)
+}
 
 export default Emergency
