@@ -101,7 +101,7 @@ export const writePlan = (text) =>
 			}
 		})
 		if (isAlive(app)) {
-			enforce(null)
+			enforce(null).forEach((notice) => post(notice, 'enforcer'))
 			register()
 		}
 		return { written: true, problems: listProblems() }
