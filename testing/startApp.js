@@ -6,7 +6,7 @@ import App from '../App'
 import { peek } from '../preview/phone/peek'
 import { phone as barePhone } from '../preview/phone/phone'
 import { settle as settlePhone } from '../preview/phone/settle'
-import { stateVersion } from '../preview/phone/state'
+import { state, stateVersion } from '../preview/phone/state'
 import PhoneScreen from '../preview/PhoneScreen'
 
 /** React holds renders back until `act` ends, and they may call the phone again: so repeat until nothing happens. */
@@ -40,6 +40,8 @@ export const phone = Object.fromEntries(Object.keys(barePhone).map((name) => [na
 
 /** Opens the real app on the phone as it is now. Give a component to run it in the app's place. */
 export const startApp = async (Root = App) => {
+	// After `startStore` has set the scene, its bare store must not launch beside the app's and write over it.
+	state.live.onLaunch = null
 	await render(createElement(PhoneScreen, { App: Root }))
 	await phone.openApp()
 }
