@@ -12,6 +12,8 @@ export const button = (scope, name) => scope.getByRole('button', { name, exact: 
 
 export const press = (scope, name) => button(scope, name).click()
 
+export const openTab = (page, name) => page.getByRole('tab', { name }).click()
+
 export const blockRow = (page, name) => page.getByTestId(`block:${name}`)
 
 /** From first launch to the block editor. */
@@ -78,4 +80,15 @@ export const blockNow = async (page, name = 'Work') => {
 export const unlock = async (page, name = 'Work', key = TAG) => {
 	await press(blockRow(page, name), 'Unlock')
 	await phoneOf(page)[key.startsWith('blk:') ? 'showCode' : 'tapTag'](key)
+}
+
+/** From Home, through Unlock, to Emergency. */
+export const openEmergency = async (page, name = 'Work') => {
+	await press(blockRow(page, name), 'Unlock')
+	await page.getByRole('button', { name: 'Emergency unblock' }).click()
+}
+
+export const confirmEmergency = async (page) => {
+	await page.getByRole('textbox', { name: 'Type UNLOCK' }).fill('UNLOCK')
+	await press(page, 'Confirm')
 }
