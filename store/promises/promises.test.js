@@ -3,7 +3,7 @@ import fc from 'fast-check'
 import { report } from './testing/report'
 import { play, story } from './testing/story'
 
-const STEPS = Number(process.env.PROMISE_STEPS ?? 25_000)
+const STEPS = Number(process.env.PROMISE_STEPS ?? 40_000)
 const SEED = Number(process.env.PROMISE_SEED ?? 1)
 const A_DAY_MS = 86_400_000
 

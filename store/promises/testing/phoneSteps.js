@@ -7,8 +7,6 @@ import { sync } from '../../transact'
 import { DAY, windowsBetween } from './model/calendar'
 import { seeFix } from './model/world'
 
-// What happens to the phone, with the app open or not. Steps have the same form as those in userSteps.js.
-
 export const ZONES = ['America/New_York', 'Europe/London', 'Asia/Tokyo', 'Australia/Lord_Howe', 'Pacific/Honolulu']
 
 /** With the radii in userSteps.js, every distance is at least 5 m from a boundary, with or without its accuracy. */
@@ -28,6 +26,9 @@ const setPermission = (trial, name, value, changes) => {
 	return trial.happen(() => phone.setPermission(name, value))
 }
 
+export const setScreenTime = (trial, access) =>
+	setPermission(trial, 'screenTime', access ? 'granted' : 'denied', access ? { access } : { access, accessLost: true })
+
 const fault = (weight, name, values) => ({
 	weight,
 	inputs: { value: fc.constantFrom(null, null, ...values) },
@@ -37,6 +38,7 @@ const fault = (weight, name, values) => ({
 	},
 })
 
+/** What happens to the phone, with the app open or not. */
 export const PHONE_STEPS = {
 	wait: {
 		weight: 16,
@@ -92,12 +94,7 @@ export const PHONE_STEPS = {
 	screenTime: {
 		weight: 3,
 		inputs: { revoke: fc.constantFrom(false, false, false, false, true) },
-		run: (trial, { revoke }) => {
-			const { access } = trial.model
-			return access
-				? revoke && setPermission(trial, 'screenTime', 'denied', { access: false, accessLost: true })
-				: setPermission(trial, 'screenTime', 'granted', { access: true })
-		},
+		run: (trial, { revoke }) => (revoke || !trial.model.access) && setScreenTime(trial, !trial.model.access),
 	},
 	location: {
 		weight: 2,

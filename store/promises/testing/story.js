@@ -17,6 +17,16 @@ const mishap = fc.oneof(
 const APP_STEPS = {
 	quit: { inputs: {}, run: (trial) => trial.leave(phone.quitApp) },
 	leave: { inputs: {}, run: (trial) => trial.leave(phone.leaveApp) },
+	/** The app takes in what happened without it, but cannot store that at first. */
+	openUnsaved: {
+		inputs: {},
+		run: async (trial) => {
+			await phone.setFault('planWrites', true)
+			await trial.open()
+			await phone.setFault('planWrites', null)
+			await trial.happen(() => phone.advance(0))
+		},
+	},
 	/** The app is killed while it takes in what happened without it. */
 	openAndDie: {
 		inputs: { kill },
@@ -46,7 +56,11 @@ const scene = fc.oneof(
 	{
 		weight: 3,
 		arbitrary: fc
-			.tuple(fc.oneof(stepOf('quit'), stepOf('leave')), listOf(anyOf(PHONE_STEPS), 12), listOf(stepOf('openAndDie'), 1))
+			.tuple(
+				fc.oneof(stepOf('quit'), stepOf('leave')),
+				listOf(anyOf(PHONE_STEPS), 12),
+				listOf(fc.oneof(stepOf('openAndDie'), stepOf('openUnsaved')), 1),
+			)
 			.map((parts) => parts.flat()),
 	},
 )

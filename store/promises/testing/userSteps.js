@@ -1,24 +1,18 @@
 import fc from 'fast-check'
 
 import { peek } from '../../../preview/phone/peek'
+import { phone } from '../../../preview/phone/phone'
 import { appsOf, blockOf } from '../../../testing/storeSteps'
 import * as blocks from '../../blocks'
 import { makeCode, openSavedCode } from '../../codes'
 import { eraseAll, finishOnboarding, setPref } from '../../prefs'
-import { deleteSchedule, saveSchedule } from '../../schedules'
+import { index, onBlock, oneIn, pick } from './choices'
 import * as acts from './model/acts'
-import { offsetAt } from './model/calendar'
 import { isBlocking } from './model/world'
-
-// What a user can do in the app. Each step has a weight, its random inputs and a `run(trial, inputs)`. Inputs name a
-// block, a key or a schedule by a number, which is wrapped round whatever exists by then.
+import { setScreenTime } from './phoneSteps'
+import { SCHEDULE_STEPS } from './scheduleSteps'
 
 const MOST_BLOCKS = 4
-const MOST_SCHEDULES = 6
-
-const index = fc.nat(59)
-const pick = (list, number) => list[number % list.length]
-const oneIn = (times) => index.map((number) => number % times === times - 1)
 
 const block = {
 	method: fc.constantFrom('NFC', 'QR', 'LOCATION'),
@@ -29,10 +23,16 @@ const block = {
 
 /** Goes through key set-up, and gives the evidence for the store and the same for the model. */
 const SET_UP = {
-	NFC: (_trial, _form, { tag }) => [{ reads: [tag, tag] }, { key: tag }],
-	QR: async (trial, form) => {
+	NFC: (_trial, _form, { tag, botched, which }) =>
+		botched
+			? [{ reads: pick([[tag], [tag, '04000000000001'], ['08EC947F', '08EC947F'], ['', '']], which) }, { botched }]
+			: [{ reads: [tag, tag] }, { key: tag }],
+	QR: async (trial, form, { botched, which }) => {
 		const code = await trial.attempt(makeCode(form), (model) => acts.makeCode(model, form.id))
-		return code ? [{ scanned: code.text }, { key: code.text }] : []
+		if (!code) {
+			return []
+		}
+		return botched ? [{ scanned: pick(trial.keys, which) }, { botched }] : [{ scanned: code.text }, { key: code.text }]
 	},
 	LOCATION: ({ position }, _form, { radius }) => [
 		{ radius, fix: { ...position, at: peek.now() } },
@@ -46,6 +46,19 @@ const blockNow = (trial, { id }, { mishap }) =>
 const prove = (trial, { id }, scan) =>
 	trial.attempt(blocks.proveKey(id, scan), (model) => acts.proveKey(model, id, scan))
 
+/** What can come between filling in the editor and saving. */
+const MEANWHILE = {
+	blockStarts: (trial, old) => blockNow(trial, old, {}),
+	userLeaves: async (trial) => {
+		await trial.leave(phone.leaveApp)
+		await trial.open()
+	},
+	accessIsLost: async (trial) => {
+		await setScreenTime(trial, false)
+		await setScreenTime(trial, true)
+	},
+}
+
 const save = async (trial, old, inputs) => {
 	const { id, name, method } = { ...old, ...inputs.change }
 	const apps = inputs.newApps && trial.model.access && inputs.apps
@@ -53,10 +66,9 @@ const save = async (trial, old, inputs) => {
 	const form = { id, name, method, appSelection, appCounts, grant }
 	const [evidence, given] = inputs.newKey ? await SET_UP[method](trial, form, inputs) : []
 	trial.keys.push(...(given?.key ? [given.key] : []))
-	if (inputs.startsMeanwhile) {
-		await blockNow(trial, old, {})
-	}
-	const edit = { id, name, method, ...(apps && { apps }), ...given }
+	await MEANWHILE[inputs.meanwhile]?.(trial, old)
+	const voided = inputs.meanwhile === 'accessIsLost'
+	const edit = { id, name, method, ...(apps && { apps: voided ? null : apps }), ...given }
 	const wasBlocking = trial.model.blocks.some((other) => other.id === id && isBlocking(other))
 	const saved = await trial.attempt(blocks.saveBlock(form, evidence), (m) => acts.saveBlock(m, edit), inputs.mishap)
 	if (saved && wasBlocking && edit.key) {
@@ -64,37 +76,12 @@ const save = async (trial, old, inputs) => {
 	}
 }
 
-/** A step on one block, two times in three a blocking one. */
-const onBlock = (weight, inputs, run) => ({
-	weight,
-	inputs: { which: index, anyBlock: oneIn(3), ...inputs },
-	run: (trial, given) => {
-		const blocking = given.anyBlock ? [] : trial.model.blocks.filter(isBlocking)
-		const chosen = pick(blocking.length > 0 ? blocking : trial.model.blocks, given.which)
-		return chosen && run(trial, chosen, given)
-	},
-})
-
 const scan = (trial, { id }, text, mishap) =>
 	trial.attempt(blocks.unlock(id, text), (model) => acts.unlock(model, id, text), mishap)
 
-const putSchedule = (trial, id, next, mishap) =>
-	trial.attempt(next ? saveSchedule(next) : deleteSchedule(id), (model) => acts.putSchedule(model, id, next), mishap)
-
-const onSchedule = (weight, inputs, edit) => ({
-	weight,
-	inputs: { which: index, ...inputs },
-	run: (trial, given) => {
-		const old = pick(trial.model.schedules, given.which)
-		return old && putSchedule(trial, old.id, edit(old, given, trial.model), given.mishap)
-	},
-})
-
-const minuteOfDay = (minutes) => (minutes + 2880) % 1440
-const weekdays = fc.oneof(fc.constant([0, 1, 2, 3, 4, 5, 6]), fc.subarray([0, 1, 2, 3, 4, 5, 6]))
-const shift = fc.constantFrom(0, 0, 30, -30, 120, -120, 7, 720)
-
+/** What a user can do in the app. */
 export const USER_STEPS = {
+	...SCHEDULE_STEPS,
 	create: {
 		weight: 5,
 		inputs: block,
@@ -112,20 +99,29 @@ export const USER_STEPS = {
 	),
 	chooseApps: {
 		weight: 5,
-		inputs: { which: index, apps: block.apps },
+		inputs: { which: index, apps: block.apps, meanwhile: oneIn(20).map((lost) => lost && 'accessIsLost') },
 		run: (trial, inputs) => {
 			const old = trial.model.blocks.find(({ apps }) => !apps) ?? pick(trial.model.blocks, inputs.which)
 			return old && save(trial, old, { ...inputs, newApps: true })
 		},
 	},
-	changeMethod: onBlock(3, { ...block, unconfirmed: oneIn(5), proved: oneIn(2) }, async (trial, old, inputs) => {
+	changeMethod: onBlock(4, { ...block, unconfirmed: oneIn(5), proved: oneIn(2) }, async (trial, old, inputs) => {
 		await (inputs.proved && old.key && prove(trial, old, old.key))
 		await save(trial, old, { ...inputs, change: { method: inputs.method }, newKey: !inputs.unconfirmed })
 	}),
-	registerAgain: onBlock(4, { ...block, startsMeanwhile: oneIn(3), proved: oneIn(3) }, async (trial, old, inputs) => {
-		await (inputs.proved && old.key && prove(trial, old, old.key))
-		await save(trial, old, { ...inputs, newKey: true })
-	}),
+	registerAgain: onBlock(
+		6,
+		{
+			...block,
+			meanwhile: fc.constantFrom(null, null, 'blockStarts', 'userLeaves'),
+			botched: oneIn(4),
+			proved: oneIn(2),
+		},
+		async (trial, old, inputs) => {
+			await (inputs.proved && old.key && prove(trial, old, old.key))
+			await save(trial, old, { ...inputs, newKey: true })
+		},
+	),
 	prove: onBlock(3, { key: index, wrong: oneIn(3) }, (trial, old, { key, wrong }) =>
 		prove(trial, old, (!wrong && old.key) || pick(trial.keys, key)),
 	),
@@ -142,30 +138,6 @@ export const USER_STEPS = {
 		(trial, { id }, { typed, mishap }) =>
 			trial.attempt(blocks.unlockInEmergency(id, typed), (model) => acts.unlockInEmergency(model, id, typed), mishap),
 	),
-	addSchedule: onBlock(
-		6,
-		{ weekdays, shift, length: fc.constantFrom(0, 5, 30, 60, 120, 480, 720, 1410, 1439) },
-		(trial, { id: blockId }, inputs) => {
-			const { at, zone, schedules } = trial.model
-			const startMin = minuteOfDay((Math.floor((at + offsetAt(zone, at)) / 1800) % 48) * 30 + inputs.shift)
-			const id = `s${trial.log.length}`
-			const endMin = minuteOfDay(startMin + inputs.length)
-			const next = { id, blockId, weekdays: inputs.weekdays, startMin, endMin, enabled: true }
-			return schedules.length < MOST_SCHEDULES && putSchedule(trial, id, next, inputs.mishap)
-		},
-	),
-	moveSchedule: onSchedule(4, { start: shift, end: shift }, (old, { start, end }) => ({
-		...old,
-		startMin: minuteOfDay(old.startMin + start),
-		endMin: minuteOfDay(old.endMin + end),
-	})),
-	changeDays: onSchedule(1, { weekdays }, (old, inputs) => ({ ...old, weekdays: inputs.weekdays })),
-	toggleSchedule: onSchedule(2, {}, (old) => ({ ...old, enabled: !old.enabled })),
-	reassignSchedule: onSchedule(1, { to: index }, (old, { to }, model) => ({
-		...old,
-		blockId: pick(model.blocks, to).id,
-	})),
-	deleteSchedule: onSchedule(2, {}, () => null),
 	setSwitch: {
 		weight: 2,
 		inputs: { name: fc.constantFrom('denyAppRemoval', 'automaticClock'), value: fc.boolean() },

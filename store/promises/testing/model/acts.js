@@ -76,7 +76,7 @@ export const saveBlock = (model, edit) => {
 			changeMethod: on && newMethod,
 			changePlace: on && edit.place && !samePlace,
 			changeKey: on && edit.key && edit.key !== old.key && model.proof !== edit.id,
-			unconfirmed: newMethod && !edit.key && !edit.place,
+			unconfirmed: edit.botched || (newMethod && !edit.key && !edit.place),
 			poorPlace: edit.place && !(model.location === 'always' && isTrusted(edit.place)),
 			voidApps: !(edit.apps ?? old.apps),
 		},
