@@ -1,8 +1,10 @@
-import { useEffect, useRef, useState } from 'react'
-import { useIsFocused } from '@react-navigation/native'
+import { useEffect, useReducer, useRef, useState } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { now } from '../../device/clock'
+import { now, setTimer } from '../../device/clock'
+import { useInView } from '../../hooks/useInView'
+import { isBlocking } from '../../rules/blockState'
+import { MINUTE } from '../../rules/time/units'
 import { openHistory, readStats } from '../../store/history/readHistory'
 
 /** Two or three screens of rows. */
@@ -35,11 +37,11 @@ const readAfresh = (backToWeek) => async (dispatch) => {
  */
 export const useStats = () => {
 	const dispatch = useDispatch()
-	const focused = useIsFocused()
-	const live = useSelector((state) => (focused ? state.live : null))
+	const inView = useInView()
+	const live = useSelector((state) => (inView ? state.live : null))
 	const [shown, setShown] = useState(null)
 	const [error, setError] = useState(null)
-	const [attempt, setAttempt] = useState(0)
+	const [reads, readAgain] = useReducer((count) => count + 1, 0)
 	// How far the user has scrolled, which a refresh must reach again.
 	const oldestWeek = useRef()
 	const isExtending = useRef(false)
@@ -55,10 +57,13 @@ export const useStats = () => {
 			},
 			(failure) => isWanted && setError(failure),
 		)
+		// An open session grows, and can make today count, with no change of state.
+		const cancelTimer = live.blocks.some(isBlocking) ? setTimer(MINUTE, readAgain) : null
 		return () => {
 			isWanted = false
+			cancelTimer?.()
 		}
-	}, [dispatch, live, attempt])
+	}, [dispatch, live, reads])
 
 	const hasOlder = shown !== null && shown.pieces.length < shown.history.weeks.length
 
@@ -83,6 +88,9 @@ export const useStats = () => {
 		hasOlder,
 		error,
 		loadOlder,
-		retry: () => setAttempt(attempt + 1),
+		retry: () => {
+			setError(null)
+			readAgain()
+		},
 	}
 }

@@ -1,0 +1,46 @@
+import { blockNow, blockRow, confirmEmergency, NOW, openEmergency, press, unlock } from './steps'
+import { expect, test } from './support/fixtures'
+
+test('acceptance check 10: two days of 45 minutes make a streak of 2, and an emergency on day 3 ends it', async ({
+	page,
+	open,
+	phone,
+}) => {
+	await open({ history: 0, now: NOW })
+	for (const day of ['08', '09']) {
+		await phone.setTime(`2027-03-${day}T09:00:00-05:00`)
+		await blockNow(page)
+		await phone.advance(45 * 60)
+		await unlock(page)
+		await expect(blockRow(page, 'Work')).toContainText('Unlocked')
+	}
+	await press(page, 'Stats')
+	await expect(page.getByTestId('streak-current')).toHaveText('2')
+	await expect(page.getByTestId('focus-hours')).toHaveText('1.5')
+
+	await press(page, 'Home')
+	await phone.setTime('2027-03-10T09:00:00-05:00')
+	await blockNow(page)
+	await phone.advance(57 * 60 + 14)
+	await openEmergency(page)
+	await confirmEmergency(page)
+	await press(page, 'Stats')
+	await expect(page.getByTestId('session').filter({ hasText: 'emergency' })).toContainText('57 min')
+	await expect(page.getByTestId('streak-current')).toHaveText('2')
+
+	await phone.setTime('2027-03-11T00:00:00-05:00')
+	await expect(page.getByTestId('streak-current')).toHaveText('0')
+	await expect(page.getByTestId('streak-best')).toHaveText('2')
+})
+
+test('ten years of history open with a few rows, and older days load on scrolling', async ({ page, open }) => {
+	await open({ history: 36500, now: NOW })
+	await press(page, 'Stats')
+	await expect(page.getByTestId('streak-current')).toHaveText('3650')
+	await page.getByText('Yesterday').hover()
+	await expect(async () => {
+		await page.mouse.wheel(0, 700)
+		await expect(page.getByText('Thu, Feb 18, 2027')).toBeAttached({ timeout: 100 })
+	}).toPass({ intervals: [0], timeout: 60_000 })
+	expect(await page.getByTestId('session').count()).toBeLessThan(60)
+})
