@@ -1,5 +1,14 @@
 import { phone } from '../../preview/phone/phone'
-import { addBlock, addSchedule, seconds, sessionsOf, startOnboarded, TAG } from '../../testing/storeSteps'
+import {
+	addBlock,
+	addSchedule,
+	HOME,
+	metresFrom,
+	seconds,
+	sessionsOf,
+	startOnboarded,
+	TAG,
+} from '../../testing/storeSteps'
 import { unlock } from '../blocks'
 import { deleteSchedule, saveSchedule } from '../schedules'
 
@@ -32,4 +41,15 @@ test.each([
 	await phone.advance(3600)
 	await app.dispatch(edit(first))
 	expect(await phone.shielded()).toEqual([])
+})
+
+// Known fault: the enforcer keeps such a return's instant until its next wake-up, and takes the window for spent.
+test.failing('a return outside any window does not spend the window of a zone that is entered next', async () => {
+	const { id } = await addBlock(app, { method: 'LOCATION', apps: ['News'] })
+	await addSchedule(app, id, '22:00-06:00')
+	await phone.quitApp()
+	await phone.moveTo(metresFrom(HOME, 400))
+	await phone.moveTo(HOME)
+	await phone.setZone('Asia/Tokyo')
+	expect(await phone.shielded()).toEqual(['News'])
 })
