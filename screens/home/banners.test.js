@@ -1,10 +1,22 @@
 import { screen } from '@testing-library/react-native'
 
+import { clearTempFiles } from '../../device/files'
+import { notify } from '../../device/notifications'
 import { blockNow, newBlockForm } from '../../store/blocks'
 import { makeCode } from '../../store/codes'
 import { freshPhone } from '../../testing/freshPhone'
 import { blockRow, phone, pickApps, press, startApp } from '../../testing/startApp'
-import { addBlock, appsOf, startOnboarded } from '../../testing/storeSteps'
+import { addBlock, appsOf, HOME, metresFrom, startOnboarded } from '../../testing/storeSteps'
+
+// The simulated phone has no fault for these two.
+jest.mock('../../device/files', () => {
+	const files = jest.requireActual('../../device/files')
+	return { ...files, clearTempFiles: jest.fn(files.clearTempFiles) }
+})
+jest.mock('../../device/notifications', () => ({
+	...jest.requireActual('../../device/notifications'),
+	notify: jest.fn(),
+}))
 
 const PROMPT = 'Blocking needs Screen Time access'
 const LOST = 'Screen Time access lost'
@@ -99,6 +111,28 @@ test.each([
 	await phone.setFault(fault, null)
 	await press('Retry')
 	expect(screen.queryByText(title)).toBeNull()
+})
+
+test('Retry clears temporary files that could not be cleared at launch', async () => {
+	await startWork()
+	clearTempFiles.mockRejectedValueOnce(new Error('The folder is busy.'))
+	await startApp()
+	expectText('The folder is busy.')
+	await press('Retry')
+	expect(screen.queryByText('The folder is busy.')).toBeNull()
+})
+
+test('a notification that failed is reported until dismissed', async () => {
+	await startWork((app) => addBlock(app, { name: 'Flat', method: 'LOCATION' }))
+	await startApp()
+	await phone.moveTo(metresFrom(HOME, 400))
+	await phone.setFault('regionEvents', 'lost')
+	await phone.moveTo(HOME)
+	notify.mockRejectedValueOnce(new Error('A notification could not be shown.'))
+	await press('Unlock', blockRow('Flat'))
+	expectText('A notification could not be shown.')
+	await press('Dismiss')
+	expect(screen.queryByText('A notification could not be shown.')).toBeNull()
 })
 
 describe('an unfinished QR set-up', () => {

@@ -1,7 +1,6 @@
 import { placeOf } from '../../../rules/blockState'
 import { distanceBetween } from '../../../rules/enforcer/place'
 import { whileBlocking } from '../../../rules/Refusal'
-import Button from '../../../ui/basics/Button'
 import Stack from '../../../ui/basics/Stack'
 import ErrorStrip from '../../../ui/ErrorStrip'
 import Page from '../../../ui/Page'
@@ -27,29 +26,39 @@ const LocationSetup = ({ saved, replace, onSave, busy, error }) => {
 
 	// While it is blocking, the page itself gives that refusal.
 	const failure = (frozen && error?.blockId ? null : error) ?? choice.error
+	const locate = {
+		title: 'Use current location',
+		variant: keeps || locating || gap ? 'tinted' : 'main',
+		onPress: choice.locate,
+	}
 
 	return (
 		<Page
 			title={saved ? 'Your place' : 'Set your place'}
 			subtitle="Blocking starts when you leave this circle, and lasts until you are back."
-			footer={<SaveFooter ready={choice.canSave} busy={busy} error={failure} onSave={() => onSave(choice.evidence)} />}
+			footer={
+				<SaveFooter
+					ready={choice.canSave}
+					step={!frozen && locate}
+					busy={busy}
+					error={failure}
+					onSave={() => onSave(choice.evidence)}
+				/>
+			}
 		>
 			{gap && <AccessNotice gap={gap} />}
+			{showsPlace && <PlaceCard place={place} fix={fix} />}
+			{/* Strips come and go below the slider, so that it never moves under a finger. */}
 			<Stack>
-				{showsPlace && <PlaceCard place={place} fix={fix} />}
-				{frozen ? (
-					<ErrorStrip tone="accent" icon="lock" error={whileBlocking(saved, 'change its place')} />
-				) : (
-					<Button title="Use current location" icon="location-crosshairs" variant="tinted" onPress={choice.locate} />
-				)}
-				{locating && !gap && <SignalStrip signal={choice.signal} fix={fix} />}
+				{showsPlace && !frozen && <RadiusField radius={place.radius} onChange={choice.setRadius} />}
+				{frozen && <ErrorStrip tone="accent" icon="lock" error={whileBlocking(saved, 'change its place')} />}
 				{keeps && !frozen && <Strip tone="soft" message="The place stays as it is unless you change it here." />}
 				{saved && locating && (
 					<Strip message={movingText(saved, fix)} action={{ title: 'Keep the old place', onPress: choice.revert }} />
 				)}
+				{locating && !gap && <SignalStrip signal={choice.signal} fix={fix} />}
+				<Strip tone="soft" icon="route" message="Do not block the maps or ticket apps that you need to get back." />
 			</Stack>
-			{showsPlace && !frozen && <RadiusField radius={place.radius} onChange={choice.setRadius} />}
-			<Strip tone="soft" icon="route" message="Do not block the maps or ticket apps that you need to get back." />
 		</Page>
 	)
 }

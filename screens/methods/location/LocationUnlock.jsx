@@ -39,20 +39,18 @@ const LocationUnlock = ({ block, footer }) => {
 			<ErrorStrip error={accessError ?? error ?? (failure && { message: failure })} />
 			{waitsForTrip(block) && <Strip icon="person-walking" message={TRIP} />}
 			{canLocate && (
-				<Stack>
-					<Card gap="lg">
-						<Stack accessible gap="xs">
-							<BigFigure tone={signal === 'good' ? 'main' : 'soft'}>
-								{fix ? distanceText(distanceBetween(fix, place)) : '–'}
-							</BigFigure>
-							<Text variant="caption" tone="soft" center>
-								{`from the centre. Your place reaches ${distanceText(place.radius)} from it.`}
-							</Text>
-						</Stack>
-						<PlaceDrawing place={place} fix={fix} style={styles.drawing} />
-					</Card>
+				<Card>
+					<Stack accessible gap="xs">
+						<BigFigure tone={signal === 'good' ? 'main' : 'soft'}>
+							{fix ? distanceText(distanceBetween(fix, place)) : '–'}
+						</BigFigure>
+						<Text variant="caption" tone="soft" center>
+							{`from the centre of your ${distanceText(place.radius)} circle`}
+						</Text>
+					</Stack>
 					<SignalStrip signal={signal} fix={fix} />
-				</Stack>
+					<PlaceDrawing place={place} fix={fix} style={styles.drawing} />
+				</Card>
 			)}
 			{gap && <AccessNotice gap={gap} />}
 		</Page>

@@ -4,26 +4,31 @@ import Card from '../../../ui/basics/Card'
 import Stack from '../../../ui/basics/Stack'
 import Text from '../../../ui/basics/Text'
 
+import { accuracyText } from './distanceText'
 import PlaceDrawing from './PlaceDrawing'
 
 /** Five decimals are about a metre. */
 const degreesText = (degrees) => degrees?.toFixed(5) ?? 'Not set'
+
+const Figure = ({ label, value }) => (
+	<Stack accessible gap="xs">
+		<Text variant="small" tone="soft">
+			{label}
+		</Text>
+		<Text variant="label" tabular numberOfLines={1} adjustsFontSizeToFit>
+			{value}
+		</Text>
+	</Stack>
+)
 
 /** The preview of a place, which may have only its radius so far. */
 const PlaceCard = ({ place, fix }) => (
 	<Card row gap="lg">
 		<PlaceDrawing place={place} fix={fix} style={styles.drawing} />
 		<Stack style={styles.figures}>
-			{Object.entries({ Latitude: place.lat, Longitude: place.lng }).map(([label, degrees]) => (
-				<Stack key={label} accessible gap="xs">
-					<Text variant="small" tone="soft">
-						{label}
-					</Text>
-					<Text variant="label" tabular numberOfLines={1} adjustsFontSizeToFit>
-						{degreesText(degrees)}
-					</Text>
-				</Stack>
-			))}
+			<Figure label="Latitude" value={degreesText(place.lat)} />
+			<Figure label="Longitude" value={degreesText(place.lng)} />
+			{fix && <Figure label="Accuracy" value={accuracyText(fix)} />}
 		</Stack>
 	</Card>
 )

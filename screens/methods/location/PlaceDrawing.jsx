@@ -10,8 +10,12 @@ import { placeLayout, REACH } from './placeLayout'
 
 // The grid runs past the view box, to fill a frame that is wider than it is high.
 const WIDE = 4 * REACH
-const LINES = Array.from({ length: 17 }, (_, index) => (index * REACH) / 2 - WIDE)
-const GRID = LINES.map((at) => `M${at} ${-WIDE}V${WIDE}M${-WIDE} ${at}H${WIDE}`).join('')
+
+const gridPath = ({ cx, cy }, size) => {
+	const count = Math.ceil(WIDE / size)
+	const offsets = Array.from({ length: 2 * count + 1 }, (_, index) => (index - count) * size)
+	return offsets.map((offset) => `M${cx + offset} ${-WIDE}V${WIDE}M${-WIDE} ${cy + offset}H${WIDE}`).join('')
+}
 
 /** The place's circle to scale, with the user as a dot inside the ring of their accuracy. */
 const PlaceDrawing = ({ place, fix, style }) => {
@@ -26,7 +30,7 @@ const PlaceDrawing = ({ place, fix, style }) => {
 			style={[styles.frame, { backgroundColor: colors.page }, style]}
 		>
 			<Svg width="100%" height="100%" viewBox={`${-REACH} ${-REACH} ${2 * REACH} ${2 * REACH}`} style={styles.drawing}>
-				<Path d={GRID} stroke={colors.well} strokeWidth={1} />
+				<Path d={gridPath(circle, square.size)} stroke={colors.well} strokeWidth={1} />
 				<Circle {...circle} fill={colors.fill.accent} fillOpacity={0.2} stroke={accent} strokeWidth={2} />
 				<Circle {...circle} r={3} fill={accent} />
 				{user && (
@@ -38,7 +42,7 @@ const PlaceDrawing = ({ place, fix, style }) => {
 				)}
 			</Svg>
 			<Text variant="small" tone="soft" maxFontSizeMultiplier={1.3} style={styles.scale}>
-				{`Grid ${distanceText(square)}`}
+				{`Grid ${distanceText(square.metres)}`}
 			</Text>
 		</View>
 	)

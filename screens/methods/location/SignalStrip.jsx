@@ -2,7 +2,7 @@ import { WORST_ACCURACY_M } from '../../../rules/enforcer/place'
 import { useAnnouncement } from '../../../ui/announce'
 import Strip from '../../../ui/Strip'
 
-import { distanceText } from './distanceText'
+import { accuracyText } from './distanceText'
 
 const ADVICE = 'Turn Wi-Fi on, and step outside or near a window.'
 
@@ -18,7 +18,7 @@ const SIGNALS = {
 const SignalStrip = ({ signal, fix }) => {
 	const { tone, news, advice } = SIGNALS[signal]
 	useAnnouncement(news)
-	const accuracy = fix && `Accurate to ${distanceText(Math.ceil(fix.accuracy))}.`
+	const accuracy = fix && `Accurate to ${accuracyText(fix)}.`
 	return <Strip tone={tone} icon="satellite-dish" message={[news, accuracy, advice].filter(Boolean).join(' ')} />
 }
 

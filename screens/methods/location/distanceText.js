@@ -4,3 +4,6 @@ export const distanceText = (metres) => {
 	const km = metres < 100_000 ? Math.round(metres / 100) / 10 : Math.round(metres / 1000)
 	return `${km.toLocaleString('en-US')} km`
 }
+
+/** Rounded up, so that a fix which is too poor never reads as good enough. */
+export const accuracyText = (fix) => distanceText(Math.ceil(fix.accuracy))

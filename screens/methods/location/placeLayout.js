@@ -2,22 +2,21 @@ import { getGreatCircleBearing } from 'geolib'
 
 import { distanceBetween, WORST_ACCURACY_M } from '../../../rules/enforcer/place'
 
-/** The drawing runs this far from its middle, in its own units, and a grid square is half of that. */
+/** The drawing runs this far from its middle, in its own units. */
 export const REACH = 100
 
-const MARGIN = 1.15
-const ROUND_STEPS = [1, 2, 3, 4, 6, 8, 10]
+/** Part of the margin is in metres, so that the circle visibly grows with its radius. */
+const withMargin = (metres) => metres * 1.1 + 80
 
-/** The scale moves in steps, so that the circle visibly grows with its radius and the grid has a round size. */
 const roundUp = (metres) => {
 	const power = 10 ** Math.floor(Math.log10(metres))
-	return ROUND_STEPS.find((step) => step * power >= metres) * power
+	return [1, 2, 5, 10].find((step) => step * power >= metres) * power
 }
 
 /**
  * Fits a place and a fix into the drawing, to one scale, north up. Without a fix, the place needs only its radius.
  *
- * @returns {object} `circle` and `user` (or null) as `{ cx, cy, r }`, and the metres that a grid square stands for.
+ * @returns {object} `circle` and `user` (or null) as `{ cx, cy, r }`, and a grid `square` as `{ metres, size }`.
  */
 export const placeLayout = (place, fix) => {
 	const distance = fix ? distanceBetween(place, fix) : 0
@@ -27,12 +26,17 @@ export const placeLayout = (place, fix) => {
 	const nearEdge = Math.min(-place.radius, distance - error)
 	const farEdge = Math.max(place.radius, distance + error)
 	const middle = (nearEdge + farEdge) / 2
-	const reach = roundUp((farEdge - middle) * MARGIN)
+	const reach = withMargin(farEdge - middle)
 	const scale = REACH / reach
 	const circleAt = (along, radius) => ({
 		cx: (along - middle) * Math.sin(bearing) * scale,
 		cy: (middle - along) * Math.cos(bearing) * scale,
 		r: radius * scale,
 	})
-	return { circle: circleAt(0, place.radius), user: fix ? circleAt(distance, fix.accuracy) : null, square: reach / 2 }
+	const metres = roundUp(reach / 4)
+	return {
+		circle: circleAt(0, place.radius),
+		user: fix ? circleAt(distance, fix.accuracy) : null,
+		square: { metres, size: metres * scale },
+	}
 }

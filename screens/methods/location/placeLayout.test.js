@@ -21,7 +21,7 @@ test('the circle, the distance, the accuracy and the grid share one scale, and a
 		fc.property(places, distances, whole(0, 100), whole(0, 359), (place, metres, accuracy, bearing) => {
 			const fix = metresFrom({ lat: place.lat, lng: place.lng }, metres, accuracy, bearing)
 			const { circle, user, square } = placeLayout(place, fix)
-			const scale = REACH / 2 / square
+			const scale = square.size / square.metres
 			expect(circle.r).toBeCloseTo(place.radius * scale)
 			expect(user.r).toBeCloseTo(accuracy * scale)
 			expect(Math.hypot(user.cx - circle.cx, user.cy - circle.cy)).toBeCloseTo(distanceBetween(fix, place) * scale)
