@@ -4,21 +4,24 @@ import { useSelector } from 'react-redux'
 
 import { useAction } from '../../hooks/useAction'
 import { useInView } from '../../hooks/useInView'
-import { Route } from '../../routes'
 import { discardDraft } from '../../store/codes'
 import Banner from '../../ui/Banner'
 import ConfirmDialog from '../../ui/ConfirmDialog'
 import ErrorStrip from '../../ui/ErrorStrip'
+import { draftRoutes } from '../launch/firstRoutes'
 
 /** A QR set-up that is still waiting for its printed code. */
 const DraftBanner = () => {
 	const navigation = useNavigation()
 	const draft = useSelector((state) => state.live.draft)
+	const blocks = useSelector((state) => state.live.blocks)
 	const inView = useInView()
 	const [asking, setAsking] = useState(false)
 	const { run, error } = useAction()
 	// Set-up makes its draft while it covers Home, and the banner would be read out over it.
 	if (!draft || !inView) return null
+
+	const resume = () => draftRoutes({ blocks, draft }).forEach(({ name, params }) => navigation.navigate(name, params))
 
 	const discard = () => {
 		setAsking(false)
@@ -32,7 +35,7 @@ const DraftBanner = () => {
 				icon="qrcode"
 				title={`Finish setting up “${draft.name.trim()}”`}
 				message="Its new code works once you have scanned it."
-				action={{ title: 'Finish set-up', onPress: () => navigation.navigate(Route.KEY_SETUP, { form: draft }) }}
+				action={{ title: 'Finish set-up', onPress: resume }}
 				onDismiss={() => setAsking(true)}
 			/>
 			<ErrorStrip error={error} />

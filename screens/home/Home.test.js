@@ -74,6 +74,7 @@ test('a session of 57 min 14 s reads 57 minutes, while it runs and afterwards', 
 
 test('the running time renders only itself', async () => {
 	await openHome(startWork)
+	expect(Card).toHaveBeenCalled()
 	jest.clearAllMocks()
 	await phone.advance(60)
 	expectInRow('1 min so far')

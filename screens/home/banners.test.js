@@ -104,6 +104,8 @@ test.each([
 	['regions', 'A place is not being watched'],
 ])('the fault %s shows until Retry succeeds', async (fault, title) => {
 	await startWork((app) => addBlock(app, { name: 'Flat', method: 'LOCATION' }))
+	// redux-persist logs each failed write.
+	const logged = jest.spyOn(console, 'error').mockImplementation(() => {})
 	await phone.setFault(fault, true)
 	await startApp()
 	await press('Retry')
@@ -111,6 +113,7 @@ test.each([
 	await phone.setFault(fault, null)
 	await press('Retry')
 	expect(screen.queryByText(title)).toBeNull()
+	logged.mockRestore()
 })
 
 test('Retry clears temporary files that could not be cleared at launch', async () => {
@@ -152,6 +155,13 @@ describe('an unfinished QR set-up', () => {
 		await press('Save')
 		expect(blockRow('Evening').getByText('Idle')).toBeOnTheScreen()
 		expect(screen.queryByText(/Finish setting up/)).toBeNull()
+	})
+
+	test('has its editor beneath it', async () => {
+		await openWithDraft()
+		await press('Finish set-up')
+		await press('Back')
+		expect(screen.getByLabelText('Name')).toHaveDisplayValue('Evening')
 	})
 
 	test('is discarded only after a question', async () => {
