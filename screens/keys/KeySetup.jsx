@@ -11,9 +11,12 @@ import { METHOD_VIEWS } from '../methods/methodViews'
 
 import KeyLocked from './KeyLocked'
 
-/** A new code that was under way when the app closed may be printed by now, so its set-up goes on. */
-const hasNewKeyWaiting = ({ draft }, block) =>
-	draft?.id === block.id && draft.method === block.method && !isBlocking(block)
+/**
+ * A new code that was under way when the app closed may be printed by now, so its set-up goes on. A blocking block
+ * resumes only if the draft itself was opened: a rename must not ask for the old key.
+ */
+const resumesNewKey = ({ draft }, form, block) =>
+	draft?.id === form.id && draft.method === form.method && (form === draft || !isBlocking(block))
 
 const KeySetup = ({ navigation, route }) => {
 	const { form } = route.params
@@ -25,7 +28,7 @@ const KeySetup = ({ navigation, route }) => {
 	// Fixed on opening, or saving would swap the page just before it closes.
 	const [hasKey] = useState(block?.method === form.method)
 	const [replace, setReplace] = useState(
-		() => hasKey && (route.params.replace || hasNewKeyWaiting(store.getState().live, block)),
+		() => hasKey && (route.params.replace || resumesNewKey(store.getState().live, form, block)),
 	)
 
 	// Any other draft belongs to the editor, which asks before it is discarded.

@@ -4,7 +4,7 @@ import Page from '../../ui/Page'
 import SaveFooter from './SaveFooter'
 
 /** Key set-up for a block that keeps the key it has. */
-const KeptKey = ({ name, icon, title, message, replaceTitle, onReplace, onSave, busy, error }) => (
+const KeptKey = ({ name, icon, title, message, replaceTitle, onReplace, onSave, busy, error, children }) => (
 	<Page
 		title="Your key"
 		subtitle={name}
@@ -17,7 +17,9 @@ const KeptKey = ({ name, icon, title, message, replaceTitle, onReplace, onSave, 
 			title={title}
 			message={message}
 			action={{ title: replaceTitle, variant: 'outline', onPress: onReplace }}
-		/>
+		>
+			{children}
+		</Notice>
 	</Page>
 )
 

@@ -15,12 +15,12 @@ const PURPOSES = {
 	delete: {
 		title: 'Unlock to delete',
 		scan: unlock,
-		note: { tone: 'warning', icon: 'trash', message: 'The block and its schedules are deleted as soon as it ends.' },
+		note: { tone: 'warning', icon: 'trash', message: 'The block is deleted once it ends.' },
 	},
 	replaceKey: {
 		title: 'Old key first',
 		scan: proveKey,
-		note: { message: 'Blocking goes on. If the key is lost, use the link below.' },
+		note: { message: 'This scan will not end the block.' },
 	},
 }
 

@@ -19,7 +19,7 @@ import { TAG_PROMPT } from './useTagReader'
 const ADVICE = [
 	{
 		icon: 'tags',
-		title: 'Any cheap tag works',
+		title: 'A cheap tag will do',
 		caption: 'NTAG213, 215 or 216 stickers and cards are ideal. Nothing is written to the tag.',
 	},
 	{

@@ -6,7 +6,7 @@ import NfcUnlock from './NfcUnlock'
 export const nfcView = {
 	title: 'NFC',
 	icon: 'tag',
-	summary: 'Tap a sticker or card that you keep out of reach. Quickest, and hardest to copy.',
+	summary: 'Tap a cheap sticker or card. Quickest, and hardest to copy.',
 	isAvailable: () => canReadTags(),
 	keyLine: 'Unlocks with your tag',
 	getSetup: () => NfcSetup,

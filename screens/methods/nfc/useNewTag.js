@@ -7,7 +7,7 @@ import { steadyTagId } from '../../../rules/keys'
 import { TAG_PROMPT, useTagReader } from './useTagReader'
 
 export const READS = 2
-export const AGAIN_PROMPT = 'Once more, to be sure that it reads the same.'
+export const AGAIN_PROMPT = 'Once more, to be sure.'
 
 /** Reads a tag until two reads agree. `keyHash` is null until then. */
 export const useNewTag = () => {

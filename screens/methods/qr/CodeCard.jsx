@@ -10,7 +10,7 @@ import ErrorStrip from '../../../ui/ErrorStrip'
 import KeyCode, { PAPER } from './KeyCode'
 
 const SIDE = { ofHeight: 0.33, most: 270 }
-// Multiples of the code's 45 modules, quiet zone included, keep its edges sharp.
+// The code's width, quiet zone included. A multiple of it keeps the edges sharp.
 const MODULES = 45
 
 /**

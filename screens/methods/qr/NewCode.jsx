@@ -14,7 +14,7 @@ import CodePanel from './CodePanel'
 import CodeScanner from './CodeScanner'
 import { useCode } from './useCode'
 
-const CONFIRMED = 'Your code works. Keep it a walk away.'
+const CONFIRMED = 'It works. Keep it a walk away.'
 
 const NewCode = ({ form, onSave, ...saving }) => {
 	const dispatch = useDispatch()

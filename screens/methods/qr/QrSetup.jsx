@@ -1,4 +1,6 @@
 import { isBlocking } from '../../../rules/blockState'
+import { whileBlocking } from '../../../rules/Refusal'
+import ErrorStrip from '../../../ui/ErrorStrip'
 import KeptKey from '../KeptKey'
 
 import NewCode from './NewCode'
@@ -12,11 +14,12 @@ const QrSetup = ({ form, saved, replace, onReplace, ...saving }) => {
 			name={saved.name}
 			icon="eye-slash"
 			title="Your code stays the same"
-			message="It is hidden while this block is blocking. Unlock it to print the code again."
 			replaceTitle="Make a new code"
 			onReplace={onReplace}
 			{...saving}
-		/>
+		>
+			{!saving.error?.blockId && <ErrorStrip tone="accent" icon="lock" error={whileBlocking(saved, 'see its code')} />}
+		</KeptKey>
 	)
 }
 

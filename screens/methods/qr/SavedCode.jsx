@@ -13,7 +13,7 @@ const SavedCode = ({ form, onReplace, onSave, ...saving }) => {
 	return (
 		<Page
 			title="Your code"
-			subtitle="It stays the same, and you can print it again."
+			subtitle="It stays unless you make a new one."
 			footer={<SaveFooter ready onSave={() => onSave()} {...saving} />}
 		>
 			<CodePanel

@@ -6,15 +6,16 @@ import { BRAND, PALETTES } from '../../../theme/palettes'
 import { useLoopsAllowed } from '../../../ui/useLoopsAllowed'
 
 const HOLE = { share: 0.8, most: 300, radius: 22 }
+const TORCH_ROOM = 56
 const BRACKET = { share: 0.2, thickness: 4 }
 
 /** The mask, corner brackets and sweeping line over a camera view of this size. */
 const ScanFrame = ({ width, height }) => {
 	const sweeping = useLoopsAllowed()
-	const side = Math.min(HOLE.most, Math.min(width, height) * HOLE.share)
+	const side = Math.min(HOLE.most, Math.min(width, height) * HOLE.share, Math.max(width, height) - 2 * TORCH_ROOM)
 	const [left, top] = [(width - side) / 2, (height - side) / 2]
 	const { radius } = HOLE
-	const arm = side * BRACKET.share - radius
+	const arm = Math.max(0, side * BRACKET.share - radius)
 
 	// Clockwise from the top left: where each corner's arc starts, and the directions into and out of it.
 	const corners = [

@@ -4,7 +4,7 @@ import QrUnlock from './QrUnlock'
 export const qrView = {
 	title: 'QR',
 	icon: 'qrcode',
-	summary: 'Scan a code that you keep in another room. Needs a printer or a second screen.',
+	summary: 'Scan a code. Free, but needs a printer or a second screen.',
 	isAvailable: () => true,
 	keyLine: 'Unlocks with your code',
 	getSetup: () => QrSetup,

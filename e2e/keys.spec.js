@@ -1,0 +1,212 @@
+import AxeBuilder from '@axe-core/playwright'
+import { PNG } from 'pngjs'
+
+import {
+	blockNow,
+	blockRow,
+	button,
+	createBlock,
+	NOW,
+	onboard,
+	openTab,
+	OTHER_TAG,
+	pickApps,
+	press,
+	saveKey,
+	startBlock,
+	TAG,
+	unlock,
+} from './steps'
+import { decodePng, readKeyCode } from './support/codes'
+import { expect, test } from './support/fixtures'
+
+const WRONG_KEY = "This isn't the key for this block."
+const KEY_TEXT = /^blk:v1:\w+:[0-9a-f]{32}$/
+
+// A row is named by its title, and its caption is its description. That rule wants both in the name.
+const expectAccessible = async (page) =>
+	expect((await new AxeBuilder({ page }).disableRules('label-content-name-mismatch').analyze()).violations).toEqual([])
+
+/** Keeps every fourth pixel, which is harsher than a printer's smoothing. */
+const quarterOf = (buffer) => {
+	const full = PNG.sync.read(buffer)
+	const small = new PNG({ width: full.width / 4, height: full.height / 4 })
+	for (let y = 0; y < small.height; y += 1) {
+		for (let x = 0; x < small.width; x += 1) {
+			PNG.bitblt(full, small, x * 4, y * 4, 1, 1, x, y)
+		}
+	}
+	return PNG.sync.write(small)
+}
+
+test('acceptance check 5: seven taps to block, and one tap and the right tag to unlock', async ({
+	page,
+	open,
+	phone,
+}) => {
+	await open({ now: NOW })
+	await page.evaluate(() => {
+		window.taps = 0
+		document.addEventListener('pointerdown', () => (window.taps += 1), true)
+	})
+	const taps = () => page.evaluate(() => window.taps)
+
+	await onboard(page)
+	await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused()
+	await page.keyboard.type('Work')
+	await pickApps(page, ['Clips'])
+	await expectAccessible(page)
+	await press(page, 'Next')
+	await expectAccessible(page)
+	await saveKey(page)
+	await blockNow(page)
+	expect(await phone.shielded()).toEqual(['Clips'])
+	expect(await taps()).toBe(7)
+
+	await unlock(page, 'Work', OTHER_TAG)
+	await expect(page.getByText(WRONG_KEY)).toBeVisible()
+	await expectAccessible(page)
+	expect(await phone.shielded()).toEqual(['Clips'])
+	await phone.tapTag(TAG)
+	await expect(blockRow(page, 'Work')).toContainText('Unlocked')
+	expect(await taps()).toBe(8)
+	expect(JSON.stringify(await phone.dump()).toUpperCase()).not.toContain(TAG)
+})
+
+test('acceptance check 4: a tablet is not offered NFC', async ({ page, open }) => {
+	await open({ device: 'tablet' })
+	await onboard(page)
+	await expect(page.getByRole('radio', { name: 'QR' })).toBeChecked()
+	await expect(page.getByRole('radio', { name: 'NFC' })).toHaveCount(0)
+})
+
+test('acceptance check 2: a code read off the screen unlocks its block', async ({ page, open, phone }) => {
+	await open({ now: NOW })
+	await onboard(page)
+	const code = await createBlock(page, { method: 'QR' })
+	await blockNow(page)
+	await phone.quitApp()
+	await phone.openApp()
+
+	await phone.setPermission('camera', 'denied')
+	await press(page, 'Unlock')
+	await expect(button(page, 'Open Settings')).toBeVisible()
+	await phone.setFault('camera', true)
+	await phone.setPermission('camera', 'granted')
+	await expect(button(page, 'Retry')).toBeVisible()
+	await expect(button(page, 'Emergency unblock (3 left)')).toBeVisible()
+	await phone.setFault('camera', null)
+	await press(page, 'Retry')
+
+	await phone.showCode(code)
+	await expect(blockRow(page, 'Work')).toContainText('Unlocked')
+	expect(await phone.shielded()).toEqual([])
+	const { keychain, ...rest } = await phone.dump()
+	expect(Object.values(keychain)).toEqual([code])
+	expect(JSON.stringify(rest)).not.toContain(code.slice(-32))
+})
+
+test('acceptance check 3: another block’s code is refused, and a shared app stays shut', async ({
+	page,
+	open,
+	phone,
+}) => {
+	await open({ now: NOW })
+	await onboard(page)
+	const work = await createBlock(page, { method: 'QR', apps: ['Clips', 'News'] })
+	const evening = await createBlock(page, { method: 'QR', name: 'Evening' })
+	await blockNow(page, 'Work')
+	await blockNow(page, 'Evening')
+
+	await page.goto(`${page.url()}#${work}`)
+	await press(blockRow(page, 'Work'), 'Unlock')
+	await phone.showCode(evening, 10)
+	await expect(page.getByText(WRONG_KEY)).toBeVisible()
+	await expectAccessible(page)
+	expect(await phone.shielded()).toEqual(['Clips', 'News'])
+
+	await phone.showCode(work, 2)
+	await expect(blockRow(page, 'Work')).toContainText('Unlocked')
+	expect(await phone.shielded()).toEqual(['Clips'])
+	expect((await phone.haptics()).filter((kind) => kind === 'error')).toHaveLength(1)
+})
+
+test('the code decodes on a small dark screen, after a kill, and from its picture', async ({ page, open, phone }) => {
+	await open({ now: NOW })
+	await onboard(page)
+	await startBlock(page, { method: 'QR', name: 'Deep work on the thesis, weekday morning' })
+	const code = await readKeyCode(page)
+	expect(code).toMatch(KEY_TEXT)
+	expect(decodePng(await page.screenshot())).toBe(code)
+	await expectAccessible(page)
+
+	await phone.quitApp()
+	await phone.setSystemScheme('dark')
+	await page.setViewportSize({ width: 320, height: 568 })
+	await phone.openApp()
+	await expect(page.getByTestId('key-code')).toBeInViewport({ ratio: 1 })
+	expect(decodePng(await page.screenshot())).toBe(code)
+
+	await press(page, 'Share')
+	await expect.poll(() => phone.sharedFiles()).toHaveLength(1)
+	await press(page, 'Save Image')
+	await expect.poll(() => phone.photos()).toHaveLength(1)
+	for (const { base64 } of [...(await phone.sharedFiles()), ...(await phone.photos())]) {
+		const picture = Buffer.from(base64, 'base64')
+		expect([decodePng(picture), decodePng(quarterOf(picture))]).toEqual([code, code])
+	}
+	expect((await phone.dump()).tempFiles).toEqual({})
+})
+
+test('tags that would lock their owner out are refused, and a cancelled set-up saves nothing', async ({
+	page,
+	open,
+	phone,
+}) => {
+	await open({ now: NOW })
+	await onboard(page)
+	await startBlock(page)
+	for (const [reads, reason] of [
+		[['27AABBCCDDEE01', '27AABBCCDDEE02'], 'different ids'],
+		[['08EC947F'], 'random id'],
+		[[''], 'gave no id'],
+	]) {
+		for (const id of reads) await phone.tapTag(id)
+		await expect(page.getByRole('alert')).toContainText(reason)
+		await expect(button(page, 'Save')).toBeDisabled()
+		await press(page, 'Retry')
+	}
+	await phone.advance(65)
+	await expect(page.getByRole('alert')).toContainText('did not answer')
+
+	await press(page, 'Back')
+	await press(page, 'Back')
+	await press(page, 'Confirm')
+	await expect(page.getByText('No blocks yet')).toBeVisible()
+})
+
+test('a blocking block keeps its apps, takes a new key after the old, and is deleted by it', async ({
+	page,
+	open,
+	phone,
+}) => {
+	await open({ history: 0, now: NOW })
+	await blockNow(page)
+	await openTab(page, 'Settings')
+	await press(page, 'Re-register key')
+	await press(page, 'Work')
+	await phone.tapTag(TAG)
+	await saveKey(page, { tag: OTHER_TAG })
+	await openTab(page, 'Home')
+
+	await press(page, 'Edit')
+	await pickApps(page, ['Clips', 'Maps'])
+	await press(page, 'Next')
+	await expect(page.getByRole('alert')).toContainText('Unlock it to change its apps')
+	await press(page, 'Delete block')
+	await phone.tapTag(TAG)
+	await expect(page.getByText(WRONG_KEY)).toBeVisible()
+	await phone.tapTag(OTHER_TAG)
+	await expect(page.getByText('No blocks yet')).toBeVisible()
+	expect(await phone.shielded()).toEqual([])
+})

@@ -1,0 +1,151 @@
+import { screen } from '@testing-library/react-native'
+
+import {
+	button,
+	expectState,
+	relaunchApp,
+	startBlock,
+	startWithBlocks,
+	storedCodes,
+	unlockWith,
+	WRONG_KEY,
+} from '../../../testing/keySteps'
+import { blockRow, phone, press } from '../../../testing/startApp'
+
+const UNAVAILABLE = 'Key unavailable, re-register'
+
+const shownCode = () => screen.queryByTestId('key-code')
+
+const openSetup = async (...blocks) => {
+	await startWithBlocks(...blocks)
+	await startBlock('QR', 'Evening')
+	return (await storedCodes()).at(-1)
+}
+
+const confirmAndSave = async (code) => {
+	await press('Scan to confirm')
+	await phone.showCode(code)
+	await press('Save')
+}
+
+const openSavedCode = async () => {
+	await press('Edit', blockRow('Work'))
+	await press('Next')
+}
+
+const expectNoCode = () => expect([shownCode(), button('Share'), button('Save Image')]).toEqual([null, null, null])
+
+test('a code is saved only once it has been scanned, and its secret stays in the keychain', async () => {
+	const code = await openSetup()
+	expect(code).toMatch(/^blk:v1:\w+:[0-9a-f]{32}$/)
+	expect(shownCode()).toBeOnTheScreen()
+	expect(button('Save')).toBeDisabled()
+
+	await press('Scan to confirm')
+	await phone.showCode('https://example.com')
+	expect(screen.getByText(WRONG_KEY)).toBeOnTheScreen()
+	await press('Back')
+	expect(button('Save')).toBeDisabled()
+	expect(await phone.running()).toMatchObject({ camera: false })
+
+	await confirmAndSave(code)
+	expectState('Evening', 'Idle')
+	const { keychain, ...rest } = await phone.dump()
+	expect(Object.values(keychain)).toEqual([code])
+	expect(JSON.stringify(rest)).not.toContain(code.slice(-32))
+})
+
+test('the picture is named after the block, and no temporary file is left', async () => {
+	await openSetup()
+	await press('Share')
+	await press('Save Image')
+	const picture = { name: 'Evening key.png', type: 'image/png' }
+	expect(await phone.sharedFiles()).toMatchObject([picture])
+	expect(await phone.photos()).toMatchObject([picture])
+	expect((await phone.dump()).tempFiles).toEqual({})
+})
+
+test('refused Photos access offers Settings, and leaves no temporary file', async () => {
+	await phone.setPermission('photos', 'denied')
+	await openSetup()
+	await press('Save Image')
+	expect(button('Open Settings')).toBeOnTheScreen()
+	expect((await phone.dump()).tempFiles).toEqual({})
+})
+
+test('the draft survives a kill with the same code', async () => {
+	const code = await openSetup()
+	await relaunchApp()
+	await confirmAndSave(code)
+	expectState('Evening', 'Idle')
+})
+
+test('Create resumes a draft that the launch passed over', async () => {
+	const code = await openSetup({ blocking: true })
+	await relaunchApp()
+	await press('Create')
+	expect(screen.getByLabelText('Name')).toHaveDisplayValue('Evening')
+	await press('Next')
+	await confirmAndSave(code)
+	expectState('Evening', 'Idle')
+})
+
+test('a printed draft can be confirmed though the keychain has become unreadable', async () => {
+	const code = await openSetup()
+	await phone.setFault('keychain', true)
+	await relaunchApp()
+	expect(screen.getByText(UNAVAILABLE)).toBeOnTheScreen()
+	await confirmAndSave(code)
+	expectState('Evening', 'Idle')
+})
+
+test('a code that the keychain will not keep is shown with a warning', async () => {
+	await phone.setFault('keychain', true)
+	await openSetup()
+	expect(shownCode()).toBeOnTheScreen()
+	expect(screen.getByText(/Print this code now/)).toBeOnTheScreen()
+})
+
+test('an idle block’s code can be printed again, until the moment it starts blocking', async () => {
+	await startWithBlocks({ method: 'QR', schedule: '10:00-11:00' })
+	await openSavedCode()
+	await press('Share')
+	expect(await phone.sharedFiles()).toHaveLength(1)
+
+	await phone.leaveApp()
+	expect(shownCode()).toBeNull()
+	await phone.openApp()
+	expect(shownCode()).toBeOnTheScreen()
+
+	await phone.setTime('2027-03-08T10:00:00-05:00')
+	expectNoCode()
+	expect(button('Unlock')).toBeOnTheScreen()
+	await press('Make a new code')
+	expectNoCode()
+	expect(button('Scan the old key')).toBeOnTheScreen()
+})
+
+test('a new method’s code vanishes when the block starts blocking', async () => {
+	await startWithBlocks({ schedule: '10:00-11:00' })
+	await press('Edit')
+	await press('QR')
+	await press('Next')
+	await phone.setTime('2027-03-08T10:00:00-05:00')
+	expectNoCode()
+	expect(button('Unlock')).toBeOnTheScreen()
+})
+
+test('an unreadable keychain grants nothing while blocking, and the printed code still unlocks', async () => {
+	const [{ key }] = await startWithBlocks({ method: 'QR', schedule: '10:00-11:00' })
+	await phone.setFault('keychain', true)
+	await openSavedCode()
+	expect(screen.getByText(UNAVAILABLE)).toBeOnTheScreen()
+
+	await phone.setTime('2027-03-08T10:00:00-05:00')
+	await press('Make a new code')
+	expectNoCode()
+	await press('Back')
+	await press('Back')
+	await unlockWith('Work', key)
+	expectState('Work', 'Unlocked')
+})
