@@ -17,7 +17,7 @@ export const useExportRun = () => {
 	const cancel = useCallback(() => running.current?.abort(), [])
 	useFocusEffect(useCallback(() => cancel, [cancel]))
 
-	const start = (filter) =>
+	const start = (filter) => {
 		run(async (dispatch) => {
 			running.current = new AbortController()
 			const onProgress = (fraction) => setProgress(Math.floor(fraction * STEPS) / STEPS)
@@ -26,6 +26,7 @@ export const useExportRun = () => {
 			const outcome = await dispatch(exportCsv(filter, { signal: running.current.signal, onProgress }))
 			setResult(outcome.shared ? outcome : null)
 		})
+	}
 
 	const reset = () => {
 		cancel()

@@ -1,0 +1,169 @@
+import { fireEvent, screen, within } from '@testing-library/react-native'
+
+import { phone as barePhone } from '../../preview/phone/phone'
+import { DAY, HOUR, MINUTE } from '../../rules/time/units'
+import { blockNow, deleteBlock, saveBlock, unlock, unlockInEmergency } from '../../store/blocks'
+import { rowsOf } from '../../testing/sharedCsv'
+import { phone, press, settle, startApp, type } from '../../testing/startApp'
+import { addBlock, addSchedule, startOnboarded, TAG } from '../../testing/storeSteps'
+
+let app
+let work
+
+beforeEach(async () => {
+	app = await startOnboarded()
+	work = await addBlock(app)
+})
+
+const focus = async (length, { id } = work, end = unlock(id, TAG)) => {
+	await app.dispatch(blockNow(id))
+	await barePhone.advance(length)
+	await app.dispatch(end)
+}
+
+const openSettings = async (changeStorage) => {
+	await barePhone.quitApp()
+	const dump = await barePhone.dump()
+	changeStorage?.(dump.asyncStorage)
+	await barePhone.restore(dump)
+	await startApp()
+	await press('Settings')
+}
+
+const openExport = async (changeStorage) => {
+	await openSettings(changeStorage)
+	await press('Export CSV')
+}
+
+const exportRows = async () => {
+	await press('Export')
+	return rowsOf((await phone.sharedFiles()).at(-1))
+}
+
+const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen()
+const exportButton = () => screen.getByRole('button', { name: /Export/ })
+
+test('acceptance check 11: three sessions give a header and three rows with the correct minutes', async () => {
+	await focus(45 * MINUTE)
+	await focus(57 * MINUTE + 14)
+	await focus(2 * HOUR - 1, work, unlockInEmergency(work.id, 'UNLOCK'))
+	await openExport()
+	expectText('3 sessions · 3.7 hours')
+	expect(within(screen.getByTestId('column:minutes')).getByText('57')).toBeOnTheScreen()
+
+	expect(await exportRows()).toMatchObject([
+		{ block_name: 'Work', method: 'NFC', source: 'MANUAL', minutes: '45', end_reason: 'KEY' },
+		{ started_at_iso: '2027-03-08T09:45:00-05:00', ended_at_iso: '2027-03-08T10:42:14-05:00', minutes: '57' },
+		{ minutes: '119', end_reason: 'EMERGENCY' },
+	])
+	expectText('Exported 3 sessions.')
+})
+
+test('a renamed block is one block, a deleted one stays, and two of one name can be told apart', async () => {
+	const awkward = 'Café, "deep" 📚'
+	await focus(HOUR)
+	await app.dispatch(saveBlock({ ...work.form, name: awkward }))
+	await focus(HOUR)
+	await app.dispatch(deleteBlock(work.id))
+	await focus(MINUTE, await addBlock(app, { name: awkward }))
+	await openExport()
+	expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(3)
+	expectText('Deleted · Was “Work” · Mar 8, 2027')
+
+	await press('All blocks')
+	expectText('Nothing to export')
+	expect(exportButton()).toBeDisabled()
+	await press(`${awkward} (2)`)
+	expectText('2 sessions · 2 hours')
+	expect((await exportRows()).map((row) => row.block_name)).toEqual(['Work', awkward])
+})
+
+test('a range changes the count and the file, and two dates may come in either order', async () => {
+	for (const gap of [20, 10, 3]) {
+		await focus(HOUR)
+		await barePhone.advance(gap * DAY)
+	}
+	await openExport()
+	await press('Last 7 days')
+	expectText('1 session · 1 hour')
+	await press('Two dates')
+	await type('From', '2027-03-28')
+	await type('To', '2027-03-08')
+	expectText('Sessions started Mar 8, 2027 to Mar 28, 2027')
+	expect((await exportRows()).map((row) => row.started_at_iso.slice(0, 10))).toEqual(['2027-03-08', '2027-03-28'])
+})
+
+test('with no history it says so, until a session starts', async () => {
+	await addSchedule(app, work.id, '10:00-11:00')
+	await openExport()
+	expectText('Nothing to export')
+	expect(exportButton()).toBeDisabled()
+	await phone.setTime('2027-03-08T10:30:00-05:00')
+	expectText('1 session · 0.5 hours')
+	expect(await exportRows()).toMatchObject([{ source: 'SCHEDULE', ended_at_iso: '', minutes: '30', end_reason: '' }])
+})
+
+test('damaged weeks are named before and after the export, and the rest is in the file', async () => {
+	await addSchedule(app, work.id, '10:00-11:00', [3])
+	await barePhone.advance(35 * DAY)
+	await openExport((storage) => {
+		const keys = Object.keys(storage).filter((key) => key.startsWith('history:week:'))
+		for (const index of [0, 1, 3]) storage[keys[index]] = storage[keys[index]].slice(0, 40)
+	})
+	const damage = /left out from Mar 7, 2027 to Mar 20, 2027; Mar 28, 2027 to Apr 3, 2027\.$/
+	expectText(damage)
+	expect(await exportRows()).toHaveLength(2)
+	expect(screen.getByText(damage)).toHaveTextContent(/^Exported 2 sessions/)
+	await press('Last 7 days')
+	expect(screen.queryByText(/damaged/)).toBeNull()
+})
+
+describe('with one session', () => {
+	beforeEach(() => focus(HOUR))
+
+	test('a full disk is reported, and a dismissed sheet is not', async () => {
+		await openExport()
+		await phone.setFault('diskFull', true)
+		await press('Export')
+		expect(screen.getByRole('alert')).toHaveTextContent(/not enough space/)
+		expect(await phone.sharedFiles()).toEqual([])
+
+		await phone.setFault('diskFull', null)
+		await phone.setFault('shareDismissed', true)
+		await press('Export')
+		expect(screen.queryByRole('alert')).toBeNull()
+		expectText('1 session · 1 hour')
+	})
+
+	test('history that cannot be read is not called empty, and can be tried again', async () => {
+		await openSettings()
+		await phone.setFault('storageReads', true)
+		await press('Export CSV')
+		expect(screen.getByRole('alert')).toHaveTextContent('Storage could not be read.')
+		expect(screen.queryByText('Nothing to export')).toBeNull()
+		await phone.setFault('storageReads', null)
+		await press('Try again')
+		expectText('1 session · 1 hour')
+	})
+
+	test.each([
+		[null, 1],
+		['Cancel', 0],
+		['Back', 0],
+	])('Export does not wait for the count, and then pressing %s shares %d files', async (button, files) => {
+		await openSettings()
+		await phone.setFault('storageDelay', 1)
+		await press('Export CSV')
+		expectText('Counting…')
+		await fireEvent.press(exportButton())
+		await settle()
+		expect(screen.getByRole('progressbar', { name: 'Writing the file' })).toBeOnTheScreen()
+		if (button) await press(button)
+
+		await phone.setFault('storageDelay', null)
+		await phone.advance(1)
+		expect(await phone.sharedFiles()).toHaveLength(files)
+		expect((await phone.dump()).tempFiles).toEqual({})
+		expect(screen.queryByRole('alert')).toBeNull()
+	})
+})

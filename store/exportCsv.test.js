@@ -1,0 +1,171 @@
+import { peek } from '../preview/phone/peek'
+import { phone } from '../preview/phone/phone'
+import { filterOf } from '../rules/export/filter'
+import { DAY, HOUR, MINUTE } from '../rules/time/units'
+import { rowsOf } from '../testing/sharedCsv'
+import { addBlock, addSchedule, seconds, startOnboarded, TAG } from '../testing/storeSteps'
+import { blockNow, unlock } from './blocks'
+import { exportCsv } from './exportCsv'
+import { previewExport, readOutline } from './exportPreview'
+import { readStats } from './history/readHistory'
+
+let app
+let work
+
+beforeEach(async () => {
+	app = await startOnboarded()
+	work = await addBlock(app)
+})
+
+const dayAt = (date) => seconds(date) / DAY
+const filter = (choices, today) => filterOf({ range: 'all', leftOut: [], ...choices }, today)
+
+const runExport = (chosen = filter(), onProgress = () => {}) => {
+	const controller = new AbortController()
+	const controls = { signal: controller.signal, onProgress: (fraction) => onProgress(fraction, controller) }
+	return app.dispatch(exportCsv(chosen, controls))
+}
+
+const lastRows = async () => rowsOf((await phone.sharedFiles()).at(-1))
+const tempFiles = async () => Object.keys((await phone.dump()).tempFiles)
+
+const focusAt = async (iso, length = MINUTE) => {
+	await phone.setTime(iso)
+	await app.dispatch(blockNow(work.id))
+	await phone.advance(length)
+	await app.dispatch(unlock(work.id, TAG))
+}
+
+test('the file is shared as text/csv under the local date, and then removed', async () => {
+	await focusAt('2027-03-08T22:00:00-05:00')
+	expect(await runExport()).toEqual({ shared: true, count: 1, incompleteWeeks: [] })
+	const [file] = await phone.sharedFiles()
+	expect(file).toMatchObject({ name: 'physical-blocker-2027-03-08.csv', type: 'text/csv' })
+	expect(file.base64).toMatch(/^77u\//)
+	expect(await tempFiles()).toEqual([])
+})
+
+test('with no sessions, no file is shared', async () => {
+	expect(await runExport()).toMatchObject({ shared: false, count: 0 })
+	expect([await phone.sharedFiles(), await tempFiles()]).toEqual([[], []])
+})
+
+test('each time has the offset that it had then, whatever the zone is now', async () => {
+	await focusAt('2027-03-14T01:30:00-05:00', HOUR)
+	await app.dispatch(blockNow(work.id))
+	await phone.setZone('Asia/Kathmandu')
+	await phone.advance(HOUR)
+	await app.dispatch(unlock(work.id, TAG))
+	await phone.setZone('Europe/Paris')
+	await runExport()
+	expect((await lastRows()).map((row) => [row.started_at_iso, row.ended_at_iso, row.minutes])).toEqual([
+		['2027-03-14T01:30:00-05:00', '2027-03-14T03:30:00-04:00', '60'],
+		['2027-03-14T03:30:00-04:00', '2027-03-14T14:15:00+05:45', '60'],
+	])
+})
+
+test('rows are oldest first after the clock was set back, with open sessions and lost access among them', async () => {
+	await phone.setTime('2027-04-01T09:00:00-04:00')
+	await app.dispatch(blockNow(work.id))
+	await phone.setPermission('screenTime', 'denied')
+	await phone.setPermission('screenTime', 'granted')
+	work = await addBlock(app)
+	await phone.setTime('2027-03-20T09:00:00-04:00')
+	await app.dispatch(blockNow(work.id))
+	await phone.advance(5 * MINUTE)
+	await runExport()
+	expect(await lastRows()).toMatchObject([
+		{ started_at_iso: '2027-03-20T09:00:00-04:00', ended_at_iso: '', minutes: '5', end_reason: '' },
+		{ ended_at_iso: '2027-04-01T09:00:00-04:00', end_reason: '' },
+	])
+})
+
+test.each([
+	['Pacific/Kiritimati', '+14:00', '2027-03-21'],
+	['Etc/GMT+12', '-12:00', '2027-03-20'],
+])('one day in %s is whole, though it lies in two UTC weeks', async (zone, offset, date) => {
+	await phone.setZone(zone)
+	const midnight = seconds(`${date}T00:00:00${offset}`)
+	for (const at of [midnight - 1, midnight, midnight + DAY - 1, midnight + DAY]) {
+		await focusAt(at, 0)
+	}
+	await runExport(filter({ range: 'dates', dates: [dayAt(date), dayAt(date)] }))
+	expect((await lastRows()).map((row) => row.started_at_iso)).toEqual([
+		`${date}T00:00:00${offset}`,
+		`${date}T23:59:59${offset}`,
+	])
+})
+
+describe('with four years of history', () => {
+	beforeEach(async () => {
+		await addSchedule(app, work.id, '10:00-11:00')
+		await addSchedule(app, (await addBlock(app, { name: 'Play' })).id, '10:30-12:00')
+		await phone.setTime('2031-03-07T13:00:00-05:00')
+	})
+
+	test.each([
+		['all', '2027-03-08', 1461],
+		['week', '2031-03-01', 7],
+		['month', '2031-02-06', 30],
+		['year', '2031-01-01', 66],
+	])('the range %s starts on %s, and its preview agrees with the file', async (range, firstDate, days) => {
+		const chosen = filter({ range }, dayAt('2031-03-07'))
+		await runExport(chosen)
+		const rows = await lastRows()
+		expect([rows.length, rows[0].started_at_iso.slice(0, 10)]).toEqual([2 * days, firstDate])
+
+		const outline = await app.dispatch(readOutline(new AbortController().signal))
+		expect(await app.dispatch(previewExport(outline, chosen))).toEqual({
+			count: rows.length,
+			seconds: days * 2 * HOUR,
+			incompleteWeeks: [],
+			table: [Object.keys(rows[0]), ...rows.slice(0, 5).map(Object.values)],
+		})
+	})
+
+	test('the hours are those of Stats, and a new filter reads next to nothing', async () => {
+		const start = (await phone.counts()).bytesRead
+		const outline = await app.dispatch(readOutline(new AbortController().signal))
+		const before = (await phone.counts()).bytesRead
+		const preview = await app.dispatch(previewExport(outline, filter()))
+		expect((await phone.counts()).bytesRead - before).toBeLessThan((before - start) / 100)
+		expect(preview.seconds).toBe((await app.dispatch(readStats(await phone.now()))).focusSeconds)
+	})
+
+	test('it is written in a few chunks, with progress that rises to the end', async () => {
+		const seen = []
+		let appends
+		await runExport(filter(), (fraction) => {
+			seen.push(fraction)
+			appends = fraction === 1 && Object.values(peek.dump().tempFiles)[0].length
+		})
+		expect(seen).toEqual([...seen].sort((a, b) => a - b))
+		expect([seen.at(-1), appends]).toEqual([1, 2])
+	})
+
+	test.each([0.5, 1])('cancelling at %d shares nothing, stops and leaves no file', async (point) => {
+		let furthest
+		const outcome = await runExport(filter(), (fraction, controller) => {
+			furthest = fraction
+			if (fraction >= point) controller.abort()
+		})
+		expect(furthest).toBeCloseTo(point, 1)
+		expect([outcome.shared, await phone.sharedFiles(), await tempFiles()]).toEqual([false, [], []])
+	})
+
+	test.each([
+		['diskFull', /not enough space/],
+		['storageReads', /could not be read/],
+	])('%s halfway is reported, and no partial file is shared or left', async (fault, message) => {
+		const failHalfway = (fraction) => fraction > 0.5 && phone.setFault(fault, true)
+		await expect(runExport(filter(), failHalfway)).rejects.toThrow(message)
+		expect([await phone.sharedFiles(), await tempFiles()]).toEqual([[], []])
+	})
+
+	test('a kill halfway leaves a file that the next launch removes', async () => {
+		await runExport(filter(), (fraction) => fraction > 0.5 && phone.quitApp())
+		expect(await tempFiles()).toHaveLength(1)
+		await phone.openApp()
+		expect([await phone.sharedFiles(), await tempFiles()]).toEqual([[], []])
+	})
+})
