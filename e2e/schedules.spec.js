@@ -1,4 +1,4 @@
-import { blockRow, button, NOW, press } from './steps'
+import { blockRow, button, NOW, openTab, press } from './steps'
 import { expect, test } from './support/fixtures'
 
 test('acceptance check 8: a Monday 22:00 to 06:00 schedule blocks at 23:00 and is over at 06:01', async ({
@@ -7,7 +7,7 @@ test('acceptance check 8: a Monday 22:00 to 06:00 schedule blocks at 23:00 and i
 	phone,
 }) => {
 	await open({ history: 0, now: NOW })
-	await press(page, 'Schedules')
+	await openTab(page, 'Schedules')
 	await expect(page.getByText('No schedules.')).toBeVisible()
 	await page.getByRole('button', { name: 'Add schedule' }).click()
 	await expect(page.getByRole('radio', { name: 'Work' })).toBeChecked()
@@ -26,7 +26,7 @@ test('acceptance check 8: a Monday 22:00 to 06:00 schedule blocks at 23:00 and i
 	await page.getByRole('switch').click()
 	await expect(page.getByText('“Work” is blocking.')).toBeVisible()
 	await expect(button(page, 'Unlock')).toBeVisible()
-	await press(page, 'Home')
+	await openTab(page, 'Home')
 	await expect(blockRow(page, 'Work')).toContainText('Blocking')
 
 	await phone.setTime('2027-03-09T06:01:00-05:00')

@@ -1,7 +1,9 @@
 import { PNG } from 'pngjs'
 
-import { blockNow, blockRow, button, NOW, openEmergency, press, unlock } from './steps'
+import { blockNow, blockRow, button, NOW, openEmergency, openTab, press, unlock } from './steps'
 import { expect, test } from './support/fixtures'
+
+const TABS = ['Home', 'Schedules', 'Stats', 'Settings']
 
 /** Whether most of a screenshot is dark or light, so that a part left in the other theme shows. */
 const schemeOf = async (target) => {
@@ -22,13 +24,13 @@ test('acceptance check 12: Dark holds on every screen, and System follows the de
 }) => {
 	const visit = async (...names) => {
 		for (const name of names) {
-			await press(page, name)
+			await (TABS.includes(name) ? openTab : press)(page, name)
 			await expectScheme(page, 'dark')
 		}
 	}
 	await page.emulateMedia({ colorScheme: 'light' })
 	await open({ history: 20, now: NOW })
-	await press(page, 'Settings')
+	await openTab(page, 'Settings')
 	await expectScheme(page, 'light')
 	await page.getByRole('radio', { name: 'Dark' }).click()
 	await expectScheme(page, 'dark')
@@ -57,14 +59,14 @@ test('acceptance check 12: Dark holds on every screen, and System follows the de
 test('Delete all data is refused while blocking, and afterwards returns to Welcome', async ({ page, open, phone }) => {
 	await open({ history: 20, now: NOW })
 	await blockNow(page)
-	await press(page, 'Settings')
+	await openTab(page, 'Settings')
 	await press(page, 'Delete all data')
 	await expect(page.getByText('Unlock it to delete all data.')).toBeVisible()
-	await press(page, 'Home')
+	await openTab(page, 'Home')
 	await unlock(page)
 	await expect(blockRow(page, 'Work')).toContainText('Unlocked')
 
-	await press(page, 'Settings')
+	await openTab(page, 'Settings')
 	await press(page, 'Delete all data')
 	await press(page, 'Confirm')
 	await expect(button(page, 'Continue')).toBeVisible()

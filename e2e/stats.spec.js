@@ -1,4 +1,4 @@
-import { blockNow, blockRow, confirmEmergency, NOW, openEmergency, press, unlock } from './steps'
+import { blockNow, blockRow, confirmEmergency, NOW, openEmergency, openTab, unlock } from './steps'
 import { expect, test } from './support/fixtures'
 
 test('acceptance check 10: two days of 45 minutes make a streak of 2, and an emergency on day 3 ends it', async ({
@@ -14,17 +14,17 @@ test('acceptance check 10: two days of 45 minutes make a streak of 2, and an eme
 		await unlock(page)
 		await expect(blockRow(page, 'Work')).toContainText('Unlocked')
 	}
-	await press(page, 'Stats')
+	await openTab(page, 'Stats')
 	await expect(page.getByTestId('streak-current')).toHaveText('2')
 	await expect(page.getByTestId('focus-hours')).toHaveText('1.5')
 
-	await press(page, 'Home')
+	await openTab(page, 'Home')
 	await phone.setTime('2027-03-10T09:00:00-05:00')
 	await blockNow(page)
 	await phone.advance(57 * 60 + 14)
 	await openEmergency(page)
 	await confirmEmergency(page)
-	await press(page, 'Stats')
+	await openTab(page, 'Stats')
 	await expect(page.getByTestId('session').filter({ hasText: 'emergency' })).toContainText('57 min')
 	await expect(page.getByTestId('streak-current')).toHaveText('2')
 
@@ -35,7 +35,7 @@ test('acceptance check 10: two days of 45 minutes make a streak of 2, and an eme
 
 test('ten years of history open with a few rows, and older days load on scrolling', async ({ page, open }) => {
 	await open({ history: 36500, now: NOW })
-	await press(page, 'Stats')
+	await openTab(page, 'Stats')
 	await expect(page.getByTestId('streak-current')).toHaveText('3650')
 	await page.getByText('Yesterday').hover()
 	await expect(async () => {

@@ -45,7 +45,7 @@ const Emergency = ({ route }) => {
 		clearError()
 	}
 
-	const outcome = purpose === 'delete' ? 'and deletes the block' : 'without its key'
+	const outcome = purpose === 'delete' ? ', then deletes the block' : ''
 	const footer = (
 		<>
 			<ErrorStrip error={error?.field ? null : error} />
@@ -54,7 +54,7 @@ const Emergency = ({ route }) => {
 	)
 
 	return (
-		<Page title="Emergency" subtitle={`This ends the current session of “${name}” ${outcome}.`} footer={footer}>
+		<Page title="Emergency" subtitle={`This ends the current session of “${name}”${outcome}.`} footer={footer}>
 			<Card row accessible gap="lg">
 				<IconCircle name="life-ring" tone="warning" size={56} />
 				<Stack fill gap="xs">

@@ -28,7 +28,7 @@ const ScheduleCard = ({ schedule, run }) => {
 	const days = daysText(schedule.weekdays)
 	const times = windowText(schedule, uses24Hour)
 	const overnight = isOvernight(schedule)
-	const label = [name, days, times, overnight && OVERNIGHT].filter(Boolean).join(', ')
+	const label = [name, times, days, overnight && OVERNIGHT].filter(Boolean).join(', ')
 	const tone = enabled ? 'main' : 'soft'
 
 	return (
@@ -41,11 +41,11 @@ const ScheduleCard = ({ schedule, run }) => {
 				style={styles.summary}
 				surfaceStyle={styles.lines}
 			>
-				<Text variant="item" tone={tone}>
-					{times}
-				</Text>
 				<Text variant="detail" tone={enabled ? 'accent' : 'soft'}>
 					{name}
+				</Text>
+				<Text variant="item" tone={tone}>
+					{times}
 				</Text>
 				<Stack row wrap gap="sm">
 					<Text variant="caption" tone="soft">

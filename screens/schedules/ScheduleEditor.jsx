@@ -1,11 +1,9 @@
 import { useEffect, useRef, useState } from 'react'
 
-import { WEEKDAYS } from '../../helpers/timeText'
 import { Route } from '../../routes'
 import Button from '../../ui/basics/Button'
-import Chip from '../../ui/basics/Chip'
 import Field from '../../ui/basics/Field'
-import Stack from '../../ui/basics/Stack'
+import FieldError from '../../ui/basics/FieldError'
 import CheckRow from '../../ui/CheckRow'
 import ConfirmDialog from '../../ui/ConfirmDialog'
 import ErrorStrip from '../../ui/ErrorStrip'
@@ -16,19 +14,20 @@ import RowGroup from '../../ui/RowGroup'
 import Strip from '../../ui/Strip'
 import SwitchRow from '../../ui/SwitchRow'
 
+import ScheduleDays from './ScheduleDays'
 import ScheduleTimes from './ScheduleTimes'
 import { useScheduleForm } from './useScheduleForm'
 
 const ScheduleEditor = ({ navigation, route }) => {
 	const scheduleId = route.params?.scheduleId
-	const { form, blocks, startsAtOnce, busy, error, clearError, change, toggleDay, save, remove } =
-		useScheduleForm(scheduleId)
+	const { form, blocks, startsAtOnce, busy, error, clearError, change, save, remove } = useScheduleForm(scheduleId)
 	const [askingToDelete, setAskingToDelete] = useState(false)
 	const scroller = useRef(null)
 
 	// A long list of blocks can leave the field at fault off screen.
 	useEffect(() => {
-		if (error?.field) scroller.current.scrollToEnd()
+		if (error?.field === 'block') scroller.current.scrollTo({ y: 0 })
+		else if (error?.field) scroller.current.scrollToEnd()
 	}, [error])
 
 	if (blocks.length === 0) {
@@ -61,7 +60,8 @@ const ScheduleEditor = ({ navigation, route }) => {
 
 	return (
 		<Page title={scheduleId ? 'Edit schedule' : 'New schedule'} footer={footer} scrollRef={scroller}>
-			<Field label="Block" error={errorAt('block')}>
+			<Field label="Block">
+				<FieldError message={errorAt('block')} />
 				<RadioGroup label="Block">
 					<RowGroup>
 						{blocks.map(({ id, name }) => (
@@ -77,14 +77,7 @@ const ScheduleEditor = ({ navigation, route }) => {
 				</RadioGroup>
 			</Field>
 
-			<Field label="Days" error={errorAt('weekdays')}>
-				<Stack row wrap gap="xs" role="group" aria-label="Days">
-					{WEEKDAYS.map((label, day) => (
-						<Chip key={label} fill label={label} checked={form.weekdays.includes(day)} onPress={() => toggleDay(day)} />
-					))}
-				</Stack>
-			</Field>
-
+			<ScheduleDays weekdays={form.weekdays} error={errorAt('weekdays')} onChange={change} />
 			<ScheduleTimes form={form} error={errorAt('times')} onChange={change} />
 
 			<RowGroup>

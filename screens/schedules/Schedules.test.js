@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
 import { MAX_SCHEDULES } from '../../rules/editSchedules'
-import { unlock } from '../../store/blocks'
+import { blockNow, unlock } from '../../store/blocks'
 import { flip, phone, press, startApp, type } from '../../testing/startApp'
 import { addBlock, addSchedule, startOnboarded } from '../../testing/storeSteps'
 
@@ -42,7 +42,7 @@ test('acceptance check 8: a Monday 22:00 to 06:00 schedule blocks at 23:00 and i
 	await press('Save')
 
 	await phone.set24Hour(true)
-	expect(screen.getByRole('switch', { name: 'Work, Mon, 22:00 – 06:00, Ends next day' })).toBeChecked()
+	expect(screen.getByRole('switch', { name: 'Work, 22:00 – 06:00, Mon, Ends next day' })).toBeChecked()
 	await phone.set24Hour(false)
 	expect(screen.getByText('10:00 PM – 6:00 AM')).toBeOnTheScreen()
 
@@ -76,12 +76,20 @@ test('saving inside the window says so first, and the session starts then', asyn
 	expect(screen.getByText('Since 10:05')).toBeOnTheScreen()
 })
 
+test('a 15-minute schedule added to a manual session does not end it', async () => {
+	await openSchedules((app, work) => app.dispatch(blockNow(work.id)))
+	await fillIn(['Mon'], '09:00', '09:15')
+	expect(screen.queryByText(AT_ONCE)).toBeNull()
+	await press('Save')
+	expect(await shieldedAt('08T09:16')).toEqual(['Clips'])
+})
+
 test('editing a window that the key has spent neither warns nor blocks', async () => {
 	await openSchedules(async (app, work) => {
 		await addSchedule(app, work.id, '08:00-10:00')
 		await app.dispatch(unlock(work.id, work.key))
 	})
-	await press(/^Work, Every day/)
+	await press(/^Work, .*Every day/)
 	await type('End', '11:00')
 	expect(screen.queryByText(AT_ONCE)).toBeNull()
 	await press('Save')
@@ -105,7 +113,7 @@ test('each mistake is named, and nothing entered is lost', async () => {
 	expectAlert('The start and the end must be different times.')
 	await type('End', '23:00')
 	await press('Save')
-	expect(screen.getByRole('button', { name: /^Sleep, Weekends/ })).toBeOnTheScreen()
+	expect(screen.getByRole('button', { name: /^Sleep, .*Weekends/ })).toBeOnTheScreen()
 })
 
 test('a schedule can be turned off in the list, and deleted after a question', async () => {
@@ -114,7 +122,7 @@ test('a schedule can be turned off in the list, and deleted after a question', a
 	expect(screen.getByRole('switch')).not.toBeChecked()
 	expect(await shieldedAt('08T10:30')).toEqual([])
 
-	await press(/^Work, Weekdays/)
+	await press(/^Work, .*Weekdays/)
 	await press('Delete schedule')
 	await press('Cancel')
 	await press('Delete schedule')
@@ -124,7 +132,7 @@ test('a schedule can be turned off in the list, and deleted after a question', a
 
 test('a window that starts while its editor is open cannot be shortened, deleted or turned off', async () => {
 	await openSchedules((app, work) => addSchedule(app, work.id, '10:00-11:00'))
-	await press(/^Work, Every day/)
+	await press(/^Work, .*Every day/)
 	await phone.setTime('2027-03-08T10:10:00-05:00')
 	await type('End', '10:15')
 	await press('Save')

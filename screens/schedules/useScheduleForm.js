@@ -28,11 +28,6 @@ export const useScheduleForm = (scheduleId) => {
 		clearError()
 	}
 
-	const toggleDay = (day) =>
-		change({
-			weekdays: form.weekdays.includes(day) ? form.weekdays.filter((other) => other !== day) : [...form.weekdays, day],
-		})
-
 	const finish = async (thunk, news) => {
 		if (await run(thunk)) {
 			showToast(news)
@@ -48,7 +43,6 @@ export const useScheduleForm = (scheduleId) => {
 		error,
 		clearError,
 		change,
-		toggleDay,
 		save: () => finish(saveSchedule(form), 'Schedule saved'),
 		remove: () => finish(deleteSchedule(scheduleId), 'Schedule deleted'),
 	}

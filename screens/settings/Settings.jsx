@@ -7,6 +7,7 @@ import { version } from '../../package.json'
 import { Route } from '../../routes'
 import { Entitlements } from '../../rules/entitlements'
 import { setPref } from '../../store/prefs'
+import Field from '../../ui/basics/Field'
 import Stack from '../../ui/basics/Stack'
 import Text from '../../ui/basics/Text'
 import ErrorStrip from '../../ui/ErrorStrip'
@@ -23,19 +24,19 @@ import DeleteAllRow from './DeleteAllRow'
 const THEME_CHOICES = [
 	{ theme: 'LIGHT', title: 'Light', icon: 'sun' },
 	{ theme: 'DARK', title: 'Dark', icon: 'moon' },
-	{ theme: 'SYSTEM', title: 'System', icon: 'circle-half-stroke', caption: 'Follows this device' },
+	{ theme: 'SYSTEM', title: 'System', icon: 'circle-half-stroke' },
 ]
 
 const TAMPER_SWITCHES = [
 	{
 		pref: 'denyAppRemoval',
 		title: 'Prevent deleting apps',
-		caption: 'So this app cannot be removed. iOS applies it to every app on the device.',
+		hint: 'Stops this app from being removed during a block. iOS applies it to every app on the device.',
 	},
 	{
 		pref: 'automaticClock',
 		title: 'Keep the clock automatic',
-		caption: 'So the time cannot be moved to skip a schedule or refill emergency unblocks.',
+		hint: 'Stops the time from being moved during a block, to skip a schedule or refill emergency unblocks.',
 	},
 ]
 
@@ -59,28 +60,22 @@ const Settings = ({ navigation }) => {
 				</RadioGroup>
 			</Section>
 
-			<Section title="While blocking" note="Both act only while a block is on, and cannot be turned off until it ends.">
-				<RowGroup>
-					{TAMPER_SWITCHES.map(({ pref, ...words }) => (
-						<SwitchRow key={pref} value={prefs[pref]} onChange={(on) => run(setPref(pref, on))} {...words} />
+			<Section title="Tamper protection">
+				<Stack gap="lg">
+					{TAMPER_SWITCHES.map(({ pref, title, hint }) => (
+						<Field key={pref} hint={hint}>
+							<RowGroup>
+								<SwitchRow title={title} value={prefs[pref]} onChange={(on) => run(setPref(pref, on))} />
+							</RowGroup>
+						</Field>
 					))}
-				</RowGroup>
+				</Stack>
 			</Section>
 
 			<Section title="Keys and data">
 				<RowGroup>
-					<Row
-						icon="key"
-						title="Re-register key"
-						caption="Give a block a new key"
-						onPress={() => navigation.navigate(Route.REPLACE_KEY)}
-					/>
-					<Row
-						icon="file-export"
-						title="Export CSV"
-						caption="Your history, for a spreadsheet"
-						onPress={() => navigation.navigate(Route.EXPORT)}
-					/>
+					<Row icon="key" title="Re-register key" onPress={() => navigation.navigate(Route.REPLACE_KEY)} />
+					<Row icon="file-export" title="Export CSV" onPress={() => navigation.navigate(Route.EXPORT)} />
 					<DeleteAllRow run={run} busy={busy} />
 				</RowGroup>
 			</Section>

@@ -74,10 +74,22 @@ test('a scheduled session shows while it runs, and then with its true end', asyn
 	expect(screen.getByTestId('session')).toHaveTextContent(/40 minSince 21:00Started on schedule, still running/)
 	expect(figures()).toEqual(['1', '1', '0.6'])
 
+	expect((await phone.running()).timers).toBeGreaterThan(0)
+	await phone.leaveApp()
+	expect((await phone.running()).timers).toBe(0)
+
 	await phone.setFault('callbacks', 'lost')
 	await phone.sleepUntil('2027-03-09T09:01:00-05:00')
 	await phone.openApp()
 	expect(screen.getByTestId('session')).toHaveTextContent(/12 h 0 min21:00 – 09:00 next day/)
+})
+
+test('with the clock set back before its start, an open session reads 0 min', async () => {
+	await prepareHistory(({ app, work }) => addSchedule(app, work.id, '22:00-06:00'))
+	await openStats()
+	await phone.setTime('2027-03-08T23:00:00-05:00')
+	await phone.setTime('2027-03-08T21:00:00-05:00')
+	expect(screen.getByTestId('session')).toHaveTextContent(/Work0 minSince 22:00/)
 })
 
 test('a day that spans two stored weeks has one heading, and travel does not move its sessions', async () => {
