@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native'
 
 import DateField from '../../device/DateField'
 import { dayText } from '../../helpers/timeText'
+import { SPACE } from '../../theme/metrics'
 import { useTheme } from '../../theme/useTheme'
 import Chip from '../../ui/basics/Chip'
 import Field from '../../ui/basics/Field'
@@ -40,7 +41,7 @@ const RangeChoice = ({ range, dates: [from, to], filter, onChange }) => (
 			))}
 		</RadioGroup>
 		{range === 'dates' && (
-			<Stack row wrap>
+			<Stack row wrap style={styles.days}>
 				<DayField label="From" day={from} onChange={(day) => onChange({ dates: [day, to] })} />
 				<DayField label="To" day={to} onChange={(day) => onChange({ dates: [from, day] })} />
 			</Stack>
@@ -48,6 +49,6 @@ const RangeChoice = ({ range, dates: [from, to], filter, onChange }) => (
 	</Section>
 )
 
-const styles = StyleSheet.create({ day: { flexGrow: 1, flexBasis: 165 } })
+const styles = StyleSheet.create({ days: { marginTop: SPACE.sm }, day: { flexGrow: 1, flexBasis: 165 } })
 
 export default RangeChoice

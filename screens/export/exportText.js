@@ -1,5 +1,6 @@
 import { countText } from '../../helpers/countText'
 import { dayText, hoursText } from '../../helpers/timeText'
+import { spansOf, weeksFrom } from '../../rules/history/weeks'
 import { dayOf, weekStart } from '../../rules/time/units'
 
 const MOST_SPANS = 4
@@ -11,12 +12,11 @@ export const totalText = ({ count, seconds }) =>
 
 /** Names the weeks, oldest first, with neighbours joined. */
 export const damageText = (weeks) => {
-	const firsts = weeks.filter((week, index) => weeks[index - 1] !== week - 1)
-	const lasts = weeks.filter((week, index) => weeks[index + 1] !== week + 1)
+	const spans = spansOf(weeks).slice(0, MOST_SPANS)
 	const firstDayOf = (week) => dayOf(weekStart(week), 0)
-	const spans = firsts.map((week, index) => daysText(firstDayOf(week), firstDayOf(lasts[index] + 1) - 1))
-	const later = weeks.filter((week) => week >= firsts[MOST_SPANS]).length
-	const named = [...spans.slice(0, MOST_SPANS), ...(later > 0 ? [`and ${countText(later, 'later week')}`] : [])]
+	const named = spans.map(([first, last]) => daysText(firstDayOf(first), firstDayOf(last + 1) - 1))
+	const later = weeksFrom(weeks, spans.at(-1)[1] + 1).length
+	if (later > 0) named.push(`and ${countText(later, 'later week')}`)
 	return `Part of your history is damaged, so sessions are left out from ${named.join('; ')}.`
 }
 

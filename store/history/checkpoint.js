@@ -2,7 +2,8 @@ import storage from '../../device/storage'
 import { addSessions, NO_TALLY, settleBefore } from '../../rules/history/tally'
 import { FORMAT_VERSION } from '../../rules/plan'
 import { dayOf, weekOf, weekStart } from '../../rules/time/units'
-import { storedWeeks, visitPieces } from './pieceStorage'
+import { visitPieces } from './pieceStorage'
+import { storedWeeks } from './weekIndex'
 
 // The checkpoint is the tally of every week before `week`, so that Stats reads days of history and not years. It is
 // only a short cut: without it the tally is made again from the pieces.
@@ -41,15 +42,12 @@ export const advanceCheckpoint = async (checkpoint, week) => {
 	// In the zones furthest west, a week's first sessions fall on the day before it.
 	const settleUpTo = (next) => settleBefore(tally, dayOf(weekStart(next), 0) - 1)
 	const weeks = (await storedWeeks()).filter((stored) => stored >= checkpoint.week && stored < week)
-	await visitPieces(
-		weeks.sort((a, b) => a - b),
-		(piece) => {
-			tally = addSessions(settleUpTo(piece.week), piece.sessions, {})
-			if (piece.incomplete) {
-				incompleteWeeks.push(piece.week)
-			}
-		},
-	)
+	await visitPieces(weeks, (piece) => {
+		tally = addSessions(settleUpTo(piece.week), piece.sessions, {})
+		if (piece.incomplete) {
+			incompleteWeeks.push(piece.week)
+		}
+	})
 	await storage.setItem(
 		KEY,
 		JSON.stringify({ version: FORMAT_VERSION, week, tally: settleUpTo(week), incompleteWeeks }),

@@ -47,7 +47,7 @@ test('a kill at any write of a long catch-up neither loses nor doubles a session
 	await phone.quitApp()
 	await phone.setTime('2027-04-06T12:00:00-04:00')
 	const dump = await phone.dump()
-	for (let nth = 1; nth <= 11; nth += 1) {
+	for (let nth = 1; nth <= 16; nth += 1) {
 		await phone.quitApp()
 		await phone.restore(dump)
 		await phone.killAtWrite(nth)
@@ -72,6 +72,20 @@ test('a damaged piece is kept and reported, and the others still read', async ()
 	expect((await stats()).incompleteWeeks).toHaveLength(1)
 	expect(Object.values((await phone.dump()).asyncStorage)).toContain('{"version":1,"rows":[["s')
 })
+
+test.each([undefined, '{"spans":[[29', '{"spans":[]}', '{"spans":[[9,8]]}', '{"spans":[["1",2]]}'])(
+	'an index of %s hides no week, before or after it is made again',
+	async (text) => {
+		await focus(HOUR)
+		await phone.advance(21 * DAY)
+		await focus(HOUR)
+		await changeStorage((storage) => (storage['history:index'] = text))
+		expect(await sessionsOf(app)).toHaveLength(2)
+		await phone.advance(-14 * DAY)
+		await focus(2 * HOUR)
+		expect((await sessionsOf(app)).map(({ startedAt, endedAt }) => (endedAt - startedAt) / HOUR)).toEqual([1, 2, 1])
+	},
+)
 
 describe('streaks', () => {
 	test('an emergency spoils its day, but only at midnight', async () => {

@@ -2,14 +2,10 @@ import { breathe } from '../../device/clock'
 import storage from '../../device/storage'
 import { decodePiece, encodePiece, mergeSessions } from '../../rules/history/pieces'
 import { keepDamaged } from '../saved/keepDamaged'
+import { indexWeek, pieceKey } from './weekIndex'
 
-const PREFIX = 'history:week:'
 /** Few enough that decoding them is well within a frame or two. */
 const WEEKS_AT_ONCE = 8
-
-/** The weeks that have a piece, in no order. */
-export const storedWeeks = async () =>
-	(await storage.getAllKeys()).filter((key) => key.startsWith(PREFIX)).map((key) => Number(key.slice(PREFIX.length)))
 
 /**
  * Calls `visit({ week, sessions, incomplete })` for each week in the order given, letting the UI run in between. It
@@ -21,9 +17,9 @@ export const visitPieces = async (weeks, visit) => {
 			await breathe()
 		}
 		const batch = weeks.slice(index, index + WEEKS_AT_ONCE)
-		const texts = await storage.getMany(batch.map((week) => PREFIX + week))
+		const texts = await storage.getMany(batch.map(pieceKey))
 		for (const week of batch) {
-			const piece = decodePiece(texts[PREFIX + week]) ?? { sessions: [], incomplete: true }
+			const piece = decodePiece(texts[pieceKey(week)]) ?? { sessions: [], incomplete: true }
 			if ((await visit({ week, ...piece })) === false) {
 				return
 			}
@@ -32,10 +28,12 @@ export const visitPieces = async (weeks, visit) => {
 }
 
 export const addToPiece = async (week, added) => {
-	const key = PREFIX + week
+	const key = pieceKey(week)
 	const text = await storage.getItem(key)
 	const piece = decodePiece(text)
-	if (!piece) {
+	if (text === null) {
+		await indexWeek(week)
+	} else if (!piece) {
 		await keepDamaged(key, text)
 	}
 	const sessions = mergeSessions(piece?.sessions ?? [], added)

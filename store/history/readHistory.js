@@ -1,10 +1,12 @@
 import { mergeSessions } from '../../rules/history/pieces'
 import { addSessions, statsOf } from '../../rules/history/tally'
+import { weeksFrom, withWeeks } from '../../rules/history/weeks'
 import { dayOf } from '../../rules/time/units'
 import { offsetAt } from '../../rules/time/zone'
 import { firstOpenWeek, NO_CHECKPOINT, readCheckpoint } from './checkpoint'
-import { storedWeeks, visitPieces } from './pieceStorage'
+import { visitPieces } from './pieceStorage'
 import { byWeek, openSessions } from './unfiled'
+import { storedWeeks } from './weekIndex'
 
 const unfiledOf = (live) => [...live.outbox, ...openSessions(live)]
 
@@ -21,7 +23,7 @@ export const openHistory = () => async (_dispatch, getState) => {
 	const unfiled = byWeek(unfiledOf(live))
 	const stored = live.erasing ? [] : await storedWeeks()
 	return {
-		weeks: [...new Set([...stored, ...unfiled.weeks])].sort((a, b) => a - b),
+		weeks: withWeeks(stored, unfiled.weeks),
 		visit: (weeks, visitor) =>
 			visitPieces(weeks, ({ week, sessions, incomplete }) =>
 				visitor({ week, incomplete, sessions: mergeSessions(live.erasing ? [] : sessions, unfiled.sessionsIn(week)) }),
@@ -39,14 +41,11 @@ export const readStats = (now) => async (dispatch, getState) => {
 	const offset = offsetAt(phone.zone, now)
 	const incompleteWeeks = [...checkpoint.incompleteWeeks]
 	let { tally } = checkpoint
-	await history.visit(
-		history.weeks.filter((week) => week >= checkpoint.week),
-		({ week, sessions, incomplete }) => {
-			tally = addSessions(tally, sessions, { now, offset })
-			if (incomplete) {
-				incompleteWeeks.push(week)
-			}
-		},
-	)
+	await history.visit(weeksFrom(history.weeks, checkpoint.week), ({ week, sessions, incomplete }) => {
+		tally = addSessions(tally, sessions, { now, offset })
+		if (incomplete) {
+			incompleteWeeks.push(week)
+		}
+	})
 	return { ...statsOf(tally, dayOf(now, offset)), incompleteWeeks }
 }
