@@ -74,7 +74,10 @@ export const start = async () => {
 	const url = new URL(window.location.href)
 	const hasPanel = url.searchParams.get('panel') !== 'off'
 	host.turn = nextTurn
+	const began = performance.now()
 	await Promise.all([preparePhone(url.searchParams), ...[...document.fonts].map((font) => font.load())])
+	// The benchmarks leave this out of the app's start.
+	performance.measure('phone-load', { start: began })
 
 	// These two act once. Left in the address, a reload would undo whatever was done since.
 	url.searchParams.delete('history')

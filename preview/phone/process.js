@@ -39,7 +39,9 @@ export const call = (work) =>
 				deliver(value)
 			}
 		}
+		const began = performance.now()
 		new Promise((done) => done(work(app))).then(answer(resolve), answer(reject))
+		state.live.busyMs += performance.now() - began
 		changed()
 	})
 

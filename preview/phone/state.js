@@ -45,6 +45,8 @@ const emptyLive = (device, zone) => ({
 	problems: {},
 	timers: new Set(),
 	haptics: [],
+	/** Real time spent answering the app, which the benchmarks leave out of the app's own. */
+	busyMs: 0,
 	counts: { bytesRead: 0, bytesWritten: 0, writes: 0, fixes: 0, callbacks: 0, wakeUps: 0, settingsOpened: 0 },
 })
 
