@@ -27,9 +27,11 @@ const recordsNow = () => {
 
 const writeChanges = async () => {
 	isQueued = false
+	const began = performance.now()
 	const records = recordsNow()
 	const puts = [...records].filter(([key, value]) => saved.get(key) !== value)
 	const deletes = [...saved.keys()].filter((key) => !records.has(key))
+	state.live.busyMs += performance.now() - began
 	if (puts.length + deletes.length > 0) {
 		// One transaction, so that a reload finds the phone as it was at some instant.
 		await database('readwrite', (store) => {

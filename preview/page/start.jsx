@@ -4,7 +4,7 @@ import { pickUp } from '../phone/lifecycle'
 import { phone, resetPhone } from '../phone/phone'
 import { killProcess, startProcess } from '../phone/process'
 import { host } from '../phone/settle'
-import { observe, state } from '../phone/state'
+import { appClock, observe, state } from '../phone/state'
 import { seedHistory } from '../seedHistory'
 
 import Page from './Page'
@@ -76,8 +76,9 @@ export const start = async () => {
 	host.turn = nextTurn
 	const began = performance.now()
 	await Promise.all([preparePhone(url.searchParams), ...[...document.fonts].map((font) => font.load())])
-	// The benchmarks leave this out of the app's start.
-	performance.measure('phone-load', { start: began })
+	// For the benchmarks: a clock that leaves out the phone's own work, starting with this loading.
+	state.live.busyMs = performance.now() - began
+	window.appClock = appClock
 
 	// These two act once. Left in the address, a reload would undo whatever was done since.
 	url.searchParams.delete('history')

@@ -45,7 +45,7 @@ const emptyLive = (device, zone) => ({
 	problems: {},
 	timers: new Set(),
 	haptics: [],
-	/** Real time spent answering the app, which the benchmarks leave out of the app's own. */
+	/** Real time spent on the phone's own work. */
 	busyMs: 0,
 	counts: { bytesRead: 0, bytesWritten: 0, writes: 0, fixes: 0, callbacks: 0, wakeUps: 0, settingsOpened: 0 },
 })
@@ -56,6 +56,9 @@ export const resetState = ({ device = 'phone', zone = Intl.DateTimeFormat().reso
 	Object.assign(state, { disk: emptyDisk(), world: emptyWorld(), live: emptyLive(device, zone) })
 
 resetState()
+
+/** Milliseconds on a clock that stops while the phone does what iOS would. */
+export const appClock = () => performance.now() - state.live.busyMs
 
 const observers = new Set()
 let version = 0
