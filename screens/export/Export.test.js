@@ -68,7 +68,7 @@ test('a renamed block is one block, a deleted one stays, and two of one name can
 	await focus(MINUTE, await addBlock(app, { name: awkward }))
 	await openExport()
 	expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(3)
-	expectText('Deleted · Was “Work” · Mar 8, 2027')
+	expect(screen.getByHintText('Deleted · Was “Work” · Mar 8, 2027')).toHaveAccessibleName(`${awkward} (2)`)
 
 	await press('All blocks')
 	expectText('Nothing to export')
