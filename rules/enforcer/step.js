@@ -53,8 +53,10 @@ export const step = (plan, remembered, { now, zoneName, zone, fix = null, access
 	const notices = []
 	for (const block of plan.blocks) {
 		const before = (last.rev === plan.rev && last.holds[block.id]) || block.holds
-		const timed = enterWindow(leaveEndedWindow(before, now), windowAt(block.windows, zone, now))
-		const after = counts && block.place ? seeSide(timed, sideOf(fix, block.place), now) : timed
+		const covering = windowAt(block.windows, zone, now)
+		const timed = enterWindow(leaveEndedWindow(before, now), covering)
+		// The window is looked at again, so that a return outside any window leaves nothing spent.
+		const after = counts && block.place ? enterWindow(seeSide(timed, sideOf(fix, block.place), now), covering) : timed
 		if (after.side !== timed.side) {
 			record({ type: 'place', blockId: block.id, side: after.side })
 		}

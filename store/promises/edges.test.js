@@ -43,8 +43,7 @@ test.each([
 	expect(await phone.shielded()).toEqual([])
 })
 
-// Known fault: the enforcer keeps such a return's instant until its next wake-up, and takes the window for spent.
-test.failing('a return outside any window does not spend the window of a zone that is entered next', async () => {
+test('a return outside any window does not spend the window of a zone that is entered next', async () => {
 	const { id } = await addBlock(app, { method: 'LOCATION', apps: ['News'] })
 	await addSchedule(app, id, '22:00-06:00')
 	await phone.quitApp()
