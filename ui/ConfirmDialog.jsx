@@ -1,26 +1,58 @@
-import { StyleSheet } from 'react-native'
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+
+import { CORNER, SPACE } from '../theme/metrics'
+import { useTheme } from '../theme/useTheme'
 
 import Button from './basics/Button'
 import Stack from './basics/Stack'
-import Dialog from './Dialog'
+import Message from './Message'
 
-/** Asks before something that cannot be taken back. While `busy` it cannot be closed. Children go above the buttons. */
-const ConfirmDialog = ({ danger, busy, onConfirm, onCancel, children, ...rest }) => (
-	<Dialog tone={danger ? 'danger' : 'accent'} onClose={() => busy || onCancel()} {...rest}>
-		{children}
-		<Stack row wrap>
-			<Button title="Cancel" variant="outline" disabled={busy} onPress={onCancel} style={styles.button} />
-			<Button
-				title="Confirm"
-				variant={danger ? 'danger' : 'main'}
-				loading={busy}
-				onPress={onConfirm}
-				style={styles.button}
-			/>
-		</Stack>
-	</Dialog>
-)
+/**
+ * Asks before something that cannot be taken back. The question and any children scroll, and the buttons stay in sight.
+ * It goes at once when closed, so it cannot be tapped twice. While `busy` it cannot be closed.
+ */
+const ConfirmDialog = ({ visible, danger, busy, onConfirm, onCancel, children, ...message }) => {
+	const { colors } = useTheme()
+	if (!visible) return null
+	const close = () => busy || onCancel()
+	return (
+		<Modal
+			transparent
+			animationType="fade"
+			aria-label={message.title}
+			onRequestClose={close}
+			supportedOrientations={['portrait', 'landscape']}
+		>
+			<View style={[styles.backdrop, { backgroundColor: colors.backdrop }]} onAccessibilityEscape={close}>
+				<View style={[styles.card, { backgroundColor: colors.card }]}>
+					<ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+						<Message tone={danger ? 'danger' : 'accent'} {...message} />
+						{children}
+					</ScrollView>
+					<Stack row wrap style={styles.buttons}>
+						<Button title="Cancel" variant="outline" disabled={busy} onPress={onCancel} style={styles.button} />
+						<Button
+							title="Confirm"
+							variant={danger ? 'danger' : 'main'}
+							loading={busy}
+							onPress={onConfirm}
+							style={styles.button}
+						/>
+					</Stack>
+				</View>
+				<Pressable aria-hidden tabIndex={-1} onPress={close} style={[StyleSheet.absoluteFill, styles.outside]} />
+			</View>
+		</Modal>
+	)
+}
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '45%' } })
+const styles = StyleSheet.create({
+	backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.lg },
+	card: { ...CORNER.button, width: '100%', maxWidth: 342, maxHeight: '88%', zIndex: 1 },
+	content: { padding: SPACE.xl, paddingBottom: SPACE.md, gap: SPACE.xl },
+	buttons: { padding: SPACE.xl, paddingTop: SPACE.md },
+	button: { flexGrow: 1, minWidth: '45%' },
+	outside: { zIndex: 0 },
+})
 
 export default ConfirmDialog

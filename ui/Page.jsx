@@ -61,7 +61,16 @@ const Page = ({ kind = 'stack', title, subtitle, action, footer, centered, scrol
 			) : (
 				<View style={[column, styles.fill, !footer && kind !== 'tab' && { paddingBottom: bottom }]}>{body}</View>
 			)}
-			{footer ? <Stack style={[styles.footer, { paddingBottom: bottom }]}>{footer}</Stack> : null}
+			{footer ? (
+				<ScrollView
+					alwaysBounceVertical={false}
+					keyboardShouldPersistTaps="handled"
+					style={[styles.footer, { borderColor: colors.card }]}
+					contentContainerStyle={[styles.actions, { paddingBottom: bottom }]}
+				>
+					{footer}
+				</ScrollView>
+			) : null}
 		</KeyboardAvoidingView>
 	)
 }
@@ -74,7 +83,9 @@ const styles = StyleSheet.create({
 	// As tall as an action, so that the titles of all tabs line up.
 	tabTitleRow: { minHeight: TARGET },
 	centered: { flexGrow: 1, justifyContent: 'center', gap: SPACE.xl },
-	footer: { ...COLUMN, paddingTop: SPACE.md },
+	// A long refusal in large text scrolls, and so never pushes its button off the screen.
+	footer: { flexGrow: 0, flexShrink: 0, maxHeight: '60%', borderTopWidth: 1 },
+	actions: { ...COLUMN, gap: SPACE.md, paddingTop: SPACE.md },
 })
 
 export default Page

@@ -14,12 +14,13 @@ import Text from './basics/Text'
  * @param {string} [props.tone] Colours the icon; `danger` colours the title too.
  * @param {import('react').ReactNode} [props.trailing] Replaces the chevron.
  */
-const Row = ({ title, caption, value, icon, tone = 'accent', trailing, onPress, disabled, style, ...rest }) => {
+const Row = ({ title, caption, icon, tone = 'accent', trailing, onPress, style, ...rest }) => {
+	const overlay = Boolean(onPress && caption)
 	const content = (
 		<>
 			{icon && <IconCircle name={icon} tone={tone} />}
 			<View style={styles.words}>
-				<Text variant="label" tone={tone === 'danger' ? 'danger' : 'main'}>
+				<Text aria-hidden={overlay} variant="label" tone={tone === 'danger' ? 'danger' : 'main'}>
 					{title}
 				</Text>
 				{caption ? (
@@ -28,11 +29,6 @@ const Row = ({ title, caption, value, icon, tone = 'accent', trailing, onPress, 
 					</Text>
 				) : null}
 			</View>
-			{value !== undefined && (
-				<Text variant="label" tone={onPress ? 'soft' : 'main'} tabular style={styles.value}>
-					{value}
-				</Text>
-			)}
 			{trailing ?? (onPress && <Icon name="chevron-right" size={14} tone="soft" />)}
 		</>
 	)
@@ -47,11 +43,11 @@ const Row = ({ title, caption, value, icon, tone = 'accent', trailing, onPress, 
 	return (
 		<Press
 			aria-label={title}
-			accessibilityHint={[value, caption].filter(Boolean).join('. ') || undefined}
+			accessibilityHint={caption}
+			overlay={overlay}
 			scaleTo={0.98}
 			onPress={onPress}
-			disabled={disabled}
-			surfaceStyle={[styles.row, disabled && styles.disabled, style]}
+			surfaceStyle={[styles.row, style]}
 			{...rest}
 		>
 			{content}
@@ -69,8 +65,6 @@ const styles = StyleSheet.create({
 		paddingVertical: 10,
 	},
 	words: { flex: 1, gap: 2 },
-	value: { maxWidth: '50%', textAlign: 'right' },
-	disabled: { opacity: 0.5 },
 })
 
 export default Row

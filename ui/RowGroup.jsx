@@ -4,13 +4,12 @@ import { CORNER } from '../theme/metrics'
 import { useTheme } from '../theme/useTheme'
 
 /** Joins rows into one card. A recycling list wraps each row in its own, and says which are `first` and `last`. */
-const RowGroup = ({ first = true, last = true, style, ...rest }) => {
+const RowGroup = ({ first = true, last = true, children }) => {
 	const { colors } = useTheme()
 	return (
-		<View
-			style={[styles.group, first && styles.first, last && styles.last, { backgroundColor: colors.card }, style]}
-			{...rest}
-		/>
+		<View style={[styles.group, first && styles.first, last && styles.last, { backgroundColor: colors.card }]}>
+			{children}
+		</View>
 	)
 }
 

@@ -1,17 +1,13 @@
-import { StyleSheet } from 'react-native'
-
 import Stack from './basics/Stack'
 import Text from './basics/Text'
 
-/** A heading over its children, with an optional `aside` at its right and a `note` beneath. */
-const Section = ({ title, aside, note, children, ...rest }) => (
-	<Stack gap="sm" {...rest}>
-		<Stack row style={styles.heading}>
-			<Text variant="label" tone="soft" level={2}>
-				{title}
-			</Text>
-			{aside}
-		</Stack>
+/** A heading over its children, with an optional `note` beneath. */
+const Section = ({ title, note, children }) => (
+	<Stack gap="sm">
+		<Text variant="label" tone="soft" level={2}>
+			{title}
+		</Text>
+
 		{children}
 		{note ? (
 			<Text variant="caption" tone="soft">
@@ -20,7 +16,5 @@ const Section = ({ title, aside, note, children, ...rest }) => (
 		) : null}
 	</Stack>
 )
-
-const styles = StyleSheet.create({ heading: { justifyContent: 'space-between' } })
 
 export default Section

@@ -4,7 +4,7 @@ import { CORNER, SPACE } from '../theme/metrics'
 import { useTheme } from '../theme/useTheme'
 
 import { useAnnouncement } from './announce'
-import Icon from './basics/Icon'
+import LineIcon from './basics/LineIcon'
 import Text from './basics/Text'
 import TextLink from './basics/TextLink'
 
@@ -17,19 +17,19 @@ const ICONS = {
 }
 
 /**
- * A sentence or two on a tint. A `danger` strip is an alert, and is read out when it appears.
+ * A sentence or two on a tint.
  *
+ * @param {boolean} [props.urgent] Makes it an alert, which is read out when it appears. A `danger` strip is one.
  * @param {{ title: string, onPress: Function }} [props.action]
  */
-const Strip = ({ message, tone = 'accent', icon = ICONS[tone], action, style, ...rest }) => {
+const Strip = ({ message, tone = 'accent', icon = ICONS[tone], action, urgent = tone === 'danger' }) => {
 	const { tint } = useTheme()
-	const alert = tone === 'danger'
-	useAnnouncement(alert && message)
+	useAnnouncement(urgent && message)
 	return (
-		<View style={[styles.strip, { backgroundColor: tint(tone, 'strip') }, style]} {...rest}>
-			<Icon name={icon} size={14} tone={tone} style={styles.icon} />
+		<View style={[styles.strip, { backgroundColor: tint(tone, 'strip') }]}>
+			<LineIcon name={icon} tone={tone} />
 			<View style={styles.words}>
-				<Text role={alert ? 'alert' : undefined} variant="caption">
+				<Text role={urgent ? 'alert' : undefined} variant="caption">
 					{message}
 				</Text>
 				{action && <TextLink tone={tone} style={styles.action} {...action} />}
@@ -40,7 +40,6 @@ const Strip = ({ message, tone = 'accent', icon = ICONS[tone], action, style, ..
 
 const styles = StyleSheet.create({
 	strip: { ...CORNER.field, alignSelf: 'stretch', flexDirection: 'row', gap: 10, padding: SPACE.md },
-	icon: { marginTop: 3, minWidth: 16, textAlign: 'center', alignSelf: 'flex-start' },
 	words: { flex: 1 },
 	action: { marginTop: -SPACE.xs, marginBottom: -SPACE.md },
 })

@@ -2,6 +2,7 @@ import { FadeInDown, FadeOutDown } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Toaster } from 'sonner-native'
 
+import { COLUMN } from '../theme/metrics'
 import { DEFAULT_MAX_SCALE, TYPE } from '../theme/type'
 import { useTheme } from '../theme/useTheme'
 
@@ -9,7 +10,6 @@ import Icon from './basics/Icon'
 
 const ICONS = {
 	success: <Icon name="circle-check" size={20} tone="success" />,
-	info: <Icon name="circle-info" size={20} tone="accent" />,
 	error: <Icon name="circle-exclamation" size={20} tone="danger" />,
 }
 
@@ -32,6 +32,7 @@ const ToastHost = () => {
 			offset={bottom + ABOVE_FOOTER}
 			maxFontSizeMultiplier={DEFAULT_MAX_SCALE}
 			toastOptions={{
+				toastContainerStyle: { maxWidth: COLUMN.maxWidth, alignSelf: 'center' },
 				style: {
 					backgroundColor: scheme === 'dark' ? colors.well : colors.page,
 					borderColor: colors.border,

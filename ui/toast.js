@@ -5,7 +5,7 @@ import { announce } from './announce'
 /**
  * A passing word that something happened. An error that the user must act on belongs in a strip, which stays.
  *
- * @param {'success' | 'info' | 'error'} [kind]
+ * @param {'success' | 'error'} [kind]
  */
 export const showToast = (text, kind = 'success') => {
 	toast[kind](text)

@@ -18,6 +18,23 @@ body,
 	height: 100%;
 	object-fit: cover;
 }
+/* The radius slider, drawn as iOS draws it. The thumb's border image is the track. */
+@supports selector(::-webkit-slider-thumb) {
+	.screen input[type='range'] {
+		appearance: none;
+		overflow: hidden;
+		background: none;
+	}
+	.screen input[type='range']::-webkit-slider-thumb {
+		appearance: none;
+		width: 28px;
+		height: 28px;
+		border-radius: 50%;
+		background: #fff;
+		box-shadow: inset 0 0 0 1px #0004;
+		border-image: linear-gradient(90deg, #6759ef 50%, #7c849666 0) 0 1 / calc(50% - 2px) 100vw / 0 100vw;
+	}
+}
 .glyph::before {
 	content: attr(data-glyph);
 	font-family: FontAwesome6Free-Solid;

@@ -29,11 +29,11 @@ const DeleteBlock = ({ block }) => {
 
 	return (
 		<>
-			<Button title="Delete block" icon="trash" variant="dangerOutline" onPress={start} />
+			<Button title="Delete block" icon="trash-can" variant="dangerOutline" onPress={start} />
 			<ConfirmDialog
 				visible={asking}
 				danger
-				icon="trash"
+				icon="trash-can"
 				title={`Delete “${block.name}”?`}
 				message="Its schedules go with it. Its past sessions stay in your history."
 				busy={busy}

@@ -1,4 +1,5 @@
-import { useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
+import { Keyboard } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { useAction } from '../../hooks/useAction'
@@ -25,7 +26,16 @@ const Emergency = ({ route }) => {
 	const { left, refreshDate } = useAllowance()
 	const { run, busy, error, clearError } = useAction()
 	const [typed, setTyped] = useState('')
+	const scroll = useRef(null)
 	useFinishUnlock({ blockId, purpose })
+
+	// The field comes last, so on a small phone the keyboard would cover it and its error.
+	useEffect(() => {
+		const showField = () => scroll.current?.scrollToEnd()
+		if (error?.field) showField()
+		const shown = Keyboard.addListener('keyboardDidShow', showField)
+		return () => shown.remove()
+	}, [error])
 
 	if (left <= 0) {
 		return (
@@ -54,7 +64,12 @@ const Emergency = ({ route }) => {
 	)
 
 	return (
-		<Page title="Emergency" subtitle={`This ends the current session of “${name}”${outcome}.`} footer={footer}>
+		<Page
+			title="Emergency"
+			subtitle={`This ends the current session of “${name}”${outcome}.`}
+			footer={footer}
+			scrollRef={scroll}
+		>
 			<Card row accessible gap="lg">
 				<IconCircle name="life-ring" tone="warning" size={56} />
 				<Stack fill gap="xs">

@@ -40,7 +40,7 @@ const Export = () => {
 			subtitle="A CSV file with one row for each session."
 			footer={<ExportFooter run={run} preview={preview} isCounting={!error} onExport={() => run.start(filter)} />}
 		>
-			<ErrorStrip error={error} action={{ title: 'Try again', onPress: retry }} />
+			<ErrorStrip error={error} action={{ title: 'Retry', onPress: retry }} />
 			{preview?.incompleteWeeks.length > 0 && !run.result && (
 				<Strip tone="warning" message={damageText(preview.incompleteWeeks)} />
 			)}

@@ -142,7 +142,7 @@ describe('with one session', () => {
 		expect(screen.getByRole('alert')).toHaveTextContent('Storage could not be read.')
 		expect(screen.queryByText('Nothing to export')).toBeNull()
 		await phone.setFault('storageReads', null)
-		await press('Try again')
+		await press('Retry')
 		expectText('1 session · 1 hour')
 	})
 

@@ -1,11 +1,10 @@
-import { StyleSheet } from 'react-native'
 import { shallowEqual, useSelector } from 'react-redux'
 
 import { timeText, weekdayText } from '../../helpers/timeText'
 import { isBlocking, scheduledEnd } from '../../rules/blockState'
 import { dayOf } from '../../rules/time/units'
 import { offsetAt } from '../../rules/time/zone'
-import Icon from '../../ui/basics/Icon'
+import LineIcon from '../../ui/basics/LineIcon'
 import Stack from '../../ui/basics/Stack'
 import Text from '../../ui/basics/Text'
 import { OPEN_SETTINGS } from '../../ui/settingsAction'
@@ -24,8 +23,8 @@ const endText = (block, { live, phone }) => {
 }
 
 const Fact = ({ icon, text }) => (
-	<Stack row gap="sm" style={styles.fact}>
-		<Icon name={icon} size={13} tone="soft" style={styles.icon} />
+	<Stack row gap="sm">
+		<LineIcon name={icon} tone="soft" />
 		<Text variant="caption" tabular>
 			{text}
 		</Text>
@@ -55,10 +54,5 @@ const BlockFacts = ({ block }) => {
 		</>
 	)
 }
-
-const styles = StyleSheet.create({
-	fact: { alignItems: 'flex-start' },
-	icon: { marginTop: 3, minWidth: 16, textAlign: 'center' },
-})
 
 export default BlockFacts

@@ -42,7 +42,7 @@ const DraftBanner = () => {
 			<ConfirmDialog
 				danger
 				visible={asking}
-				icon="trash"
+				icon="trash-can"
 				title="Discard this set-up?"
 				message="If you have printed its code, that printout will never work."
 				onConfirm={discard}

@@ -53,7 +53,7 @@ const Headline = ({ blocks }) => {
 				{caption}
 			</Text>
 			{keyLine && (
-				<Text variant="label" tone="accent" center>
+				<Text variant="label" center>
 					{keyLine}
 				</Text>
 			)}

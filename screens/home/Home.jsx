@@ -40,7 +40,7 @@ const Home = () => {
 		<Page kind="tab" title="Home" action={!isEmpty && <Button compact variant="tinted" {...create} />}>
 			<ErrorStrip error={error} />
 			<TroubleBanners />
-			{lacksAccess ? <AccessPrompt /> : <Headline blocks={blocks} />}
+			{lacksAccess ? <AccessPrompt /> : !isEmpty && <Headline blocks={blocks} />}
 			<DraftBanner />
 			<Section title="Your blocks">
 				<Stack>

@@ -53,7 +53,9 @@ const ScheduleEditor = ({ navigation, route }) => {
 	const footer = (
 		<>
 			<ErrorStrip error={error?.field ? null : error} onUnlock={clearError} />
-			{startsAtOnce && <Strip tone="warning" message="These times include now, so saving starts blocking at once." />}
+			{startsAtOnce && (
+				<Strip urgent tone="warning" message="These times include now, so saving starts blocking at once." />
+			)}
 			<Button title="Save" loading={busy} onPress={save} />
 		</>
 	)
@@ -84,7 +86,14 @@ const ScheduleEditor = ({ navigation, route }) => {
 				<SwitchRow title="Enabled" value={form.enabled} onChange={(enabled) => change({ enabled })} />
 			</RowGroup>
 
-			{scheduleId && <Button title="Delete schedule" variant="dangerOutline" onPress={() => setAskingToDelete(true)} />}
+			{scheduleId && (
+				<Button
+					title="Delete schedule"
+					icon="trash-can"
+					variant="dangerOutline"
+					onPress={() => setAskingToDelete(true)}
+				/>
+			)}
 			<ConfirmDialog
 				danger
 				visible={askingToDelete}

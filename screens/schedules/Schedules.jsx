@@ -37,7 +37,7 @@ const Schedules = ({ navigation }) => {
 		<Page
 			kind="tab"
 			title="Schedules"
-			action={!(isEmpty && hasBlocks) && <IconButton icon="plus" variant="main" label={ADD} onPress={add} />}
+			action={!(isEmpty && hasBlocks) && <IconButton icon="plus" variant="tinted" label={ADD} onPress={add} />}
 			footer={error && <ErrorStrip error={error} />}
 		>
 			<ErrorStrip error={wakeUpProblem} />

@@ -24,9 +24,9 @@ const SessionRow = ({ session, first, last, at, uses24Hour }) => (
 		<Stack row accessible testID="session" style={styles.row}>
 			<IconCircle name={ICONS[session.source]} tone={toneOf(session)} />
 			<Stack fill style={styles.words}>
-				<Stack row style={styles.top}>
+				<Stack row wrap gap={null} style={styles.top}>
 					<Text variant="label">{session.blockName}</Text>
-					<Text variant="label" tabular style={styles.length}>
+					<Text variant="label" tabular>
 						{lengthText(secondsOf(session, at))}
 					</Text>
 				</Stack>
@@ -44,8 +44,8 @@ const SessionRow = ({ session, first, last, at, uses24Hour }) => (
 const styles = StyleSheet.create({
 	row: { paddingHorizontal: SPACE.lg, paddingVertical: 10 },
 	words: { gap: 2 },
-	top: { alignItems: 'flex-start', justifyContent: 'space-between' },
-	length: { flexShrink: 0, maxWidth: '60%' },
+	// The length drops below a name that needs the whole width.
+	top: { justifyContent: 'space-between', columnGap: SPACE.md },
 })
 
 export default memo(SessionRow)

@@ -15,7 +15,7 @@ const PURPOSES = {
 	delete: {
 		title: 'Unlock to delete',
 		scan: unlock,
-		note: { tone: 'warning', icon: 'trash', message: 'The block is deleted once it ends.' },
+		note: { tone: 'warning', icon: 'trash-can', message: 'The block is deleted once it ends.' },
 	},
 	replaceKey: {
 		title: 'Old key first',

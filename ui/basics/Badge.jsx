@@ -6,11 +6,11 @@ import { useTheme } from '../../theme/useTheme'
 import Icon from './Icon'
 import Text from './Text'
 
-const Badge = ({ label, tone = 'soft', icon, style }) => {
+const Badge = ({ label, tone = 'soft', icon }) => {
 	const { tint } = useTheme()
 	return (
-		<View style={[styles.badge, { backgroundColor: tint(tone, 'badge') }, style]}>
-			{icon && <Icon name={icon} size={10} tone={tone} />}
+		<View style={[styles.badge, { backgroundColor: tint(tone, 'badge') }]}>
+			{icon && <Icon name={icon} size={10} grows tone={tone} />}
 			<Text variant="small" tone={tone}>
 				{label}
 			</Text>

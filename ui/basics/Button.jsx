@@ -15,18 +15,17 @@ const looksOf = ({ colors, tint }) => ({
 	outline: { tone: 'main', border: colors.border },
 	danger: { tone: 'onFill', fill: colors.fill.danger },
 	dangerOutline: { tone: 'danger', border: colors.fill.danger },
-	text: { tone: 'soft' },
 	disabled: { tone: 'soft', fill: colors.well },
 })
 
 /**
- * @param {string} [props.variant] `main`, `tinted`, `outline`, `danger`, `dangerOutline` or `text`.
+ * @param {string} [props.variant] `main`, `tinted`, `outline`, `danger` or `dangerOutline`.
  * @param {boolean} [props.compact] 44 high instead of 56, for use inside a card.
  * @param {boolean} [props.loading] Ignores taps and shows a spinner. The name and the size stay.
  */
 const Button = ({ title, variant = 'main', icon, compact, loading = false, disabled = false, ...rest }) => {
 	const theme = useTheme()
-	const { tone, fill = CLEAR, border = CLEAR } = looksOf(theme)[disabled && variant !== 'text' ? 'disabled' : variant]
+	const { tone, fill = CLEAR, border = CLEAR } = looksOf(theme)[disabled ? 'disabled' : variant]
 	const surface = { backgroundColor: fill, borderColor: border }
 	const content = [loading && styles.covered, disabled && styles.faded]
 	return (

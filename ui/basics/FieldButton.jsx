@@ -11,13 +11,7 @@ import Text from './Text'
 const FieldButton = ({ label, value, icon, ...rest }) => {
 	const { field } = useTheme()
 	return (
-		<Press
-			aria-label={`${label}, ${value}`}
-
-			scaleTo={0.98}
-			surfaceStyle={[field, styles.box]}
-			{...rest}
-		>
+		<Press aria-label={`${label}, ${value}`} scaleTo={0.98} surfaceStyle={[field, styles.box]} {...rest}>
 			<Text tabular>{value}</Text>
 			{icon && <Icon name={icon} tone="soft" />}
 		</Press>

@@ -1,8 +1,6 @@
-import { StyleSheet } from 'react-native'
-
 import { useAnnouncement } from '../announce'
 
-import Icon from './Icon'
+import LineIcon from './LineIcon'
 import Stack from './Stack'
 import Text from './Text'
 
@@ -11,15 +9,13 @@ const FieldError = ({ message }) => {
 	useAnnouncement(message)
 	if (!message) return null
 	return (
-		<Stack row gap="sm" style={styles.row}>
-			<Icon name="circle-exclamation" size={14} tone="danger" style={styles.icon} />
+		<Stack row gap="sm">
+			<LineIcon name="circle-exclamation" tone="danger" />
 			<Text role="alert" variant="detail" tone="danger">
 				{message}
 			</Text>
 		</Stack>
 	)
 }
-
-const styles = StyleSheet.create({ row: { alignItems: 'flex-start' }, icon: { marginTop: 3 } })
 
 export default FieldError

@@ -8,13 +8,13 @@ import Press from './Press'
 
 /**
  * @param {string} props.label The name that a screen reader gives it.
- * @param {string} [props.variant] `card` on a page, `well` on a card, `main`, `overlay` on a camera view, or `plain`.
+ * @param {string} [props.variant] `card` on a page, `tinted`, `main`, `overlay` on a camera view, or `plain`.
  */
 const IconButton = ({ icon, label, variant = 'card', ...rest }) => {
-	const { colors } = useTheme()
+	const { colors, tint } = useTheme()
 	const [backgroundColor, tone] = {
 		card: [colors.card, 'main'],
-		well: [colors.well, 'main'],
+		tinted: [tint('accent', 'badge'), 'accent'],
 		main: [colors.fill.accent, 'onFill'],
 		overlay: [colors.backdrop, 'onFill'],
 		plain: ['transparent', 'soft'],

@@ -13,14 +13,9 @@ import Text from './Text'
  *
  * @param {{ count: number, max: number }} [props.counter] Only shown: cutting typed text off would lose it unseen.
  */
-const Input = ({ label, hint, error, counter, onFocus, onBlur, style, ...rest }) => {
+const Input = ({ label, hint, error, counter, ...rest }) => {
 	const { colors, scheme, field, fieldText } = useTheme()
 	const [focused, setFocused] = useState(false)
-
-	const follow = (value, listener) => (event) => {
-		setFocused(value)
-		listener?.(event)
-	}
 
 	const aside = counter && (
 		<Text variant="small" tone={counter.count > counter.max ? 'danger' : 'soft'} tabular>
@@ -29,7 +24,7 @@ const Input = ({ label, hint, error, counter, onFocus, onBlur, style, ...rest })
 	)
 
 	return (
-		<Field label={label} aside={aside} hint={hint} error={error} style={style}>
+		<Field label={label} aside={aside} hint={hint} error={error}>
 			<TextInput
 				aria-label={label}
 				aria-invalid={Boolean(error)}
@@ -38,8 +33,8 @@ const Input = ({ label, hint, error, counter, onFocus, onBlur, style, ...rest })
 				maxFontSizeMultiplier={DEFAULT_MAX_SCALE}
 				placeholderTextColor={colors.text.soft}
 				selectionColor={colors.text.accent}
-				onFocus={follow(true, onFocus)}
-				onBlur={follow(false, onBlur)}
+				onFocus={() => setFocused(true)}
+				onBlur={() => setFocused(false)}
 				style={[
 					field,
 					fieldText,

@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet } from 'react-native'
+import { Pressable, StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated'
 
 import { TARGET } from '../../theme/metrics'
@@ -10,25 +10,35 @@ const SQUEEZE = { mass: 0.6, damping: 14, stiffness: 220 }
  *
  * @param {object} [props.style] Places the target in its parent.
  * @param {object} [props.surfaceStyle] The look and inner layout.
+ * @param {boolean} [props.overlay] Lays the control over its children instead of round them. Voice control expects a
+ *   control's name to hold all the words inside it, so this is for children that say more than the name.
  */
-const Press = ({ role = 'button', scaleTo = 0.95, style, surfaceStyle, children, ...rest }) => {
+const Press = ({ role = 'button', scaleTo = 0.95, overlay, style, surfaceStyle, children, ...rest }) => {
 	const scale = useSharedValue(1)
 	const squeezed = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }))
-	return (
-		<Pressable
-			role={role}
-			onPressIn={() => scale.set(withSpring(scaleTo, SQUEEZE))}
-			onPressOut={() => scale.set(withSpring(1, SQUEEZE))}
-			style={[styles.target, style]}
-			{...rest}
-		>
-			<Animated.View style={[styles.surface, surfaceStyle, squeezed]}>{children}</Animated.View>
+	const control = {
+		role,
+		onPressIn: () => scale.set(withSpring(scaleTo, SQUEEZE)),
+		onPressOut: () => scale.set(withSpring(1, SQUEEZE)),
+		...rest,
+	}
+	const surface = <Animated.View style={[styles.surface, surfaceStyle, squeezed]}>{children}</Animated.View>
+
+	return overlay ? (
+		<View style={[styles.target, style]}>
+			<Pressable style={styles.overlay} {...control} />
+			{surface}
+		</View>
+	) : (
+		<Pressable style={[styles.target, style]} {...control}>
+			{surface}
 		</Pressable>
 	)
 }
 
 const styles = StyleSheet.create({
 	target: { minWidth: TARGET, minHeight: TARGET, maxWidth: '100%' },
+	overlay: { position: 'absolute', inset: 0, zIndex: 1 },
 	surface: { flexGrow: 1, justifyContent: 'center' },
 })
 

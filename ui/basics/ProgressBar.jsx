@@ -4,7 +4,7 @@ import { CORNER } from '../../theme/metrics'
 import { useTheme } from '../../theme/useTheme'
 
 /** @param {number} props.value From 0 to 1. */
-const ProgressBar = ({ label, value, tone = 'accent', style }) => {
+const ProgressBar = ({ label, value, style }) => {
 	const { colors } = useTheme()
 	const percent = Math.round(Math.min(1, Math.max(0, value)) * 100)
 	return (
@@ -17,7 +17,7 @@ const ProgressBar = ({ label, value, tone = 'accent', style }) => {
 			aria-valuenow={percent}
 			style={[styles.track, { backgroundColor: colors.well }, style]}
 		>
-			<View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.fill[tone] }]} />
+			<View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.fill.accent }]} />
 		</View>
 	)
 }

@@ -13,7 +13,7 @@ const TextLink = ({ title, icon, tone = 'accent', center, style, ...rest }) => (
 		style={({ pressed }) => [styles.link, center && styles.center, pressed && styles.pressed, style]}
 		{...rest}
 	>
-		{icon && <Icon name={icon} size={13} tone={tone} />}
+		{icon && <Icon name={icon} size={13} grows tone={tone} />}
 		<Text variant="detail" tone={tone} center={center}>
 			{title}
 		</Text>

@@ -15,7 +15,7 @@ const Figure = ({ label, value }) => (
 		<Text variant="small" tone="soft">
 			{label}
 		</Text>
-		<Text variant="label" tabular numberOfLines={1} adjustsFontSizeToFit>
+		<Text variant="label" tabular>
 			{value}
 		</Text>
 	</Stack>
@@ -23,7 +23,7 @@ const Figure = ({ label, value }) => (
 
 /** The preview of a place, which may have only its radius so far. */
 const PlaceCard = ({ place, fix }) => (
-	<Card row gap="lg">
+	<Card row wrap gap="lg">
 		<PlaceDrawing place={place} fix={fix} style={styles.drawing} />
 		<Stack style={styles.figures}>
 			<Figure label="Latitude" value={degreesText(place.lat)} />
@@ -33,6 +33,10 @@ const PlaceCard = ({ place, fix }) => (
 	</Card>
 )
 
-const styles = StyleSheet.create({ drawing: { flex: 3, height: 176 }, figures: { flex: 2 } })
+// The figures drop below the drawing when large text needs the width.
+const styles = StyleSheet.create({
+	drawing: { flexGrow: 4, flexBasis: 130, height: 176 },
+	figures: { flexGrow: 1, minWidth: 96 },
+})
 
 export default PlaceCard

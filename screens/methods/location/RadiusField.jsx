@@ -34,6 +34,7 @@ const RadiusField = ({ radius, onChange }) => {
 			/>
 			{radius < RELIABLE_M && (
 				<Strip
+					urgent
 					tone="warning"
 					message={`iOS notices small circles late. Below ${RELIABLE_M} m, you may be well on your way before it starts.`}
 				/>

@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import Shake from '../../../ui/basics/Shake'
 import Stack from '../../../ui/basics/Stack'
@@ -16,7 +16,7 @@ const TagStatus = ({ title, shakes, children, ...rings }) => {
 				<PulseRings icon="tag" size={Math.min(RINGS.most, height * RINGS.ofHeight)} {...rings} />
 			</Shake>
 			{title ? (
-				<Text variant="heading" center>
+				<Text variant="heading" center style={styles.title}>
 					{title}
 				</Text>
 			) : null}
@@ -24,5 +24,8 @@ const TagStatus = ({ title, shakes, children, ...rings }) => {
 		</Stack>
 	)
 }
+
+// Breaks the prompt into two even lines.
+const styles = StyleSheet.create({ title: { width: 250 } })
 
 export default TagStatus
