@@ -1,0 +1,3 @@
+const config = require('../playwright.config')
+
+module.exports = { ...config, testMatch: 'tour/pictures.js' }
