@@ -38,11 +38,8 @@ const isSession = (session) =>
 export const encodePiece = ({ sessions, incomplete }) =>
 	JSON.stringify({ version: FORMAT_VERSION, incomplete, rows: sessions.map(toRow) })
 
-/** `{ sessions, incomplete }`, or null if the text is damaged. No text is an empty week. */
+/** `{ sessions, incomplete }`, or null if the text is damaged. */
 export const decodePiece = (text) => {
-	if (text === null || text === undefined) {
-		return { sessions: [], incomplete: false }
-	}
 	try {
 		const { version, incomplete, rows } = JSON.parse(text)
 		const sessions = rows.map(fromRow)

@@ -3,7 +3,6 @@ import { addSessions, NO_TALLY, settleBefore } from '../../rules/history/tally'
 import { FORMAT_VERSION } from '../../rules/plan'
 import { dayOf, weekOf, weekStart } from '../../rules/time/units'
 import { visitPieces } from './pieceStorage'
-import { storedWeeks } from './weekIndex'
 
 // The checkpoint is the tally of every week before `week`, so that Stats reads days of history and not years. It is
 // only a short cut: without it the tally is made again from the pieces.
@@ -36,13 +35,13 @@ export const readCheckpoint = async (openWeek) => {
 
 export const dropCheckpoint = () => storage.removeItem(KEY)
 
-export const advanceCheckpoint = async (checkpoint, week) => {
+export const advanceCheckpoint = async (checkpoint, storedWeeks, week) => {
 	let { tally } = checkpoint
 	const incompleteWeeks = [...checkpoint.incompleteWeeks]
 	// In the zones furthest west, a week's first sessions fall on the day before it.
 	const settleUpTo = (next) => settleBefore(tally, dayOf(weekStart(next), 0) - 1)
-	const weeks = (await storedWeeks()).filter((stored) => stored >= checkpoint.week && stored < week)
-	await visitPieces(weeks, (piece) => {
+	const weeks = storedWeeks.filter((stored) => stored >= checkpoint.week && stored < week)
+	await visitPieces(weeks, weeks, (piece) => {
 		tally = addSessions(settleUpTo(piece.week), piece.sessions, {})
 		if (piece.incomplete) {
 			incompleteWeeks.push(piece.week)

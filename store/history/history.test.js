@@ -55,7 +55,8 @@ test('a kill at any write of a long catch-up neither loses nor doubles a session
 		await phone.killAtWrite(null)
 		await relaunch()
 		const starts = (await sessionsOf(app)).map(({ startedAt }) => startedAt)
-		expect([starts.length, new Set(starts).size, (await stats()).focusSeconds]).toEqual([30, 30, 30 * HOUR])
+		expect([starts.length, new Set(starts).size]).toEqual([30, 30])
+		expect(await stats()).toMatchObject({ focusSeconds: 30 * HOUR, incompleteWeeks: [] })
 	}
 })
 
@@ -86,6 +87,14 @@ test.each([undefined, '{"spans":[[29', '{"spans":[]}', '{"spans":[[9,8]]}', '{"s
 		expect((await sessionsOf(app)).map(({ startedAt, endedAt }) => (endedAt - startedAt) / HOUR)).toEqual([1, 2, 1])
 	},
 )
+
+test('a piece that has gone is reported too, also once its week has new sessions', async () => {
+	await focus(HOUR)
+	await changeStorage((storage) => delete storage[pieceKeys(storage)[0]])
+	expect((await stats()).incompleteWeeks).toHaveLength(1)
+	await focus(HOUR)
+	expect(await stats()).toMatchObject({ focusSeconds: HOUR, incompleteWeeks: [expect.any(Number)] })
+})
 
 describe('streaks', () => {
 	test('an emergency spoils its day, but only at midnight', async () => {

@@ -25,7 +25,7 @@ export const openHistory = () => async (_dispatch, getState) => {
 	return {
 		weeks: withWeeks(stored, unfiled.weeks),
 		visit: (weeks, visitor) =>
-			visitPieces(weeks, ({ week, sessions, incomplete }) =>
+			visitPieces(weeks, stored, ({ week, sessions, incomplete }) =>
 				visitor({ week, incomplete, sessions: mergeSessions(live.erasing ? [] : sessions, unfiled.sessionsIn(week)) }),
 			),
 	}

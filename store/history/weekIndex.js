@@ -1,5 +1,5 @@
 import storage from '../../device/storage'
-import { spansOf, withWeeks } from '../../rules/history/weeks'
+import { spansOf } from '../../rules/history/weeks'
 
 // The index lists the weeks that have a piece, as spans `[first, last]`, so that opening history does not list years of
 // keys. It is only a short cut: without it the keys are listed after all.
@@ -38,8 +38,5 @@ const listKeys = async () =>
 /** Oldest first. */
 export const storedWeeks = async () => decode(await storage.getItem(KEY)) ?? listKeys()
 
-/** Call it before a week's piece is first written: a kill between the two then leaves only an empty week. */
-export const indexWeek = async (week) => {
-	const spans = spansOf(withWeeks(await storedWeeks(), [week]))
-	await storage.setItem(KEY, JSON.stringify({ spans }))
-}
+/** Call it once the pieces are written, so that a listed week with no piece always means a loss. */
+export const writeIndex = (weeks) => storage.setItem(KEY, JSON.stringify({ spans: spansOf(weeks) }))
