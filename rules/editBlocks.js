@@ -38,7 +38,7 @@ const keyFieldsFor = (state, { form, evidence, proof, sha256 }, moment) => {
 	if (!mayReplaceKey(saved, proof)) {
 		throw whileBlocking(saved, METHODS[saved.method].keyText ? 'replace its key' : 'change its place')
 	}
-	const context = { ...moment, sha256, draft: state.draft, blockId: form.id }
+	const context = { ...moment, saved, sha256, draft: state.draft, blockId: form.id }
 	return { ...NO_KEY, ...METHODS[form.method].confirm(evidence ?? {}, context) }
 }
 
@@ -64,7 +64,7 @@ export const putBlock = (before, edit, moment) => {
 		const block = findBlock(state, id)
 		Object.assign(block, keyFields, { method, appSelection, appCounts, name: cleanName(name), updatedAt: moment.now })
 		// A new place is centred on the user, and a block that has left its place behind is not away from it.
-		if ('radiusM' in keyFields) {
+		if (edit.evidence?.fix || block.radiusM === null) {
 			block.holds = { ...block.holds, side: 'inside' }
 		}
 		if (state.draft?.id === id) {

@@ -20,17 +20,26 @@ const confirmCode = ({ scanned = '' }, { sha256, draft, blockId }) => {
 	return { keyHash: draft.keyHash }
 }
 
-const confirmPlace = ({ radius, fix }, { now, location }) => {
+const centreAt = (fix, { now, location }) => {
 	if (location !== 'always') {
 		throw new Refusal('noLocation', 'Saving a place needs location access set to Always, with Precise Location on.')
 	}
 	if (!isGoodFix(fix, now)) {
 		throw new Refusal('poorFix', `Saving a place needs a fresh position, accurate to ${WORST_ACCURACY_M} m.`)
 	}
+	return { placeLat: fix.lat, placeLng: fix.lng }
+}
+
+/** With no fix, a saved place keeps its centre and only its radius changes. */
+const confirmPlace = ({ radius, fix }, { saved, ...moment }) => {
+	const centre =
+		!fix && saved?.method === 'LOCATION'
+			? { placeLat: saved.placeLat, placeLng: saved.placeLng }
+			: centreAt(fix, moment)
 	if (!(radius >= RADIUS_M.min && radius <= RADIUS_M.max)) {
 		throw new Refusal('radius', `Choose a radius from ${RADIUS_M.min} to ${RADIUS_M.max} m.`, { field: 'radius' })
 	}
-	return { placeLat: fix.lat, placeLng: fix.lng, radiusM: Math.round(radius) }
+	return { ...centre, radiusM: Math.round(radius) }
 }
 
 /**

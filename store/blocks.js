@@ -36,8 +36,8 @@ export const chooseApps = (form) => async (dispatch, getState) => {
 export const checkBlockForm = (form) => check((state) => checkForm(state, form))
 
 /**
- * @param {object} [evidence] - NFC: `{ reads: [id, id] }`. QR: `{ scanned }`. Location: `{ fix, radius }`. Without it,
- * a saved block keeps its key.
+ * @param {object} [evidence] - NFC: `{ reads: [id, id] }`. QR: `{ scanned }`. Location: `{ fix, radius }`, or
+ * `{ radius }` to keep the centre. Without it, a saved block keeps its key.
  */
 export const saveBlock = (form, evidence) => async (dispatch, getState) => {
 	const totals = await countWithOthers(getState().live, form.id, form.appSelection)

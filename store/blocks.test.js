@@ -135,6 +135,7 @@ describe('while a block is blocking', () => {
 		const fix = { ...metresFrom(HOME, 400), at: await phone.now() }
 		await phone.moveTo(fix)
 		await expect(app.dispatch(saveBlock(form, { fix, radius: 150 }))).rejects.toMatchObject({ blockId: id })
+		await expect(app.dispatch(saveBlock(form, { radius: 1000 }))).rejects.toMatchObject({ blockId: id })
 	})
 
 	test('a new key needs the old one, the proof lapses on leaving the app, and the session goes on', async () => {

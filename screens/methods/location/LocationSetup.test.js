@@ -111,17 +111,26 @@ test('a saved place is shown and kept, without taking a position', async () => {
 	expectText('40.70000')
 	expect(await phone.running()).toMatchObject({ watches: 0 })
 
-	await setValue('Radius', 500)
+	await press('Use current location')
 	await press('Keep the old place')
 	await press('Save')
 	expect(await watchedPlace()).toMatchObject({ ...HOME, radius: 150 })
 })
 
-test('a new radius moves the centre to the present position, and says so', async () => {
+test('a new radius keeps the centre, wherever the user is', async () => {
+	await openSaved()
+	await phone.moveTo(metresFrom(HOME, 100))
+	await setValue('Radius', 500)
+	await press('Save')
+	expect(await watchedPlace()).toMatchObject({ ...HOME, radius: 500 })
+})
+
+test('Use current location moves the centre, and says so', async () => {
 	await openSaved()
 	const here = metresFrom(HOME, 100)
 	await phone.moveTo(here)
 	await setValue('Radius', 500)
+	await press('Use current location')
 	expectText('The centre will become where you are now, 100 m from the old one.')
 	await press('Save')
 	expect(await watchedPlace()).toMatchObject({ lat: here.lat, radius: 500 })

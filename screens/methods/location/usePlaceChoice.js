@@ -7,8 +7,8 @@ import { useFixes } from './useFixes'
 import { useLocationAccess } from './useLocationAccess'
 
 /**
- * The state of Location set-up. While `keeps`, Save leaves the saved place as it is; otherwise the place is centred on
- * the latest fix, so that what is saved is never an old position.
+ * The state of Location set-up. While `keeps`, Save leaves the saved centre where it is; otherwise the place is centred
+ * on the latest fix, so that what is saved is never an old position.
  */
 export const usePlaceChoice = (saved, replace) => {
 	const savedPlace = saved && placeOf(saved)
@@ -18,8 +18,9 @@ export const usePlaceChoice = (saved, replace) => {
 	const access = useLocationAccess()
 
 	const frozen = Boolean(saved) && isBlocking(saved)
-	const locating = !frozen && (wantsHere || (Boolean(saved) && radius !== firstRadius))
+	const locating = !frozen && wantsHere
 	const keeps = Boolean(saved) && !locating
+	const isResized = !frozen && radius !== firstRadius
 	const { signal, fix, error } = useFixes(locating && !access.gap)
 
 	return {
@@ -30,17 +31,16 @@ export const usePlaceChoice = (saved, replace) => {
 		keeps,
 		signal,
 		fix,
-		place: keeps ? savedPlace : { lat: fix?.lat, lng: fix?.lng, radius },
+		place: keeps
+			? { ...savedPlace, radius: isResized ? radius : firstRadius }
+			: { lat: fix?.lat, lng: fix?.lng, radius },
 		canSave: keeps || (fix !== null && signal === 'good'),
-		evidence: keeps ? undefined : { fix, radius },
+		evidence: keeps ? (isResized ? { radius } : undefined) : { fix, radius },
 		setRadius,
 		locate: () => {
 			setWantsHere(true)
 			if (access.gap) access.ask()
 		},
-		revert: () => {
-			setWantsHere(false)
-			setRadius(firstRadius)
-		},
+		revert: () => setWantsHere(false),
 	}
 }
