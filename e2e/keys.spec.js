@@ -194,6 +194,7 @@ test('a blocking block keeps its apps, takes a new key after the old, and is del
 	await press(page, 'Next')
 	await expect(page.getByRole('alert')).toContainText('Unlock it to change its apps')
 	await press(page, 'Delete block')
+	await press(page, 'Confirm')
 	await phone.tapTag(TAG)
 	await expect(page.getByText(WRONG_KEY)).toBeVisible()
 	await phone.tapTag(OTHER_TAG)

@@ -10,13 +10,12 @@ import ConfirmDialog from '../../ui/ConfirmDialog'
 import ErrorStrip from '../../ui/ErrorStrip'
 import { showToast } from '../../ui/toast'
 
+const WHAT_GOES = 'Its schedules go with it. Its past sessions stay in your history.'
+
 const DeleteBlock = ({ block }) => {
 	const navigation = useNavigation()
 	const [asking, setAsking] = useState(false)
 	const { run, busy, error, clearError } = useAction()
-
-	const start = () =>
-		isBlocking(block) ? navigation.navigate(Route.UNLOCK, { blockId: block.id, purpose: 'delete' }) : setAsking(true)
 
 	const close = () => {
 		setAsking(false)
@@ -24,18 +23,23 @@ const DeleteBlock = ({ block }) => {
 	}
 
 	const confirm = async () => {
-		if (await run(deleteBlock(block.id))) showToast('Block deleted')
+		if (isBlocking(block)) {
+			close()
+			navigation.navigate(Route.UNLOCK, { blockId: block.id, purpose: 'delete' })
+		} else if (await run(deleteBlock(block.id))) {
+			showToast('Block deleted')
+		}
 	}
 
 	return (
 		<>
-			<Button title="Delete block" icon="trash-can" variant="dangerOutline" onPress={start} />
+			<Button title="Delete block" icon="trash-can" variant="dangerOutline" onPress={() => setAsking(true)} />
 			<ConfirmDialog
 				visible={asking}
 				danger
 				icon="trash-can"
 				title={`Delete “${block.name}”?`}
-				message="Its schedules go with it. Its past sessions stay in your history."
+				message={isBlocking(block) ? `It is blocking, so you unlock it first. ${WHAT_GOES}` : WHAT_GOES}
 				busy={busy}
 				onConfirm={confirm}
 				onCancel={close}
