@@ -19,7 +19,8 @@ test('acceptance check 8: a Monday 22:00 to 06:00 schedule blocks at 23:00 and i
 	await expect(page.getByText('Set a start time and an end time.')).toBeVisible()
 	await page.getByLabel('End').fill('06:00')
 	await press(page, 'Save')
-	await expect(page.getByText('Ends next day')).toBeVisible()
+	await expect(page.getByText('Overnight')).toBeVisible()
+	await expect(page.getByText('Schedule saved')).toHaveCSS('pointer-events', 'none')
 
 	await phone.setTime('2027-03-08T23:00:00-05:00')
 	expect(await phone.shielded()).toEqual(['Chatter', 'Clips'])

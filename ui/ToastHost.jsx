@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native'
 import { FadeInDown, FadeOutDown } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Toaster } from 'sonner-native'
@@ -18,6 +19,9 @@ const ANIMATION = { enter: FadeInDown, exit: FadeOutDown }
 // Clears the tab bar and a pinned button. At the top a toast would cover Back and the title's action.
 const ABOVE_FOOTER = 88
 
+/** A toast only informs, so a tap goes to whatever lies under it. */
+const TapThrough = ({ children }) => <View style={styles.tapThrough}>{children}</View>
+
 const ToastHost = () => {
 	const { scheme, colors } = useTheme()
 	const { bottom } = useSafeAreaInsets()
@@ -27,6 +31,7 @@ const ToastHost = () => {
 			duration={3000}
 			visibleToasts={1}
 			icons={ICONS}
+			ToastWrapper={TapThrough}
 			animation={ANIMATION}
 			position="bottom-center"
 			offset={bottom + ABOVE_FOOTER}
@@ -43,5 +48,7 @@ const ToastHost = () => {
 		/>
 	)
 }
+
+const styles = StyleSheet.create({ tapThrough: { position: 'absolute', inset: 0, pointerEvents: 'none' } })
 
 export default ToastHost

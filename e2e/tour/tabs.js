@@ -13,7 +13,10 @@ const schedules = async ({ page, open, stop }) => {
 	await press(page, 'Save')
 	await stop('schedule editor, no days', /at least one/)
 	await saveSchedule(page, { block: UNBROKEN_NAME, days: ['Sun', 'Tue', 'Thu', 'Fri'], start: '22:00', end: '06:00' })
-	// A finger on the toast keeps it from fading while it is looked at.
+	// A finger on the toast keeps it from fading while it is looked at, once it is made to feel one.
+	await page
+		.getByText('Schedule saved')
+		.evaluate(({ style }) => style.setProperty('pointer-events', 'auto', 'important'))
 	await page.getByText('Schedule saved').hover()
 	await page.mouse.down()
 	await stop('schedules, with a toast', 'Schedule saved')

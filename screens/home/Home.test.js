@@ -47,7 +47,7 @@ test('Block Now shields, is announced, gives way to Unlock and moves no row', as
 	await press('Block Now', blockRow('Work'))
 	expect(await phone.shielded()).toEqual(['Clips'])
 	expect([statesIn('Evening'), statesIn('Work')]).toEqual([['Idle'], ['Blocking']])
-	expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Work: Blocking')
+	expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith('Work: Blocking', { queue: true })
 	expect(blockRow('Work').queryByRole('button', { name: 'Block Now' })).toBeNull()
 	expect(blockRow('Work').getByRole('button', { name: 'Unlock' })).toBeEnabled()
 	expect(screen.getAllByTestId(/^block:/).map(({ props }) => props.testID)).toEqual(['block:Evening', 'block:Work'])

@@ -16,7 +16,7 @@ import Toggle from '../../ui/basics/Toggle'
 
 import { daysText, isOvernight, windowText } from './scheduleText'
 
-const OVERNIGHT = 'Ends next day'
+const OVERNIGHT = 'Overnight'
 
 /** `run` is the screen's `useAction`, which shows any refusal. */
 const ScheduleCard = ({ schedule, run }) => {

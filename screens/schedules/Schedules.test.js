@@ -42,7 +42,7 @@ test('acceptance check 8: a Monday 22:00 to 06:00 schedule blocks at 23:00 and i
 	await press('Save')
 
 	await phone.set24Hour(true)
-	expect(screen.getByRole('switch', { name: 'Work, 22:00 – 06:00, Mon, Ends next day' })).toBeChecked()
+	expect(screen.getByRole('switch', { name: 'Work, 22:00 – 06:00, Mon, Overnight' })).toBeChecked()
 	await phone.set24Hour(false)
 	expect(screen.getByText('10:00 PM – 6:00 AM')).toBeOnTheScreen()
 

@@ -14,16 +14,18 @@ export const useWelcome = () => {
 	const { run, busy, error } = useAction()
 
 	const enter = useCallback(
-		async (dispatch) => {
+		async (dispatch, getState) => {
 			await dispatch(finishOnboarding())
-			navigation.reset({ index: 1, routes: [{ name: Route.TABS }, { name: Route.BLOCK_EDITOR }] })
+			// Without access no apps can be chosen, so the editor would be a dead end.
+			const names = getState().phone.access === 'granted' ? [Route.TABS, Route.BLOCK_EDITOR] : [Route.TABS]
+			navigation.reset({ index: names.length - 1, routes: names.map((name) => ({ name })) })
 		},
 		[navigation],
 	)
 
 	const ask = () =>
 		run(async (dispatch) => {
-			if ((await dispatch(requestAccess())) === 'granted') await enter(dispatch)
+			if ((await dispatch(requestAccess())) === 'granted') await dispatch(enter)
 			else setDeclined(true)
 		})
 

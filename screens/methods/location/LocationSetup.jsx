@@ -46,18 +46,18 @@ const LocationSetup = ({ saved, replace, onSave, busy, error }) => {
 				/>
 			}
 		>
+			<Strip tone="soft" icon="route" message="Do not block the maps or ticket apps that you need to get back." />
 			{gap && <AccessNotice gap={gap} />}
 			{showsPlace && <PlaceCard place={place} fix={fix} />}
 			{/* Strips come and go below the slider, so that it never moves under a finger. */}
 			<Stack>
 				{showsPlace && !frozen && <RadiusField radius={place.radius} onChange={choice.setRadius} />}
 				{frozen && <ErrorStrip tone="accent" icon="lock" error={whileBlocking(saved, 'change its place')} />}
-				{keeps && !frozen && <Strip tone="soft" message="The place stays as it is unless you change it here." />}
+				{keeps && !frozen && <Strip tone="soft" message="The centre stays where it is unless you move it." />}
 				{saved && locating && (
 					<Strip message={movingText(saved, fix)} action={{ title: 'Keep the old place', onPress: choice.revert }} />
 				)}
 				{locating && !gap && <SignalStrip signal={choice.signal} fix={fix} />}
-				<Strip tone="soft" icon="route" message="Do not block the maps or ticket apps that you need to get back." />
 			</Stack>
 		</Page>
 	)
