@@ -1,9 +1,9 @@
 import { Refusal } from './Refusal'
 
-export const MAX_BLOCKS = 20
+const MAX_BLOCKS = 20
 export const MAX_NAME = 40
 /** iOS silently stops shielding past this many tokens of a kind. */
-export const MAX_TOKENS = 50
+const MAX_TOKENS = 50
 
 const TOKEN_KINDS = { apps: 'single apps', websites: 'websites', categories: 'categories' }
 

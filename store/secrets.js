@@ -5,7 +5,7 @@ import { unattended } from './unattended'
 export const secretName = ({ id, keyHash }) => `${id}.${keyHash.slice(0, 12)}`
 
 /** Removes secrets that nothing refers to, those left by an earlier install included. */
-export const removeUnusedSecrets = () => async (_dispatch, getState) => {
+const removeUnusedSecrets = () => async (_dispatch, getState) => {
 	for (const name of await listSecrets()) {
 		const { blocks, draft } = getState().live
 		if (![...blocks, draft].some((owner) => owner?.keyHash && secretName(owner) === name)) {

@@ -2,7 +2,7 @@ import { after } from './clock'
 import { state } from './state'
 
 /** Every fault with the values that it takes. Null or false clears one. */
-export const FAULTS = {
+const FAULTS = {
 	callbacks: ['lost', 'late', 'doubled'],
 	regionEvents: ['lost', 'late', 'doubled'],
 	storageDelay: 'seconds',

@@ -21,7 +21,7 @@ const MESSAGES = {
 	failed: 'The tag could not be read.',
 }
 
-export const READER_ERRORS = Object.keys(MESSAGES)
+const READER_ERRORS = Object.keys(MESSAGES)
 
 export const canReadTags = () => state.live.device === 'phone'
 
