@@ -21,8 +21,6 @@ const MESSAGES = {
 	failed: 'The tag could not be read.',
 }
 
-const READER_ERRORS = Object.keys(MESSAGES)
-
 export const canReadTags = () => state.live.device === 'phone'
 
 export const openReader = () => state.live.app?.reader ?? null
