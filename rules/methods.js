@@ -1,5 +1,5 @@
 import { isGoodFix, WORST_ACCURACY_M } from './enforcer/place'
-import { cleanTagId, steadyTagId } from './keys'
+import { cleanTagId, steadyTagId } from './keys/kinds'
 import { Refusal } from './Refusal'
 
 export const RADIUS_M = { min: 50, max: 1000, initial: 150 }

@@ -1,4 +1,4 @@
-import { isBlocking } from './blockState'
+import { isBlocking } from './blocks/state'
 import { newLiveState } from './liveState'
 import { whileBlocking } from './Refusal'
 

@@ -1,4 +1,4 @@
-import { putSchedule, removeSchedule } from '../rules/editSchedules'
+import { putSchedule, removeSchedule } from '../rules/schedules/edit'
 import { offerNotifications } from './access'
 import { newId } from './blocks'
 import { transact } from './transact'

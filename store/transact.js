@@ -2,8 +2,8 @@ import { shallowEqual } from 'react-redux'
 
 import { wake, writePlan } from '../device/enforcer'
 import { notify } from '../device/notifications'
-import { catchUp, momentOf } from '../rules/catchUp'
-import { planOf } from '../rules/plan'
+import { catchUp, momentOf } from '../rules/replay/catchUp'
+import { planOf } from '../rules/enforcer/plan'
 import { woke } from './slices'
 import { unattended } from './unattended'
 

@@ -2,7 +2,7 @@ import { computeDestinationPoint } from 'geolib'
 
 import { phone } from '../preview/phone/phone'
 import { selectionOf } from '../preview/phone/selection'
-import { findBlock, stateOf } from '../rules/blockState'
+import { findBlock, stateOf } from '../rules/blocks/state'
 import { requestAccess, requestLocation } from '../store/access'
 import { newBlockForm, saveBlock } from '../store/blocks'
 import { makeCode } from '../store/codes'

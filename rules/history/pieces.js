@@ -1,4 +1,4 @@
-import { FORMAT_VERSION } from '../plan'
+import { FORMAT_VERSION } from '../enforcer/plan'
 
 // A piece holds the closed sessions that started in one UTC week, oldest first. Rows are arrays, to halve its size.
 

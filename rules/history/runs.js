@@ -1,5 +1,5 @@
 import { windowsBetween } from '../enforcer/windows'
-import { identityOf, sessionId } from '../sessions'
+import { identityOf, sessionId } from '../replay/sessions'
 import { weekOf, weekStart } from '../time/units'
 import { offsetAt } from '../time/zone'
 

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native'
 
 import { useAction } from '../../hooks/useAction'
 import { Route } from '../../routes'
-import { isBlocking } from '../../rules/blockState'
+import { isBlocking } from '../../rules/blocks/state'
 import { deleteBlock } from '../../store/blocks'
 import Button from '../../ui/basics/Button'
 import ConfirmDialog from '../../ui/ConfirmDialog'

@@ -1,8 +1,8 @@
 import { useState } from 'react'
 import { useSelector } from 'react-redux'
 
-import { formOf } from '../../rules/blockForm'
-import { findBlock } from '../../rules/blockState'
+import { formOf } from '../../rules/blocks/form'
+import { findBlock } from '../../rules/blocks/state'
 import { newBlockForm } from '../../store/blocks'
 import { METHOD_VIEWS } from '../methods/methodViews'
 

@@ -1,7 +1,7 @@
 import { shallowEqual, useSelector } from 'react-redux'
 
 import { timeText, weekdayText } from '../../helpers/timeText'
-import { isBlocking, scheduledEnd } from '../../rules/blockState'
+import { isBlocking, scheduledEnd } from '../../rules/blocks/state'
 import { dayOf } from '../../rules/time/units'
 import { offsetAt } from '../../rules/time/zone'
 import LineIcon from '../../ui/basics/LineIcon'

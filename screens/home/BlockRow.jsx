@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native'
 
 import { appsText } from '../../helpers/countText'
 import { Route } from '../../routes'
-import { hasApps, isBlocking } from '../../rules/blockState'
+import { hasApps, isBlocking } from '../../rules/blocks/state'
 import Button from '../../ui/basics/Button'
 import Card from '../../ui/basics/Card'
 import IconCircle from '../../ui/basics/IconCircle'

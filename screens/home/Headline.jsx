@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { appsText } from '../../helpers/countText'
-import { isBlocking, secondsBlocked } from '../../rules/blockState'
+import { isBlocking, secondsBlocked } from '../../rules/blocks/state'
 import { SPACE } from '../../theme/metrics'
 import Badge from '../../ui/basics/Badge'
 import Stack from '../../ui/basics/Stack'

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux'
 
 import { useAction } from '../../hooks/useAction'
 import { Route } from '../../routes'
-import { requireRoomForBlock } from '../../rules/blockForm'
+import { requireRoomForBlock } from '../../rules/blocks/form'
 import Button from '../../ui/basics/Button'
 import Stack from '../../ui/basics/Stack'
 import EmptyState from '../../ui/EmptyState'

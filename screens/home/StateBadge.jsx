@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react'
 import { useSelector } from 'react-redux'
 
-import { stateOf } from '../../rules/blockState'
+import { stateOf } from '../../rules/blocks/state'
 import { announce } from '../../ui/announce'
 import Badge from '../../ui/basics/Badge'
 

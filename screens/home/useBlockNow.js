@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux'
 
 import { haptic } from '../../device/haptics'
 import { useAction } from '../../hooks/useAction'
-import { hasApps, isBlocking } from '../../rules/blockState'
+import { hasApps, isBlocking } from '../../rules/blocks/state'
 import { blockNow } from '../../store/blocks'
 import { useAllowance } from '../emergency/useAllowance'
 import { METHOD_VIEWS } from '../methods/methodViews'

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux'
 import { now, setTimer } from '../../device/clock'
 import { lengthText } from '../../helpers/timeText'
 import { useInView } from '../../hooks/useInView'
-import { isBlocking, secondsBlocked } from '../../rules/blockState'
+import { isBlocking, secondsBlocked } from '../../rules/blocks/state'
 import { MINUTE } from '../../rules/time/units'
 
 /** A block's time so far, as text. It renders its caller again each minute, so call it from a leaf. */

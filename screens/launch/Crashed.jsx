@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native'
 import { shallowEqual, useSelector } from 'react-redux'
 
 import { Route } from '../../routes'
-import { isBlocking } from '../../rules/blockState'
+import { isBlocking } from '../../rules/blocks/state'
 import Button from '../../ui/basics/Button'
 import Notice from '../../ui/Notice'
 import Page from '../../ui/Page'

@@ -1,5 +1,5 @@
 import { Route } from '../../routes'
-import { isBlocking } from '../../rules/blockState'
+import { isBlocking } from '../../rules/blocks/state'
 
 /** The screens of an unfinished QR set-up. Its editor lies beneath, in case Save refuses the name or the apps. */
 export const draftRoutes = ({ blocks, draft }) => [

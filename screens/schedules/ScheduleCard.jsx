@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useSelector } from 'react-redux'
 
 import { Route } from '../../routes'
-import { findBlock } from '../../rules/blockState'
+import { findBlock } from '../../rules/blocks/state'
 import { saveSchedule } from '../../store/schedules'
 import { SPACE } from '../../theme/metrics'
 import Badge from '../../ui/basics/Badge'

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux'
 
 import { useAction } from '../../hooks/useAction'
 import { Route } from '../../routes'
-import { requireRoomForSchedule } from '../../rules/editSchedules'
+import { requireRoomForSchedule } from '../../rules/schedules/edit'
 import { check } from '../../store/transact'
 import IconButton from '../../ui/basics/IconButton'
 import Stack from '../../ui/basics/Stack'

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
-import { MAX_SCHEDULES } from '../../rules/editSchedules'
+import { MAX_SCHEDULES } from '../../rules/schedules/edit'
 import { blockNow, unlock } from '../../store/blocks'
 import { flip, phone, press, startApp, type } from '../../testing/startApp'
 import { addBlock, addSchedule, startOnboarded } from '../../testing/storeSteps'

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux'
 
 import { now } from '../../device/clock'
 import { useAction } from '../../hooks/useAction'
-import { blocksAtOnce } from '../../rules/editSchedules'
+import { blocksAtOnce } from '../../rules/schedules/edit'
 import { deleteSchedule, saveSchedule } from '../../store/schedules'
 import { showToast } from '../../ui/toast'
 

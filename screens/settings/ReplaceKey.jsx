@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux'
 
 import { Route } from '../../routes'
-import { formOf } from '../../rules/blockForm'
-import { hasApps, isBlocking } from '../../rules/blockState'
+import { formOf } from '../../rules/blocks/form'
+import { hasApps, isBlocking } from '../../rules/blocks/state'
 import EmptyState from '../../ui/EmptyState'
 import Page from '../../ui/Page'
 import Row from '../../ui/Row'

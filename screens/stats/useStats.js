@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { now, setTimer } from '../../device/clock'
 import { useInView } from '../../hooks/useInView'
-import { isBlocking } from '../../rules/blockState'
+import { isBlocking } from '../../rules/blocks/state'
 import { MINUTE } from '../../rules/time/units'
 import { openHistory, readStats } from '../../store/history/readHistory'
 

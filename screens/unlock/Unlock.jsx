@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux'
 
 import { Route } from '../../routes'
-import { findBlock } from '../../rules/blockState'
+import { findBlock } from '../../rules/blocks/state'
 import { proveKey, unlock } from '../../store/blocks'
 import TextLink from '../../ui/basics/TextLink'
 import Strip from '../../ui/Strip'

@@ -4,9 +4,9 @@ import { useSelector, useStore } from 'react-redux'
 
 import { haptic } from '../../device/haptics'
 import { Route } from '../../routes'
-import { formOf } from '../../rules/blockForm'
-import { findBlock, isBlocking } from '../../rules/blockState'
-import { mayReplaceKey } from '../../rules/keys'
+import { formOf } from '../../rules/blocks/form'
+import { findBlock, isBlocking } from '../../rules/blocks/state'
+import { mayReplaceKey } from '../../rules/keys/kinds'
 import { deleteBlock } from '../../store/blocks'
 import { showToast } from '../../ui/toast'
 

@@ -3,7 +3,7 @@ import { NO_HOLDS, release } from '../../rules/enforcer/holds'
 import { step } from '../../rules/enforcer/step'
 import { windowsBetween } from '../../rules/enforcer/windows'
 import { newLiveState } from '../../rules/liveState'
-import { planOf } from '../../rules/plan'
+import { planOf } from '../../rules/enforcer/plan'
 import { HOUR } from '../../rules/time/units'
 
 import { diceOf } from './dice'

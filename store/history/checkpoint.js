@@ -1,6 +1,6 @@
 import storage from '../../device/storage'
 import { addSessions, NO_TALLY, settleBefore } from '../../rules/history/tally'
-import { FORMAT_VERSION } from '../../rules/plan'
+import { FORMAT_VERSION } from '../../rules/enforcer/plan'
 import { dayOf, weekOf, weekStart } from '../../rules/time/units'
 import { visitPieces } from './pieceStorage'
 

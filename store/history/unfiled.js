@@ -1,4 +1,4 @@
-import { isBlocking } from '../../rules/blockState'
+import { isBlocking } from '../../rules/blocks/state'
 import { sessionsInWeek, weekSpanOf } from '../../rules/history/runs'
 
 export const openSessions = (state) => state.blocks.filter(isBlocking).map((block) => block.session)

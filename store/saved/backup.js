@@ -1,7 +1,7 @@
 import { createPersistoid, getStoredState, KEY_PREFIX } from 'redux-persist'
 
 import storage from '../../device/storage'
-import { FORMAT_VERSION } from '../../rules/plan'
+import { FORMAT_VERSION } from '../../rules/enforcer/plan'
 import { openCopy } from './format'
 import { keepDamaged } from './keepDamaged'
 

@@ -1,7 +1,7 @@
 import { createMigrate } from 'redux-persist'
 
 import { isLiveState } from '../../rules/liveState'
-import { FORMAT_VERSION } from '../../rules/plan'
+import { FORMAT_VERSION } from '../../rules/enforcer/plan'
 
 /** Steps from each earlier format, keyed by the version that they lead to. */
 const migrate = createMigrate({})

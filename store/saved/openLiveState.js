@@ -1,8 +1,8 @@
 import { readPlan } from '../../device/enforcer'
 import { raiseAlert } from '../../rules/alerts'
-import { momentOf } from '../../rules/catchUp'
+import { momentOf } from '../../rules/replay/catchUp'
 import { newLiveState } from '../../rules/liveState'
-import { liveStateOf } from '../../rules/plan'
+import { liveStateOf } from '../../rules/enforcer/plan'
 import { openCopy } from './format'
 
 const parsePlan = (text) => {

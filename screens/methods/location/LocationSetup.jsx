@@ -1,4 +1,4 @@
-import { placeOf } from '../../../rules/blockState'
+import { placeOf } from '../../../rules/blocks/state'
 import { distanceBetween } from '../../../rules/enforcer/place'
 import { whileBlocking } from '../../../rules/Refusal'
 import Stack from '../../../ui/basics/Stack'

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { placeOf, waitsForTrip } from '../../../rules/blockState'
+import { placeOf, waitsForTrip } from '../../../rules/blocks/state'
 import { distanceBetween } from '../../../rules/enforcer/place'
 import { sync } from '../../../store/transact'
 import Card from '../../../ui/basics/Card'

@@ -1,4 +1,4 @@
-import { hasApps, isBlocking, needsTrip } from '../../../rules/blockState'
+import { hasApps, isBlocking, needsTrip } from '../../../rules/blocks/state'
 
 import { ACCESS_GAPS } from './accessGaps'
 

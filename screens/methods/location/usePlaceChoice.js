@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-import { isBlocking, placeOf } from '../../../rules/blockState'
+import { isBlocking, placeOf } from '../../../rules/blocks/state'
 import { RADIUS_M } from '../../../rules/methods'
 
 import { useFixes } from './useFixes'

@@ -2,7 +2,7 @@ import { useState } from 'react'
 
 import { sha256 } from '../../../device/crypto'
 import { haptic } from '../../../device/haptics'
-import { steadyTagId } from '../../../rules/keys'
+import { steadyTagId } from '../../../rules/keys/kinds'
 
 import { TAG_PROMPT, useTagReader } from './useTagReader'
 

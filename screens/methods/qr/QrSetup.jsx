@@ -1,4 +1,4 @@
-import { isBlocking } from '../../../rules/blockState'
+import { isBlocking } from '../../../rules/blocks/state'
 import { whileBlocking } from '../../../rules/Refusal'
 import ErrorStrip from '../../../ui/ErrorStrip'
 import KeptKey from '../KeptKey'

@@ -1,9 +1,9 @@
-import { enterWindow, isHeld, leaveEndedWindow } from './enforcer/holds'
-import { windowAt, windowsBetween } from './enforcer/windows'
-import { newRun } from './history/runs'
-import { nextSerial } from './liveState'
+import { enterWindow, isHeld, leaveEndedWindow } from '../enforcer/holds'
+import { windowAt, windowsBetween } from '../enforcer/windows'
+import { newRun } from '../history/runs'
+import { nextSerial } from '../liveState'
 import { setHolds } from './sessions'
-import { DAY } from './time/units'
+import { DAY } from '../time/units'
 
 /** Windows that ended longer ago than this cannot show on Home, so they need not be replayed one by one. */
 const REPLAYED = 2 * DAY

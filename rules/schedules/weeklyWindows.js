@@ -1,4 +1,4 @@
-import { DAY_MINUTES, WEEK_MINUTES } from './time/units'
+import { DAY_MINUTES, WEEK_MINUTES } from '../time/units'
 
 /** One schedule's `[start, end]` minutes from Sunday 00:00. A window belongs to the day on which it starts. */
 export const ownWindows = ({ weekdays, startMin, endMin }) =>

@@ -1,9 +1,9 @@
 import fc from 'fast-check'
 
-import { peek } from '../../../preview/phone/peek'
-import { phone } from '../../../preview/phone/phone'
-import { HOME, metresFrom } from '../../../testing/storeSteps'
-import { sync } from '../../transact'
+import { peek } from '../../preview/phone/peek'
+import { phone } from '../../preview/phone/phone'
+import { HOME, metresFrom } from '../../testing/storeSteps'
+import { sync } from '../../store/transact'
 import { DAY, windowsBetween } from './model/calendar'
 import { seeFix } from './model/world'
 

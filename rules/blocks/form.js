@@ -1,4 +1,4 @@
-import { Refusal } from './Refusal'
+import { Refusal } from '../Refusal'
 
 const MAX_BLOCKS = 20
 export const MAX_NAME = 40

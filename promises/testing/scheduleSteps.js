@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 
-import { deleteSchedule, saveSchedule } from '../../schedules'
+import { deleteSchedule, saveSchedule } from '../../store/schedules'
 import { index, onBlock, pick } from './choices'
 import * as acts from './model/acts'
 import { offsetAt } from './model/calendar'

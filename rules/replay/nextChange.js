@@ -1,9 +1,9 @@
-import { AFTERGLOW, hasApps } from './blockState'
-import { allowanceAt } from './emergency'
-import { windowsBetween } from './enforcer/windows'
-import { DAY, dayOf } from './time/units'
-import { instantOf, offsetAt } from './time/zone'
-import { weeklyWindows } from './weeklyWindows'
+import { AFTERGLOW, hasApps } from '../blocks/state'
+import { allowanceAt } from '../emergency'
+import { windowsBetween } from '../enforcer/windows'
+import { DAY, dayOf } from '../time/units'
+import { instantOf, offsetAt } from '../time/zone'
+import { weeklyWindows } from '../schedules/weeklyWindows'
 
 /** The next instant at which time alone changes what the screens show: at the latest, local midnight. */
 export const nextChangeAt = (state, zone) => {

@@ -1,10 +1,10 @@
 import { produce } from 'immer'
 
-import { findBlock, hasApps, isBlocking } from './blockState'
-import { enterWindow, isHeld } from './enforcer/holds'
-import { windowAt, windowsBetween } from './enforcer/windows'
-import { Refusal, whileBlocking } from './Refusal'
-import { DAY_MINUTES } from './time/units'
+import { findBlock, hasApps, isBlocking } from '../blocks/state'
+import { enterWindow, isHeld } from '../enforcer/holds'
+import { windowAt, windowsBetween } from '../enforcer/windows'
+import { Refusal, whileBlocking } from '../Refusal'
+import { DAY_MINUTES } from '../time/units'
 import { isEndless, ownWindows, weeklyWindows } from './weeklyWindows'
 
 export const MAX_SCHEDULES = 50

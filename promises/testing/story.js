@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 
-import { peek } from '../../../preview/phone/peek'
-import { phone } from '../../../preview/phone/phone'
+import { peek } from '../../preview/phone/peek'
+import { phone } from '../../preview/phone/phone'
 import { PHONE_STEPS, ZONES } from './phoneSteps'
 import { Trial } from './Trial'
 import { USER_STEPS } from './userSteps'

@@ -1,9 +1,9 @@
-import { hasApps, placeOf } from './blockState'
-import { NO_HOLDS } from './enforcer/holds'
-import { DAY_MINUTES, MINUTE } from './time/units'
-import { offsetAt } from './time/zone'
-import { wakeUpsFor } from './wakeUps'
-import { weeklyWindows } from './weeklyWindows'
+import { hasApps, placeOf } from '../blocks/state'
+import { NO_HOLDS } from './holds'
+import { DAY_MINUTES, MINUTE } from '../time/units'
+import { offsetAt } from '../time/zone'
+import { wakeUpsFor } from './activities'
+import { weeklyWindows } from '../schedules/weeklyWindows'
 
 /** The version of all that is stored: the plan, its copy in the app's storage, and history. */
 export const FORMAT_VERSION = 1

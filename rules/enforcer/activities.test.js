@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 
-import { wakeUpsFor } from '../../rules/wakeUps'
+import { wakeUpsFor } from './activities'
 
 const PERIODS = { daily: 86_400, hourly: 3600 }
 const MINUTES = Array.from({ length: 1440 }, (_, minute) => minute)

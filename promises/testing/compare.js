@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto'
 
-import { peek } from '../../../preview/phone/peek'
-import { allowanceAt } from '../../../rules/emergency'
-import { rowState, sessionsOf } from '../../../testing/storeSteps'
+import { peek } from '../../preview/phone/peek'
+import { allowanceAt } from '../../rules/emergency'
+import { rowState, sessionsOf } from '../../testing/storeSteps'
 import { emergenciesLeft, isBlocking, shieldedApps } from './model/world'
 
 // The same few facts, read from the model and from the real thing. Each is text or a list of lines, for a short diff.

@@ -1,4 +1,4 @@
-import { DAY, DAY_MINUTES, HOUR, MINUTE } from './time/units'
+import { DAY, DAY_MINUTES, HOUR, MINUTE } from '../time/units'
 
 /*
  * iOS allows 20 activities, and calls back only at the first use of the phone inside or after one. A short activity at

@@ -1,4 +1,4 @@
-import { phone } from '../../preview/phone/phone'
+import { phone } from '../preview/phone/phone'
 import {
 	addBlock,
 	addSchedule,
@@ -8,9 +8,9 @@ import {
 	sessionsOf,
 	startOnboarded,
 	TAG,
-} from '../../testing/storeSteps'
-import { unlock } from '../blocks'
-import { deleteSchedule, saveSchedule } from '../schedules'
+} from '../testing/storeSteps'
+import { unlock } from '../store/blocks'
+import { deleteSchedule, saveSchedule } from '../store/schedules'
 
 // Corners that the stories seldom reach. Each begins on Monday 8 March 2027, at 09:00 in New York.
 

@@ -1,7 +1,7 @@
-import { isHeld } from './enforcer/holds'
-import { nextSerial } from './liveState'
-import { DAY, dayOf } from './time/units'
-import { offsetAt } from './time/zone'
+import { isHeld } from '../enforcer/holds'
+import { nextSerial } from '../liveState'
+import { DAY, dayOf } from '../time/units'
+import { offsetAt } from '../time/zone'
 
 /** The letter keeps spreadsheets from reading an id as a number or a date. */
 export const sessionId = (startedAt, serial) => `s${startedAt.toString(36)}-${serial}`

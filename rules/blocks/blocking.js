@@ -1,11 +1,11 @@
 import { produce } from 'immer'
 
-import { hasApps, isBlocking, requireBlock } from './blockState'
-import { allowanceAt, spendOne } from './emergency'
-import { release } from './enforcer/holds'
-import { METHODS } from './methods'
-import { Refusal, wrongKey } from './Refusal'
-import { setHolds } from './sessions'
+import { hasApps, isBlocking, requireBlock } from './state'
+import { allowanceAt, spendOne } from '../emergency'
+import { release } from '../enforcer/holds'
+import { METHODS } from '../methods'
+import { Refusal, wrongKey } from '../Refusal'
+import { setHolds } from '../replay/sessions'
 
 export const EMERGENCY_WORD = 'UNLOCK'
 

@@ -1,12 +1,12 @@
 import { produce } from 'immer'
 
-import { dropAlert } from './alerts'
-import { cleanName, requireApps, requireRoomForBlock, requireWithinTokens } from './blockForm'
-import { findBlock, hasApps, isBlocking, requireBlock } from './blockState'
-import { NO_HOLDS } from './enforcer/holds'
-import { mayReplaceKey } from './keys'
-import { METHODS, NO_KEY } from './methods'
-import { Refusal, whileBlocking } from './Refusal'
+import { dropAlert } from '../alerts'
+import { cleanName, requireApps, requireRoomForBlock, requireWithinTokens } from './form'
+import { findBlock, hasApps, isBlocking, requireBlock } from './state'
+import { NO_HOLDS } from '../enforcer/holds'
+import { mayReplaceKey } from '../keys/kinds'
+import { METHODS, NO_KEY } from '../methods'
+import { Refusal, whileBlocking } from '../Refusal'
 
 /** Refuses an editor's form that could not be saved whatever its key. The editor also asks before key set-up. */
 export const checkForm = (state, form) => {

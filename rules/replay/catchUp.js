@@ -1,13 +1,13 @@
 import { produce } from 'immer'
 
-import { withAlert } from './alerts'
-import { hasApps } from './blockState'
-import { followClock } from './emergency'
-import { NO_HOLDS, seeSide } from './enforcer/holds'
-import { nextSerial } from './liveState'
+import { withAlert } from '../alerts'
+import { hasApps } from '../blocks/state'
+import { followClock } from '../emergency'
+import { NO_HOLDS, seeSide } from '../enforcer/holds'
+import { nextSerial } from '../liveState'
 import { passTime } from './passTime'
 import { setHolds } from './sessions'
-import { weeklyWindows } from './weeklyWindows'
+import { weeklyWindows } from '../schedules/weeklyWindows'
 
 /** Moves blocks through time on a draft. Each has its own position, since a crossing concerns only one. */
 const timelineOf = (state, { schedules, at }, zones) => {

@@ -1,5 +1,5 @@
-import { isBlocking } from './blockState'
-import { Refusal } from './Refusal'
+import { isBlocking } from '../blocks/state'
+import { Refusal } from '../Refusal'
 
 export const SECRET_BYTES = 16
 

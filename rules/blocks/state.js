@@ -1,6 +1,6 @@
-import { Refusal } from './Refusal'
-import { dayOf, MINUTE } from './time/units'
-import { offsetAt } from './time/zone'
+import { Refusal } from '../Refusal'
+import { dayOf, MINUTE } from '../time/units'
+import { offsetAt } from '../time/zone'
 
 /** How long a row says how its session ended. */
 export const AFTERGLOW = 5 * MINUTE

@@ -1,8 +1,8 @@
 import fc from 'fast-check'
 
-import { peek } from '../../preview/phone/peek'
-import { phone } from '../../preview/phone/phone'
-import { addBlock, HOME, metresFrom, seconds } from '../../testing/storeSteps'
+import { peek } from '../preview/phone/peek'
+import { phone } from '../preview/phone/phone'
+import { addBlock, HOME, metresFrom, seconds } from '../testing/storeSteps'
 import { saveBlock } from './testing/model/acts'
 import { DAY } from './testing/model/calendar'
 import { metresBetween } from './testing/model/world'
