@@ -23,7 +23,7 @@ const parserOf = (isValid) => {
 
 export const parsePlan = parserOf(
 	(plan) =>
-		plan.version === 1 &&
+		[1, 2].includes(plan.version) &&
 		[plan.rev, plan.ack, plan.at].every(Number.isFinite) &&
 		[plan.blocks, plan.wakeUps].every(Array.isArray) &&
 		typeof plan.zone === 'string' &&

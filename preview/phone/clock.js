@@ -6,6 +6,9 @@ const exactNow = () => state.world.stoppedAt ?? Date.now() / 1000
 
 export const now = () => Math.floor(exactNow())
 
+/** Seconds since the phone started, sleep included. */
+export const uptime = () => Math.max(0, now() - state.world.bootedAt)
+
 export const offsetNow = () => zoneTable(state.live.zone, now(), now())[0][1]
 
 /** iOS suspends an app in the background, so its timers wait until it is back. */
@@ -35,13 +38,18 @@ export const after = (seconds, callback, app = null) => {
 	}
 }
 
-/** Stops the clock at an instant, or lets it run again if that is null. */
-export const moveClock = (at) => {
+/**
+ * Stops the clock at an instant, or lets it run again if that is null. Going forward is time passing, unless
+ * `isSetByHand`. Uptime and timers count only time that passes.
+ */
+export const moveClock = (at, { isSetByHand = false } = {}) => {
 	const before = exactNow()
 	state.world.stoppedAt = at
-	// Timers count elapsed time, so setting the clock back does not put them off.
-	const setBack = Math.min(0, exactNow() - before)
-	state.live.timers.forEach((timer) => {
-		timer.due += setBack
-	})
+	const reached = exactNow()
+	if (isSetByHand || reached < before) {
+		state.world.bootedAt += Math.floor(reached) - Math.floor(before)
+		state.live.timers.forEach((timer) => {
+			timer.due += reached - before
+		})
+	}
 }

@@ -1,9 +1,10 @@
+import { isGoodFix, sideOf } from '../../rules/enforcer/place'
 import { step } from '../../rules/enforcer/step'
 import { DAY } from '../../rules/time/units'
 
 import { followWakeUps } from './activities'
 import { canReadMemory, isProtectedDataAvailable, loadMemory, loadPlan, parsePlan, storeMemory } from './appGroup'
-import { now } from './clock'
+import { now, uptime } from './clock'
 import { followPlaces } from './location'
 import { post } from './notifications'
 import { call, emit, isAlive, write } from './process'
@@ -13,6 +14,16 @@ import { failure, state } from './state'
 import { zoneTable } from './zoneTable'
 
 const tableAround = (name, times) => zoneTable(name, Math.min(...times) - 16 * DAY, Math.max(...times) + 32 * DAY)
+
+/** An older fix never overrules a newer one, unless the clock has since been set back past the newer. */
+const sidesShownBy = (fix, plan) => {
+	const { fixAt = 0 } = state.live
+	if (!isGoodFix(fix, now()) || (fix.at < fixAt && fixAt <= now())) {
+		return {}
+	}
+	state.live.fixAt = fix.at
+	return Object.fromEntries(plan.blocks.filter(({ place }) => place).map(({ id, place }) => [id, sideOf(fix, place)]))
+}
 
 /** Steps 1 to 4 of a wake-up in docs/enforcer.md. Returns the notices. */
 const enforce = (fix) => {
@@ -24,8 +35,16 @@ const enforce = (fix) => {
 		return []
 	}
 	const at = now()
-	const moment = { now: at, zoneName: zone, zone: tableAround(zone, [at]), fix, accessLost: isAccessLost() }
-	const { memory, on, notices } = step(plan, loadMemory(), moment)
+	const accessLost = isAccessLost()
+	const { memory, on, notices } = step(plan, loadMemory(), {
+		now: at,
+		uptime: uptime(),
+		zoneName: zone,
+		zone: tableAround(zone, [at]),
+		sides: accessLost ? {} : sidesShownBy(fix, plan),
+		stands: !accessLost && access() === 'granted',
+		accessLost,
+	})
 	const selections = plan.blocks.filter((block) => on.includes(block.id)).map((block) => block.selection)
 	writeShields(selections, plan.switches)
 	storeMemory(memory)

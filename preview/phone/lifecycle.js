@@ -55,6 +55,8 @@ export const setForeground = (foreground) => {
 		pickUp()
 		feedWatches()
 		checkPlacesSoon(app)
+	} else {
+		wakeUnasked()
 	}
 }
 

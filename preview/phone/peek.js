@@ -1,4 +1,4 @@
-import { now } from './clock'
+import { now, uptime } from './clock'
 import { listenersOf } from './process'
 import { shielded } from './screenTime'
 import { state } from './state'
@@ -8,6 +8,7 @@ const copy = (value) => JSON.parse(JSON.stringify(value))
 /** What can be seen of the phone at this instant. `phone` has each of these too, and first waits for rest. */
 export const peek = {
 	now,
+	uptime,
 	shielded: () => shielded('apps'),
 	shieldedWebsites: () => shielded('websites'),
 	switches: () => copy(state.disk.screenTime.switches),
@@ -28,5 +29,5 @@ export const peek = {
 		picker: Boolean(state.live.app?.picker),
 		timers: [...state.live.timers].filter((timer) => timer.app !== null).length,
 	}),
-	dump: () => copy({ ...state.disk, stoppedAt: state.world.stoppedAt }),
+	dump: () => copy({ ...state.disk, stoppedAt: state.world.stoppedAt, bootedAt: state.world.bootedAt }),
 }

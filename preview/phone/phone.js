@@ -9,7 +9,7 @@ import { PERMISSIONS } from './permissions'
 import { emit, killProcess } from './process'
 import { closePicker, revoke } from './screenTime'
 import { settle, waitUntil } from './settle'
-import { changed, DEFAULT_POSITION, emptyDisk, resetState, state } from './state'
+import { changed, DEFAULT_POSITION, emptyDisk, realNow, resetState, state } from './state'
 import { zoneTable } from './zoneTable'
 
 const secondsOf = (time) => {
@@ -39,7 +39,7 @@ const onceOpen = async (find, act) => {
 export const resetPhone = (options = {}) => {
 	resetState(options)
 	if (options.now !== undefined) {
-		moveClock(secondsOf(options.now))
+		moveClock(secondsOf(options.now), { isSetByHand: true })
 	}
 	changed()
 }
@@ -51,6 +51,18 @@ const actions = {
 		clockChanged()
 	},
 	advance: (seconds) => actions.setTime(now() + seconds),
+	/** The clock is set by hand, either way, and no time passes. */
+	changeClock: (time) => {
+		moveClock(secondsOf(time), { isSetByHand: true })
+		clockChanged()
+	},
+	/** The app is closed, late events are forgotten, and uptime starts again. */
+	reboot: () => {
+		killProcess()
+		state.live.timers.clear()
+		state.world.bootedAt = now()
+		pickUp()
+	},
 	/** Time passes with the phone in a pocket: no schedule callback comes. */
 	sleepUntil: (time) => {
 		setForeground(false)
@@ -134,9 +146,13 @@ const actions = {
 		if (state.live.app !== null) {
 			throw new Error('Quit the app before restoring the phone.')
 		}
-		const { stoppedAt = null, ...disk } = JSON.parse(JSON.stringify(dump))
+		const { stoppedAt = null, bootedAt, ...disk } = JSON.parse(JSON.stringify(dump))
 		state.disk = { ...emptyDisk(), ...disk }
-		state.world.stoppedAt ??= stoppedAt
+		moveClock(state.world.stoppedAt ?? stoppedAt, { isSetByHand: true })
+		if (bootedAt !== undefined) {
+			// From the dump's clock to this one is as a `setTime`.
+			state.world.bootedAt = bootedAt + Math.min(0, now() - (stoppedAt ?? realNow()))
+		}
 	},
 	settle: () => {},
 }

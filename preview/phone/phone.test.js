@@ -212,6 +212,40 @@ describe('the app process', () => {
 	})
 })
 
+describe('uptime', () => {
+	test.each([
+		['time passing', () => phone.advance(HOUR), HOUR],
+		['sleep', () => phone.sleepUntil(now() + DAY), DAY],
+		['a clock set back', () => phone.advance(-HOUR), 0],
+		['a clock set forward by hand', () => phone.changeClock(now() + HOUR), 0],
+	])('after %s', async (_, act, gained) => {
+		const before = await phone.uptime()
+		await act()
+		expect(await phone.uptime()).toBe(before + gained)
+	})
+
+	test('a clock set forward by hand brings no timer forward', async () => {
+		const fired = jest.fn()
+		setTimer(MINUTE, fired)
+		await phone.changeClock(now() + HOUR)
+		expect(fired).not.toHaveBeenCalled()
+		await phone.advance(MINUTE)
+		expect(fired).toHaveBeenCalled()
+	})
+
+	test.each([
+		[HOUR, HOUR + MINUTE],
+		[-HOUR, MINUTE],
+	])('it restarts at a reboot, and a dump carries it to a clock %i s away', async (shift, expected) => {
+		await phone.reboot()
+		await phone.advance(MINUTE)
+		const dump = await phone.dump()
+		freshPhone({ now: now() + shift })
+		await phone.restore(dump)
+		expect(await phone.uptime()).toBe(expected)
+	})
+})
+
 test('a dump restores onto a phone in another zone', async () => {
 	await send({ blocks: [blocking(['News'])] })
 	const dump = await phone.dump()

@@ -1,3 +1,5 @@
+import { DAY } from '../../rules/time/units'
+
 /** What the phone stores. This is the dump, so it is plain JSON. */
 export const emptyDisk = () => ({
 	asyncStorage: {},
@@ -30,8 +32,17 @@ export const emptyDisk = () => ({
 
 export const DEFAULT_POSITION = Object.freeze({ lat: 48.8584, lng: 2.2945, accuracy: 10 })
 
-/** What outlasts a reload without being stored on the phone, and so is no part of a dump. */
-export const emptyWorld = () => ({ stoppedAt: null, position: DEFAULT_POSITION, sharedFiles: [], printedCodes: [] })
+export const realNow = () => Math.floor(Date.now() / 1000)
+
+/** What outlasts a reload without being stored on the phone. A dump has only its two clocks. */
+export const emptyWorld = () => ({
+	stoppedAt: null,
+	/** When the phone started, by the clock as it is now set. */
+	bootedAt: realNow() - DAY,
+	position: DEFAULT_POSITION,
+	sharedFiles: [],
+	printedCodes: [],
+})
 
 const emptyLive = (device, zone) => ({
 	device,

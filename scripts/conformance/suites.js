@@ -7,11 +7,12 @@ import { planOf } from '../../rules/enforcer/plan'
 import { HOUR } from '../../rules/time/units'
 
 import { diceOf } from './dice'
-import { someFix, somePlace, someTown } from './places'
+import { somePlace, someTown } from './places'
 import { FIRST, LAST, ZONES, someLaterTime, someSchedule, someStart, tableAround } from './times'
 
 const SEQUENCES = 400
 const STEPS = 30
+const SIDES = ['inside', 'outside', 'far']
 
 const someBlock = (dice, id, place) => ({
 	id,
@@ -21,7 +22,7 @@ const someBlock = (dice, id, place) => ({
 	placeLat: place?.lat ?? null,
 	placeLng: place?.lng ?? null,
 	radiusM: place?.radius ?? null,
-	holds: { ...NO_HOLDS, manual: dice.chance(0.15) },
+	holds: { ...NO_HOLDS, manual: dice.chance(0.15), ...(place && dice.chance(0.3) && { checking: true }) },
 })
 
 /** As the app would after a replay: it takes over the holds, then blocks or unlocks. Some entries stay unread. */
@@ -49,6 +50,7 @@ const sequence = (dice, odds) => {
 	let state = { ...newLiveState({ now, zoneName }), blocks, schedules }
 	let plan = null
 	let memory = null
+	let uptime = dice.whole(0, 100 * HOUR)
 
 	return Array.from({ length: STEPS }, () => {
 		const isNewPlan = plan === null || dice.chance(0.12)
@@ -59,12 +61,15 @@ const sequence = (dice, odds) => {
 		const edges = plan.blocks
 			.flatMap(({ windows }) => windowsBetween(windows, tableAround(zoneName, now), now, now + 6 * HOUR))
 			.flatMap(({ start, end }) => [start, end])
+		const before = now
 		now = dice.chance(odds.jump) ? someLaterTime(dice, now, edges) : now + dice.whole(0, 40)
+		uptime = dice.chance(0.02) ? dice.whole(0, HOUR) : uptime + Math.max(0, now - before)
 		zoneName = dice.chance(odds.travel) ? dice.pick(ZONES) : zoneName
 
-		const places = plan.blocks.map(({ place }) => place).filter(Boolean)
-		const fix = places.length > 0 && dice.chance(odds.fix) ? someFix(dice, dice.pick(places), now) : null
-		const moment = { now, zoneName, fix, accessLost: dice.chance(odds.loss) }
+		const decided = blocks.filter(() => dice.chance(odds.verdict))
+		const sides = Object.fromEntries(decided.map(({ id }) => [id, dice.pick(SIDES)]))
+		const accessLost = dice.chance(odds.loss)
+		const moment = { now, uptime, zoneName, sides, stands: !accessLost && dice.chance(0.7), accessLost }
 		const forgets = dice.chance(0.01)
 		const expected = step(plan, forgets ? null : memory, { ...moment, zone: tableAround(zoneName, now) })
 		memory = expected.memory
@@ -76,8 +81,8 @@ export const suites = (seed) => {
 	const dice = diceOf(seed)
 	const sequences = (odds) => Array.from({ length: SEQUENCES }, () => sequence(dice, odds))
 	return {
-		places: sequences({ place: 1, schedules: 1, fix: 1, jump: 0.15, travel: 0, loss: 0 }),
-		times: sequences({ place: 0.25, schedules: 3, fix: 0.3, jump: 1, travel: 0.06, loss: 0.01 }),
+		places: sequences({ place: 1, schedules: 1, verdict: 0.8, jump: 0.15, travel: 0, loss: 0 }),
+		times: sequences({ place: 0.25, schedules: 3, verdict: 0.3, jump: 1, travel: 0.06, loss: 0.01 }),
 		zones: ZONES.map((name) => ({ name, from: FIRST, to: LAST, rows: zoneTable(name, FIRST, LAST) })),
 	}
 }
