@@ -1,4 +1,4 @@
-import { blockNow, blockRow, confirmEmergency, NOW, openEmergency } from './steps'
+import { blockNow, blockRow, confirm, confirmEmergency, NOW, openEmergency } from './steps'
 import { expect, test } from './support/fixtures'
 
 test('acceptance check 9: with three used there are none left until the refresh date, and 3 after 14 days', async ({
@@ -17,10 +17,10 @@ test('acceptance check 9: with three used there are none left until the refresh 
 	}
 
 	await blockRow(page, 'Work').getByRole('button', { name: 'Block Now' }).click()
-	await page.getByRole('button', { name: 'Confirm' }).click()
+	await confirm(page)
 	await openEmergency(page)
 	await expect(page.getByText('No emergency unblocks until Mar 22, 2027.')).toBeVisible()
-	await expect(page.getByRole('button', { name: 'Confirm' })).toHaveCount(0)
+	await expect(page.getByTestId('confirm')).toHaveCount(0)
 
 	await phone.setTime('2027-03-22T10:00:00-04:00')
 	await expect(page.getByText('3 left', { exact: true })).toBeVisible()

@@ -1,4 +1,4 @@
-import { blockNow, blockRow, button, NOW, onboard, pickApps, press } from './steps'
+import { blockNow, blockRow, button, confirm, NOW, onboard, pickApps, press } from './steps'
 import { expect, test } from './support/fixtures'
 
 const PROMPT = 'Blocking needs Screen Time access'
@@ -48,11 +48,11 @@ test('with no emergency unblocks left, Block Now warns first', async ({ page, op
 		await press(page, 'Unlock')
 		await press(page, `Emergency unblock (${left} left)`)
 		await page.getByRole('textbox', { name: 'Type UNLOCK' }).fill('UNLOCK')
-		await press(page, 'Confirm')
+		await confirm(page)
 	}
 	await press(page, 'Block Now')
 	await expect(page.getByText('no emergency unblocks left until')).toBeVisible()
 	expect(await phone.shielded()).toEqual([])
-	await press(page, 'Confirm')
+	await confirm(page)
 	await expect(blockRow(page, 'Work')).toContainText('Blocking')
 })

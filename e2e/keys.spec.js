@@ -4,6 +4,7 @@ import {
 	blockNow,
 	blockRow,
 	button,
+	confirm,
 	createBlock,
 	NOW,
 	onboard,
@@ -171,7 +172,7 @@ test('tags that would lock their owner out are refused, and a cancelled set-up s
 
 	await press(page, 'Back')
 	await press(page, 'Back')
-	await press(page, 'Confirm')
+	await confirm(page)
 	await expect(page.getByText('No blocks yet')).toBeVisible()
 })
 
@@ -194,7 +195,7 @@ test('a blocking block keeps its apps, takes a new key after the old, and is del
 	await press(page, 'Next')
 	await expect(page.getByRole('alert')).toContainText('Unlock it to change its apps')
 	await press(page, 'Delete block')
-	await press(page, 'Confirm')
+	await confirm(page)
 	await phone.tapTag(TAG)
 	await expect(page.getByText(WRONG_KEY)).toBeVisible()
 	await phone.tapTag(OTHER_TAG)

@@ -1,4 +1,4 @@
-import { blockRow, button, createBlock, NOW, onboard, press, startBlock } from './steps'
+import { blockRow, button, confirm, createBlock, NOW, onboard, press, startBlock } from './steps'
 import { expect, test } from './support/fixtures'
 
 const PLACE = { lat: 48.8584, lng: 2.2945 }
@@ -74,7 +74,7 @@ test('set-up waits for Always, and losing it later unlocks nothing', async ({ pa
 	await press(page, 'Save')
 
 	await press(page, 'Block Now')
-	await press(page, 'Confirm')
+	await confirm(page)
 	await phone.moveTo(north(80, 60))
 	await phone.moveTo(north(0, 60))
 	await expectInRow(page, 'Blocking')

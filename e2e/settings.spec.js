@@ -1,6 +1,6 @@
 import { PNG } from 'pngjs'
 
-import { blockNow, blockRow, button, NOW, openEmergency, openTab, press, unlock } from './steps'
+import { blockNow, blockRow, button, confirm, NOW, openEmergency, openTab, press, unlock } from './steps'
 import { expect, test } from './support/fixtures'
 
 const TABS = ['Home', 'Schedules', 'Stats', 'Settings']
@@ -68,7 +68,7 @@ test('Delete all data is refused while blocking, and afterwards returns to Welco
 
 	await openTab(page, 'Settings')
 	await press(page, 'Delete all data')
-	await press(page, 'Confirm')
+	await confirm(page)
 	await expect(button(page, 'Continue')).toBeVisible()
 	expect(JSON.stringify(await phone.dump())).not.toContain('Work')
 })

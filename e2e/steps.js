@@ -12,6 +12,9 @@ export const button = (scope, name) => scope.getByRole('button', { name, exact: 
 
 export const press = (scope, name) => button(scope, name).click()
 
+/** Says yes to the open confirmation, whatever its verb. */
+export const confirm = (page) => page.getByTestId('confirm').click()
+
 export const openTab = (page, name) => page.getByRole('tab', { name }).click()
 
 export const blockRow = (page, name) => page.getByTestId(`block:${name}`)
@@ -90,5 +93,5 @@ export const openEmergency = async (page, name = 'Work') => {
 
 export const confirmEmergency = async (page) => {
 	await page.getByRole('textbox', { name: 'Type UNLOCK' }).fill('UNLOCK')
-	await press(page, 'Confirm')
+	await confirm(page)
 }

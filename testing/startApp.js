@@ -71,6 +71,12 @@ export const press = async (name, scope = screen) => {
 	await fire(() => fireEvent.press(element))
 }
 
+/** Says yes to the open confirmation, whatever its verb. */
+export const confirm = async () => {
+	const yes = screen.queryByTestId('confirm') ?? (await screen.findByTestId('confirm'))
+	await fire(() => fireEvent.press(yes))
+}
+
 /** Flips the switch with this accessible name. */
 export const flip = (name) => fire(() => fireEvent.press(screen.getByRole('switch', { name })))
 

@@ -10,9 +10,12 @@ import Message from './Message'
 /**
  * Asks before something that cannot be taken back. The question and any children scroll, and the buttons stay in sight.
  * It goes at once when closed, so it cannot be tapped twice. While `busy` it cannot be closed.
+ *
+ * @param {string} props.verb The label of the yes button, which says what it does: "Delete", never "Confirm".
  */
-const ConfirmDialog = ({ visible, danger, busy, onConfirm, onCancel, children, ...message }) => {
+const ConfirmDialog = ({ visible, verb, danger, busy, onConfirm, onCancel, children, ...message }) => {
 	const { colors } = useTheme()
+	if (!verb) throw new Error(`The dialog “${message.title}” needs a verb for its yes button.`)
 	if (!visible) return null
 	const close = () => busy || onCancel()
 	return (
@@ -32,7 +35,8 @@ const ConfirmDialog = ({ visible, danger, busy, onConfirm, onCancel, children, .
 					<Stack row wrap style={styles.buttons}>
 						<Button title="Cancel" variant="outline" disabled={busy} onPress={onCancel} style={styles.button} />
 						<Button
-							title="Confirm"
+							testID="confirm"
+							title={verb}
 							variant={danger ? 'danger' : 'main'}
 							loading={busy}
 							onPress={onConfirm}

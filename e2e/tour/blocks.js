@@ -1,4 +1,4 @@
-import { blockNow, blockRow, createBlock, NOW, onboard, openTab, OTHER_TAG, press, unlock } from '../steps'
+import { blockNow, blockRow, confirm, createBlock, NOW, onboard, openTab, OTHER_TAG, press, unlock } from '../steps'
 
 import { LONG_NAME, north, relaunchWith, UNBROKEN_NAME } from './scenery'
 
@@ -18,7 +18,7 @@ const firstLaunch = async ({ page, phone, open, stop }) => {
 	await stop('editor, no apps', 'Choose at least one app')
 	await press(page, 'Back')
 	await stop('editor, leaving', 'Discard your changes?')
-	await press(page, 'Confirm')
+	await confirm(page)
 	await stop('home, no access', 'Nothing can be blocked')
 	await phone.setPermission('screenTime', 'granted')
 	await stop('home, empty', 'No blocks yet')
@@ -41,7 +41,7 @@ const threeMethods = async ({ page, phone, open, stop }) => {
 	await createBlock(page, { name: UNBROKEN_NAME, method: 'Location' })
 	await press(blockRow(page, UNBROKEN_NAME), 'Block Now')
 	await stop('home, starting at the place', 'It will last until you have left')
-	await press(page, 'Confirm')
+	await confirm(page)
 	await phone.moveTo(north(400))
 	await phone.advance(20 * 60)
 	await blockNow(page, LONG_NAME)
@@ -56,7 +56,7 @@ const threeMethods = async ({ page, phone, open, stop }) => {
 	await press(page, 'Back')
 	await press(page, 'Delete block')
 	await stop('editor, deleting while blocking', 'you unlock it first')
-	await press(page, 'Confirm')
+	await confirm(page)
 	await stop('unlock, to delete', 'Unlock to delete')
 	await press(page, 'Back')
 	await press(page, 'Back')

@@ -1,6 +1,7 @@
 import {
 	blockNow,
 	blockRow,
+	confirm,
 	confirmEmergency,
 	NOW,
 	onboard,
@@ -83,7 +84,7 @@ const place = async ({ page, phone, open, stop }) => {
 	await press(page, 'Save')
 
 	await press(page, 'Block Now')
-	await press(page, 'Confirm')
+	await confirm(page)
 	await press(page, 'Unlock')
 	await stop('place unlock, not left yet', 'Go well outside')
 	await phone.moveTo(north(1400))
@@ -103,7 +104,7 @@ const emergencies = async ({ page, open, stop }) => {
 	await blockNow(page)
 	await openEmergency(page)
 	await stop('emergency', 'Refreshes on')
-	await press(page, 'Confirm')
+	await confirm(page)
 	await stop('emergency, wrong word', /Type UNLOCK.+/)
 	await confirmEmergency(page)
 	await stop('home, after an emergency', 'Your apps are free')
@@ -114,7 +115,7 @@ const emergencies = async ({ page, open, stop }) => {
 	}
 	await press(blockRow(page, 'Work'), 'Block Now')
 	await stop('home, starting with none left', 'no emergency unblocks left until')
-	await press(page, 'Confirm')
+	await confirm(page)
 	await openEmergency(page)
 	await stop('emergency, none left', 'You have used all')
 }

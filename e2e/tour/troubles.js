@@ -1,4 +1,4 @@
-import { blockNow, NOW, openTab, press, startBlock } from '../steps'
+import { blockNow, confirm, NOW, openTab, press, startBlock } from '../steps'
 
 import { relaunchWith, UNBROKEN_NAME } from './scenery'
 
@@ -16,7 +16,7 @@ const banners = async ({ page, phone, open, stop }) => {
 	await stop('home, unfinished set-up', 'Finish setting up')
 	await press(page, 'Dismiss')
 	await stop('home, discarding a set-up', 'Discard this set-up?')
-	await press(page, 'Confirm')
+	await confirm(page)
 
 	await phone.quitApp()
 	await phone.setFault('keychain', true)

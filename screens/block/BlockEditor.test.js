@@ -1,16 +1,8 @@
 import { screen } from '@testing-library/react-native'
 
 import { freshPhone } from '../../testing/freshPhone'
-import {
-	button,
-	expectState,
-	OTHER_TAG,
-	startBlock,
-	startWithBlocks,
-	storedCodes,
-	unlockWith,
-} from '../../testing/keySteps'
-import { blockRow, phone, pickApps, press, startApp, type } from '../../testing/startApp'
+import { expectState, OTHER_TAG, startBlock, startWithBlocks, storedCodes, unlockWith } from '../../testing/keySteps'
+import { blockRow, confirm, phone, pickApps, press, startApp, type } from '../../testing/startApp'
 import { TAG } from '../../testing/storeSteps'
 
 const TEN = '2027-03-08T10:00:00-05:00'
@@ -91,7 +83,7 @@ test('leaving asks only when there is something to lose', async () => {
 	await press('Cancel')
 	expect(screen.getByLabelText('Name')).toHaveDisplayValue('Work')
 	await press('Back')
-	await press('Confirm')
+	await confirm()
 	expectText('No blocks yet')
 })
 
@@ -101,7 +93,7 @@ test('a cancelled set-up leaves no block and no secret', async () => {
 	await press('Back')
 	await press('Back')
 	expectText(/The new code will not work/)
-	await press('Confirm')
+	await confirm()
 	expectText('No blocks yet')
 	expect(await storedCodes()).toEqual([])
 })
@@ -113,7 +105,7 @@ test('the old key stays until a new method is confirmed', async () => {
 	await press('Next')
 	await press('Back')
 	await press('Back')
-	await press('Confirm')
+	await confirm()
 	await press('Block Now')
 	await unlockWith('Work', TAG)
 	expectState('Work', 'Unlocked')
@@ -188,7 +180,7 @@ test('an idle block is deleted after one question, with its secret', async () =>
 	await edit()
 	await type('Name', 'Unsaved')
 	await press('Delete block')
-	await press('Confirm')
+	await confirm()
 	expectText('No blocks yet')
 	expect(await storedCodes()).toEqual([])
 })
@@ -199,12 +191,12 @@ test('a blocking block is deleted only once its key has ended it', async () => {
 	await type('Name', 'Unsaved')
 	await press('Delete block')
 	expect(await phone.running()).toMatchObject({ reader: false })
-	await press('Confirm')
+	await confirm()
 	await phone.tapTag(OTHER_TAG)
 	expect(await phone.shielded()).toEqual(['Clips'])
 	await phone.tapTag(TAG)
 	expectText('No blocks yet')
-	expect(button('Confirm')).toBeNull()
+	expect(screen.queryByTestId('confirm')).toBeNull()
 	expect(await phone.shielded()).toEqual([])
 })
 
@@ -212,9 +204,9 @@ test('an emergency unblock finishes a deletion too', async () => {
 	await startWithBlocks({ blocking: true })
 	await edit()
 	await press('Delete block')
-	await press('Confirm')
+	await confirm()
 	await press('Emergency unblock (3 left)')
 	await type('Type UNLOCK', 'UNLOCK')
-	await press('Confirm')
+	await confirm()
 	expectText('No blocks yet')
 })

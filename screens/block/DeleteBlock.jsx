@@ -41,6 +41,7 @@ const DeleteBlock = ({ block }) => {
 				title={`Delete “${block.name}”?`}
 				message={isBlocking(block) ? `It is blocking, so you unlock it first. ${WHAT_GOES}` : WHAT_GOES}
 				busy={busy}
+				verb="Delete"
 				onConfirm={confirm}
 				onCancel={close}
 			>

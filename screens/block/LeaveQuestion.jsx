@@ -25,6 +25,7 @@ const LeaveQuestion = ({ blockId, unsaved, hasDraft }) => {
 			title="Discard your changes?"
 			message={hasDraft ? 'The new code will not work, even if you have printed it.' : 'They have not been saved.'}
 			busy={busy}
+			verb="Discard"
 			onConfirm={leave}
 			onCancel={() => setLeaving(null)}
 		>

@@ -59,7 +59,7 @@ const Emergency = ({ route }) => {
 	const footer = (
 		<>
 			<ErrorStrip error={error?.field ? null : error} />
-			<Button title="Confirm" variant="danger" loading={busy} onPress={confirm} />
+			<Button testID="confirm" title="Unblock" variant="danger" loading={busy} onPress={confirm} />
 		</>
 	)
 

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native'
 
 import { DAY } from '../../rules/time/units'
 import { blockNow, unlockInEmergency } from '../../store/blocks'
-import { blockRow, phone, press, settle, startApp, type } from '../../testing/startApp'
+import { blockRow, confirm, phone, press, settle, startApp, type } from '../../testing/startApp'
 import { addBlock, addSchedule, startOnboarded } from '../../testing/storeSteps'
 
 const NONE_LEFT = 'No emergency unblocks until Mar 22, 2027.'
@@ -26,9 +26,9 @@ const openEmergency = async ({ spent = 0, window } = {}) => {
 	await goToEmergency()
 }
 
-const confirm = async (word = 'UNLOCK') => {
+const spend = async (word = 'UNLOCK') => {
 	await type('Type UNLOCK', word)
-	await press('Confirm')
+	await confirm()
 }
 
 const blockAgain = async () => {
@@ -42,7 +42,7 @@ test('acceptance check 9: with three used there are none left until the refresh 
 	await openEmergency({ spent: 3 })
 	expect(screen.getByText(NONE_LEFT)).toBeOnTheScreen()
 	expect(screen.queryByLabelText('Type UNLOCK')).toBeNull()
-	expect(screen.queryByRole('button', { name: 'Confirm' })).toBeNull()
+	expect(screen.queryByTestId('confirm')).toBeNull()
 
 	await phone.set24Hour(true)
 	await phone.advance(14 * DAY - 60)
@@ -56,12 +56,12 @@ test('acceptance check 9: with three used there are none left until the refresh 
 test('only the word in capitals confirms, with or without spaces round it', async () => {
 	await openEmergency()
 	for (const word of ['', 'unlock', 'UNLOK']) {
-		await confirm(word)
+		await spend(word)
 		expect(screen.getByRole('alert')).toHaveTextContent('Type UNLOCK, in capitals, to confirm.')
 	}
 	expect(await phone.shielded()).toEqual(['Clips'])
 
-	await confirm(' UNLOCK ')
+	await spend(' UNLOCK ')
 	expect(await phone.shielded()).toEqual([])
 	expect(blockRow('Work').getByText('Emergency')).toBeOnTheScreen()
 })
@@ -69,7 +69,7 @@ test('only the word in capitals confirms, with or without spaces round it', asyn
 test('a double tap spends one', async () => {
 	await openEmergency()
 	await type('Type UNLOCK', 'UNLOCK')
-	const { onClick } = screen.getByRole('button', { name: 'Confirm' }).props
+	const { onClick } = screen.getByTestId('confirm').props
 	await act(async () => [onClick({ nativeEvent: {} }), onClick({ nativeEvent: {} })])
 	await settle()
 	await blockAgain()
@@ -79,7 +79,7 @@ test('a double tap spends one', async () => {
 test('a trip 14 days forward and back refills nothing', async () => {
 	await openEmergency({ spent: 3 })
 	await phone.advance(14 * DAY)
-	await confirm()
+	await spend()
 	await blockAgain()
 	expectLeft(2)
 	await phone.advance(-14 * DAY)
@@ -97,7 +97,7 @@ test('a session that ends by itself closes the screen and costs nothing', async 
 test('a failed save is shown, and neither spends one nor lifts the shield', async () => {
 	await openEmergency()
 	await phone.setFault('planWrites', true)
-	await confirm()
+	await spend()
 	expect(screen.getByRole('alert')).toBeOnTheScreen()
 	expectLeft(3)
 	expect(await phone.shielded()).toEqual(['Clips'])
@@ -109,7 +109,7 @@ test.each([
 ])('killed %s Confirm is stored, the shield and the count agree', async (when, shielded, left) => {
 	await openEmergency()
 	await phone.killAtWrite(1, when)
-	await confirm()
+	await spend()
 	await phone.openApp()
 	expect(await phone.shielded()).toEqual(shielded)
 	await (shielded.length > 0 ? goToEmergency() : blockAgain())

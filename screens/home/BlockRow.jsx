@@ -62,7 +62,7 @@ const BlockRow = ({ block }) => {
 				</Stack>
 			</Card>
 			<ErrorStrip error={error} />
-			<ConfirmDialog icon="lock" title={`Start “${block.name}”?`} {...dialog} />
+			<ConfirmDialog icon="lock" title={`Start “${block.name}”?`} verb="Start" {...dialog} />
 		</>
 	)
 }

@@ -45,6 +45,7 @@ const DraftBanner = () => {
 				icon="trash-can"
 				title="Discard this set-up?"
 				message="If you have printed its code, that printout will never work."
+				verb="Discard"
 				onConfirm={discard}
 				onCancel={() => setAsking(false)}
 			/>

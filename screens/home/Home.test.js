@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native'
 import { AccessibilityInfo } from 'react-native'
 
 import { blockNow, unlock, unlockInEmergency } from '../../store/blocks'
-import { blockRow, phone, press, startApp } from '../../testing/startApp'
+import { blockRow, confirm, phone, press, startApp } from '../../testing/startApp'
 import { addBlock, addSchedule, startOnboarded } from '../../testing/storeSteps'
 import Button from '../../ui/basics/Button'
 import Card from '../../ui/basics/Card'
@@ -125,7 +125,7 @@ describe('with no emergency unblocks left', () => {
 		await press('Block Now')
 		expect(screen.getByText(/no emergency unblocks left until Mar 22, 2027/)).toBeOnTheScreen()
 		expect(await phone.shielded()).toEqual([])
-		await press('Confirm')
+		await confirm()
 		expect(statesIn('Work')).toEqual(['Blocking'])
 	})
 
@@ -136,7 +136,7 @@ describe('with no emergency unblocks left', () => {
 		})
 		await press('Block Now', blockRow('Flat'))
 		expect(screen.getByText(/left and come back.*no emergency unblocks left/)).toBeOnTheScreen()
-		await press('Confirm')
+		await confirm()
 		expect(statesIn('Flat')).toEqual(['Blocking'])
 	})
 })

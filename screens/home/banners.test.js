@@ -5,7 +5,7 @@ import { notify } from '../../device/notifications'
 import { blockNow, newBlockForm } from '../../store/blocks'
 import { makeCode } from '../../store/codes'
 import { freshPhone } from '../../testing/freshPhone'
-import { blockRow, phone, pickApps, press, startApp } from '../../testing/startApp'
+import { blockRow, confirm, phone, pickApps, press, startApp } from '../../testing/startApp'
 import { addBlock, appsOf, HOME, metresFrom, startOnboarded } from '../../testing/storeSteps'
 
 // The simulated phone has no fault for these two.
@@ -169,7 +169,7 @@ describe('an unfinished QR set-up', () => {
 		await press('Cancel')
 		expectText('Finish setting up “Evening”')
 		await press('Dismiss')
-		await press('Confirm')
+		await confirm()
 		expect(screen.queryByText(/Finish setting up/)).toBeNull()
 	})
 })

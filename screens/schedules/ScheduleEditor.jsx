@@ -100,6 +100,7 @@ const ScheduleEditor = ({ navigation, route }) => {
 				icon="trash-can"
 				title="Delete this schedule?"
 				message="Its block and its history stay."
+				verb="Delete"
 				onConfirm={confirmDeletion}
 				onCancel={() => setAskingToDelete(false)}
 			/>

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 
 import { MAX_SCHEDULES } from '../../rules/schedules/edit'
 import { blockNow, unlock } from '../../store/blocks'
-import { flip, phone, press, startApp, type } from '../../testing/startApp'
+import { confirm, flip, phone, press, startApp, type } from '../../testing/startApp'
 import { addBlock, addSchedule, startOnboarded } from '../../testing/storeSteps'
 
 const AT_ONCE = /saving starts blocking at once/
@@ -126,7 +126,7 @@ test('a schedule can be turned off in the list, and deleted after a question', a
 	await press('Delete schedule')
 	await press('Cancel')
 	await press('Delete schedule')
-	await press('Confirm')
+	await confirm()
 	expect(screen.getByText('No schedules.')).toBeOnTheScreen()
 })
 
@@ -139,7 +139,7 @@ test('a window that starts while its editor is open cannot be shortened, deleted
 	expectAlert(/“Work” is blocking. Unlock it to shorten/)
 	await type('End', '11:00')
 	await press('Delete schedule')
-	await press('Confirm')
+	await confirm()
 	expectAlert(/Unlock it to delete this schedule/)
 
 	await press('Back')

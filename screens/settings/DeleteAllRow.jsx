@@ -31,6 +31,7 @@ const DeleteAllRow = ({ run, busy }) => {
 				icon="trash-can"
 				title="Delete everything?"
 				message="This cannot be undone. Export your history first if you want to keep it."
+				verb="Delete"
 				onConfirm={erase}
 				onCancel={() => setAsking(false)}
 			>

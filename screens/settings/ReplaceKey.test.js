@@ -10,7 +10,7 @@ import {
 	unlockWith,
 	WRONG_KEY,
 } from '../../testing/keySteps'
-import { phone, press, type } from '../../testing/startApp'
+import { confirm, phone, press, type } from '../../testing/startApp'
 import { TAG } from '../../testing/storeSteps'
 
 const openList = async () => {
@@ -110,7 +110,7 @@ test('with the old key lost, an emergency unblock leads on to the new one', asyn
 	await startReplacing({ blocking: true })
 	await press('Emergency unblock (3 left)')
 	await type('Type UNLOCK', 'UNLOCK')
-	await press('Confirm')
+	await confirm()
 	await saveTag(OTHER_TAG)
 	await press('Block Now')
 	await unlockWith('Work', OTHER_TAG)

@@ -3,7 +3,7 @@ import { StatusBar, StyleSheet } from 'react-native'
 
 import { version } from '../../package.json'
 import { blockNow, unlock } from '../../store/blocks'
-import { flip, phone, press, startApp } from '../../testing/startApp'
+import { confirm, flip, phone, press, startApp } from '../../testing/startApp'
 import { addBlock, addSchedule, startOnboarded } from '../../testing/storeSteps'
 import { PALETTES } from '../../theme/palettes'
 
@@ -65,7 +65,7 @@ test('while blocking, the tamper switches and Delete all data are refused and Un
 	}
 	await press('Delete all data')
 	expect(screen.getByRole('alert')).toHaveTextContent('“Work” is blocking. Unlock it to delete all data.')
-	expect(screen.queryByRole('button', { name: 'Confirm' })).toBeNull()
+	expect(screen.queryByTestId('confirm')).toBeNull()
 
 	await press('Unlock')
 	expect(screen.getByText('Emergency unblock (3 left)')).toBeOnTheScreen()
@@ -75,7 +75,7 @@ test('Delete all data is refused if a schedule starts while the question is open
 	await openSettings(async (app) => addSchedule(app, (await addBlock(app)).id, '10:00-11:00'))
 	await press('Delete all data')
 	await phone.setTime('2027-03-08T10:00:00-05:00')
-	await press('Confirm')
+	await confirm()
 	expect(screen.getByRole('alert')).toHaveTextContent(/Unlock it to delete all data/)
 	expect(await phone.shielded()).toEqual(['Clips'])
 })
@@ -94,7 +94,7 @@ test('Delete all data asks first, then leaves nothing of the user’s and return
 	expect(JSON.stringify(await phone.dump())).toContain('Thesis')
 
 	await press('Delete all data')
-	await press('Confirm')
+	await confirm()
 	expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen()
 	const dump = await phone.dump()
 	expect(JSON.stringify(dump)).not.toContain('Thesis')

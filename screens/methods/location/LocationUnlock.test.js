@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
-import { blockRow, phone, press, startApp } from '../../../testing/startApp'
+import { blockRow, confirm, phone, press, startApp } from '../../../testing/startApp'
 import { addBlock, HOME, metresFrom, startOnboarded } from '../../../testing/storeSteps'
 
 const goTo = (metres, accuracy) => phone.moveTo(metresFrom(HOME, metres, accuracy))
@@ -73,7 +73,7 @@ test('Block Now at the place asks first, and lasts until a real trip is over', a
 	expect(await phone.shielded()).toEqual([])
 
 	await press('Block Now')
-	await press('Confirm')
+	await confirm()
 	await press('Unlock')
 	await goTo(180, 60)
 	await goTo(0, 60)
