@@ -3,6 +3,7 @@ import { createTempFile } from '../device/files'
 import { shareFile } from '../device/share'
 import { createLineWriter, fileNameOn, HEADER } from '../rules/export/csv'
 import { matcherOf, weeksWithin } from '../rules/export/filter'
+import { NO_GAPS, withGap } from '../rules/history/weeks'
 import { dayOf } from '../rules/time/units'
 import { offsetAt } from '../rules/time/zone'
 import { openHistory } from './history/readHistory'
@@ -15,10 +16,11 @@ const writeSessions = async (file, history, filter, { at, signal, onProgress }) 
 	const weeks = weeksWithin(history.weeks, filter)
 	const matches = matcherOf(filter)
 	const linesOf = createLineWriter(at)
-	const written = { count: 0, incompleteWeeks: [] }
+	let count = 0
+	let gaps = NO_GAPS
 	let weeksDone = 0
 	let chunk = HEADER
-	await history.visit(weeks, async ({ week, sessions, incomplete }) => {
+	await history.visit(weeks, async (week) => {
 		if (signal.aborted) {
 			return false
 		}
@@ -26,19 +28,17 @@ const writeSessions = async (file, history, filter, { at, signal, onProgress }) 
 			await file.append(chunk)
 			chunk = ''
 		}
-		const kept = sessions.filter(matches)
+		const kept = week.sessions.filter(matches)
 		chunk += linesOf(kept)
-		written.count += kept.length
-		if (incomplete) {
-			written.incompleteWeeks.push(week)
-		}
+		count += kept.length
+		gaps = withGap(gaps, week)
 		weeksDone += 1
 		onProgress(weeksDone / weeks.length)
 	})
-	if (written.count > 0 && !signal.aborted) {
+	if (count > 0 && !signal.aborted) {
 		await file.append(chunk)
 	}
-	return written
+	return { count, ...gaps }
 }
 
 /**

@@ -38,7 +38,7 @@ const focusAt = async (iso, length = MINUTE) => {
 
 test('the file is shared as text/csv under the local date, and then removed', async () => {
 	await focusAt('2027-03-08T22:00:00-05:00')
-	expect(await runExport()).toEqual({ shared: true, count: 1, incompleteWeeks: [] })
+	expect(await runExport()).toEqual({ shared: true, count: 1, incompleteWeeks: [], needsUpdate: false })
 	const [file] = await phone.sharedFiles()
 	expect(file).toMatchObject({ name: 'physical-blocker-2027-03-08.csv', type: 'text/csv' })
 	expect(file.base64).toMatch(/^77u\//)
@@ -119,6 +119,7 @@ describe('with four years of history', () => {
 			count: rows.length,
 			seconds: days * 2 * HOUR,
 			incompleteWeeks: [],
+			needsUpdate: false,
 			table: [Object.keys(rows[0]), ...rows.slice(0, 5).map(Object.values)],
 		})
 	})

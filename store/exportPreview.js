@@ -8,8 +8,8 @@ import { openHistory } from './history/readHistory'
 export const readOutline = (signal) => async (dispatch) => {
 	const history = await dispatch(openHistory())
 	const outline = newOutline()
-	await history.visit(history.weeks, (piece) => {
-		addToOutline(outline, piece)
+	await history.visit(history.weeks, (week) => {
+		addToOutline(outline, week)
 		return !signal.aborted
 	})
 	return outline

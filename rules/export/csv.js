@@ -1,7 +1,7 @@
 import Papa from 'papaparse'
 
 import { minutesOf } from '../history/length'
-import { createIsoTime, isoDate } from '../isoTime'
+import { createIsoTime, isoDate } from '../time/isoTime'
 
 /** Without the byte-order mark, Excel reads the file in the system's code page and garbles accents. */
 export const HEADER = '\uFEFFsession_id,block_name,method,source,started_at_iso,ended_at_iso,minutes,end_reason\r\n'
@@ -28,7 +28,7 @@ export const createLineWriter = (now) => {
 		const name = quoted.get(blockName) ?? quote(blockName)
 		const start = isoTime(startedAt, session.startOffset)
 		const end = endedAt === null ? '' : isoTime(endedAt, session.endOffset)
-		return `${id},${name},${method},${source},${start},${end},${minutesOf(session, now)},${endReason ?? ''}\r\n`
+		return `${id},${name},${method ?? ''},${source ?? ''},${start},${end},${minutesOf(session, now)},${endReason ?? ''}\r\n`
 	}
 	return (sessions) => sessions.map(lineOf).join('')
 }

@@ -1,4 +1,5 @@
-import { secondsOf, unsharedSeconds } from '../history/length'
+import { countedUntil, unsharedSeconds } from '../history/length'
+import { NO_GAPS, withGap } from '../history/weeks'
 import { dayOf, weekOf } from '../time/units'
 import { matcherOf, weeksWithin } from './filter'
 
@@ -6,13 +7,14 @@ const PREVIEW_ROWS = 5
 
 /**
  * Just enough of every session to count any filter without reading history again: `spans`, oldest first, the `blocks`
- * that they ran under, by id, and the `incompleteWeeks`.
+ * that they ran under, by id, and history's `gaps`.
  */
-export const newOutline = () => ({ spans: [], blocks: new Map(), incompleteWeeks: [] })
+export const newOutline = () => ({ spans: [], blocks: new Map(), gaps: NO_GAPS })
 
-/** Adds the next week's piece, in place. */
-export const addToOutline = ({ spans, blocks, incompleteWeeks }, { week, sessions, incomplete }) => {
-	for (const { blockId, blockName, startedAt, endedAt, startOffset } of sessions) {
+/** Adds the next week, in place. */
+export const addToOutline = (outline, week) => {
+	const { spans, blocks } = outline
+	for (const { blockId, blockName, startedAt, endedAt, startOffset } of week.sessions) {
 		const day = dayOf(startedAt, startOffset)
 		let block = blocks.get(blockId)
 		if (!block) {
@@ -24,18 +26,16 @@ export const addToOutline = ({ spans, blocks, incompleteWeeks }, { week, session
 		// The block's one copy of the id, and not a copy for each session.
 		spans.push({ blockId: block.id, startedAt, endedAt, startOffset })
 	}
-	if (incomplete) {
-		incompleteWeeks.push(week)
-	}
+	outline.gaps = withGap(outline.gaps, week)
 }
 
-/** What an export would hold: `{ count, seconds, incompleteWeeks }`, and the `previewWeeks` of its `previewCount` rows. */
+/** What an export would hold: `{ count, seconds, ...gaps }`, and the `previewWeeks` of its `previewCount` rows. */
 export const summaryOf = (outline, filter, now) => {
 	const spans = outline.spans.filter(matcherOf(filter))
 	let seconds = 0
-	let coveredUntil = 0
+	let coveredUntil = -Infinity
 	for (const span of spans) {
-		const end = span.startedAt + secondsOf(span, now)
+		const end = countedUntil(span, now)
 		seconds += unsharedSeconds(span.startedAt, end, coveredUntil)
 		coveredUntil = Math.max(coveredUntil, end)
 	}
@@ -43,7 +43,8 @@ export const summaryOf = (outline, filter, now) => {
 	return {
 		count: spans.length,
 		seconds,
-		incompleteWeeks: weeksWithin(outline.incompleteWeeks, filter),
+		...outline.gaps,
+		incompleteWeeks: weeksWithin(outline.gaps.incompleteWeeks, filter),
 		previewCount: first.length,
 		previewWeeks: [...new Set(first.map(({ startedAt }) => weekOf(startedAt)))],
 	}

@@ -15,6 +15,13 @@ export const newRun = (block, { serial, windows, zone, from, to }) => ({
 	run: { serial, windows, zone },
 })
 
+const isTable = (rows) => Array.isArray(rows) && rows.every((row) => Number.isInteger(row?.[0] + row?.[1]))
+
+export const isRun = (item) =>
+	typeof item?.blockName === 'string' &&
+	[item.startedAt, item.endedAt, item.run?.serial, item.run?.zone?.[0]?.[1]].every(Number.isInteger) &&
+	[item.run.windows, item.run.zone].every(isTable)
+
 /** The first and last week in which the sessions of an outbox item, or an open session, can start. */
 export const weekSpanOf = (item) => [weekOf(item.startedAt), weekOf(item.run ? item.endedAt : item.startedAt)]
 

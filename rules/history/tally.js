@@ -1,28 +1,27 @@
-import { isoDate } from '../isoTime'
-import { DAY, dayOf, MINUTE } from '../time/units'
-import { secondsOf, unsharedSeconds } from './length'
+import { isoDate } from '../time/isoTime'
+import { DAY, dayOf, HOUR, MINUTE } from '../time/units'
+import { countedUntil, unsharedSeconds } from './length'
 
 const QUALIFYING = 30 * MINUTE
 
 /**
- * Streaks and focus time, added up in order of start. Days that no later session can touch are settled into `run` and
- * `best`, so a tally stays small and Stats can go on from a stored one.
+ * Streaks and focus time, added up in order of start. `goodDays` gives the lowest and highest UTC offset of each day's
+ * long sessions. Days that no later session can touch are settled into `streak` and `best`, so a tally stays small.
  */
 export const NO_TALLY = Object.freeze({
 	seconds: 0,
-	coveredUntil: 0,
-	run: 0,
+	coveredUntil: Number.MIN_SAFE_INTEGER,
+	longest: 0,
+	streak: 0,
 	best: 0,
 	lastDay: null,
-	goodDays: [],
+	lastOffset: null,
+	goodDays: {},
 	spoiledDays: [],
 })
 
 /** Days come from the session's own offsets, so that later travel does not move them. */
 const qualifyingDays = (start, end, startOffset, endOffset) => {
-	if (end - start < QUALIFYING) {
-		return []
-	}
 	const first = dayOf(start, startOffset)
 	const last = dayOf(end, endOffset)
 	const days = []
@@ -36,50 +35,86 @@ const qualifyingDays = (start, end, startOffset, endOffset) => {
 	return days.length > 0 ? days : [first]
 }
 
-/** @param {object} present - `{ now, offset }`, where open sessions end for the time being. */
-export const addSessions = (tally, sessions, { now, offset }) => {
-	let { seconds, coveredUntil } = tally
-	const good = new Set(tally.goodDays)
-	const spoiled = new Set(tally.spoiledDays)
-	for (const session of sessions) {
-		const start = session.startedAt
-		const end = start + secondsOf(session, now)
-		seconds += unsharedSeconds(start, end, coveredUntil)
+/**
+ * @param {object} present - `{ now, offset }`, where sessions end for the time being if they have not ended by then.
+ * @param {function} [onTime] - Gets `(from, to, startOffset, endOffset)` for the time that each session adds.
+ */
+export const addSessions = (tally, sessions, { now, offset }, onTime) => {
+	let { seconds, coveredUntil, longest } = tally
+	const goodDays = { ...tally.goodDays }
+	const spoiledDays = [...tally.spoiledDays]
+	for (const session of sessions.filter(({ startedAt }) => startedAt <= now)) {
+		const { startedAt: start, startOffset } = session
+		const end = countedUntil(session, now)
+		const hasEnded = end === session.endedAt
+		const endOffset = hasEnded ? session.endOffset : offset
+		const added = unsharedSeconds(start, end, coveredUntil)
+		onTime?.(end - added, end, startOffset, endOffset)
+		seconds += added
 		coveredUntil = Math.max(coveredUntil, end)
-		qualifyingDays(start, end, session.startOffset, session.endOffset ?? offset).forEach((day) => good.add(day))
-		if (session.endReason === 'EMERGENCY') {
-			spoiled.add(dayOf(end, session.endOffset))
+		longest = Math.max(longest, end - start)
+		for (const day of end - start >= QUALIFYING ? qualifyingDays(start, end, startOffset, endOffset) : []) {
+			const own = day === dayOf(start, startOffset) ? startOffset : endOffset
+			goodDays[day] = [Math.min(own, goodDays[day]?.[0] ?? own), Math.max(own, goodDays[day]?.[1] ?? own)]
+		}
+		if (hasEnded && session.endReason === 'EMERGENCY') {
+			spoiledDays.push(dayOf(end, endOffset))
 		}
 	}
-	return { ...tally, seconds, coveredUntil, goodDays: [...good], spoiledDays: [...spoiled] }
+	return { ...tally, seconds, coveredUntil, longest, goodDays, spoiledDays }
 }
 
+export const qualifies = ({ goodDays, spoiledDays }, day) => day in goodDays && !spoiledDays.includes(day)
+
+/** An offset that rises by over half a day means that the date line was crossed, which takes a date away. */
+const carriesOn = ({ lastDay, lastOffset }, day, offset) =>
+	lastDay !== null && day - lastDay <= (lastOffset !== null && offset - lastOffset > 12 * HOUR ? 2 : 1)
+
 export const settleBefore = (tally, limit) => {
-	let { run, best, lastDay } = tally
-	const spoiled = new Set(tally.spoiledDays)
-	for (const day of tally.goodDays.filter((good) => good < limit && !spoiled.has(good)).sort((a, b) => a - b)) {
-		run = lastDay === day - 1 ? run + 1 : 1
-		best = Math.max(best, run)
-		lastDay = day
+	const next = { ...tally, goodDays: { ...tally.goodDays }, spoiledDays: tally.spoiledDays.filter((d) => d >= limit) }
+	const days = [...Object.keys(tally.goodDays).map(Number), ...tally.spoiledDays]
+	for (const day of days.filter((each) => each < limit).sort((a, b) => a - b)) {
+		if (qualifies(tally, day)) {
+			const [lowest, highest] = tally.goodDays[day]
+			const streak = carriesOn(next, day, highest) ? next.streak + 1 : 1
+			Object.assign(next, { streak, best: Math.max(next.best, streak), lastDay: day, lastOffset: lowest })
+		} else if (day === next.lastDay + 1) {
+			// A date with an emergency unblock on it was not lost.
+			next.lastOffset = null
+		}
+		delete next.goodDays[day]
 	}
-	const isOpen = (day) => day >= limit
-	return {
-		...tally,
-		run,
-		best,
-		lastDay,
-		goodDays: tally.goodDays.filter(isOpen),
-		spoiledDays: tally.spoiledDays.filter(isOpen),
-	}
+	return next
 }
 
 /** `{ current, best, lastQualifiedDay, focusSeconds }`. Today can add to the streak, but cannot yet break it. */
-export const statsOf = (tally, today) => {
-	const { run, best, lastDay, seconds } = settleBefore(tally, today + 1)
+export const statsOf = (tally, { now, offset }) => {
+	const settled = settleBefore(tally, Infinity)
 	return {
-		current: lastDay !== null && lastDay >= today - 1 ? run : 0,
-		best,
-		lastQualifiedDay: lastDay === null ? null : isoDate(lastDay),
-		focusSeconds: seconds,
+		current: carriesOn(settled, dayOf(now, offset), offset) ? settled.streak : 0,
+		best: settled.best,
+		lastQualifiedDay: settled.lastDay === null ? null : isoDate(settled.lastDay),
+		focusSeconds: settled.seconds,
 	}
+}
+
+/** `{ day, seconds, counted }` for each day from `firstDay` to `lastDay`, given every session that can touch them. */
+export const daysOf = (sessions, firstDay, lastDay, present) => {
+	const seconds = new Array(lastDay - firstDay + 1).fill(0)
+	// Clocks change in the small hours, so the first midnight goes by the start's offset and later ones by the end's.
+	const tally = addSessions(NO_TALLY, sessions, present, (from, to, startOffset, endOffset) => {
+		for (let day = dayOf(from, startOffset), at = from; at < to && day <= lastDay; day += 1) {
+			const midnight = (day + 1) * DAY - (at === from ? startOffset : endOffset)
+			const until = day >= dayOf(to, endOffset) ? to : Math.min(to, Math.max(at, midnight))
+			if (day >= firstDay) {
+				seconds[day - firstDay] += until - at
+			}
+			at = until
+		}
+	})
+	return seconds.map((sum, index) => ({
+		day: firstDay + index,
+		seconds: sum,
+		counted: qualifies(tally, firstDay + index),
+	}))
 }

@@ -1,23 +1,21 @@
-// Lists of weeks, oldest first and without repeats.
+// Lists of weeks are oldest first and without repeats.
 
-export const withWeeks = (weeks, more) => {
-	const fresh = more.filter((week) => weeks.lastIndexOf(week) < 0)
-	return fresh.length === 0 ? weeks : [...weeks, ...fresh].sort((a, b) => a - b)
-}
+export const withWeeks = (weeks, more) =>
+	more.length === 0 ? weeks : [...new Set([...weeks, ...more])].sort((a, b) => a - b)
 
 /** Looks from the newest back, since there are years before `first` and days after it. */
 export const weeksFrom = (weeks, first) => weeks.slice(weeks.findLastIndex((week) => week < first) + 1)
 
 /** Joins neighbours into `[first, last]`. */
 export const spansOf = (weeks) => {
-	const spans = []
-	for (const week of weeks) {
-		const latest = spans.at(-1)
-		if (latest?.[1] === week - 1) {
-			latest[1] = week
-		} else {
-			spans.push([week, week])
-		}
-	}
-	return spans
+	const lasts = weeks.filter((week, index) => weeks[index + 1] !== week + 1)
+	return weeks.filter((week, index) => weeks[index - 1] !== week - 1).map((first, index) => [first, lasts[index]])
 }
+
+/** What a read of history could not show. `needsUpdate` says that a newer version of the app stored some of it. */
+export const NO_GAPS = Object.freeze({ incompleteWeeks: [], needsUpdate: false })
+
+export const withGap = (gaps, { week, incomplete, isNewer = false }) =>
+	incomplete
+		? { incompleteWeeks: withWeeks(gaps.incompleteWeeks, [week]), needsUpdate: gaps.needsUpdate || isNewer }
+		: gaps

@@ -12,7 +12,7 @@ import Strip from '../../ui/Strip'
 
 import BlockChoice from './BlockChoice'
 import ExportFooter from './ExportFooter'
-import { damageText } from './exportText'
+import { gapText } from './exportText'
 import PreviewTable from './PreviewTable'
 import RangeChoice from './RangeChoice'
 import { useExportPreview } from './useExportPreview'
@@ -41,9 +41,7 @@ const Export = () => {
 			footer={<ExportFooter run={run} preview={preview} isCounting={!error} onExport={() => run.start(filter)} />}
 		>
 			<ErrorStrip error={error} action={{ title: 'Retry', onPress: retry }} />
-			{preview?.incompleteWeeks.length > 0 && !run.result && (
-				<Strip tone="warning" message={damageText(preview.incompleteWeeks)} />
-			)}
+			{preview?.incompleteWeeks.length > 0 && !run.result && <Strip tone="warning" message={gapText(preview)} />}
 			{!hasNoHistory && <RangeChoice {...choices} filter={filter} onChange={choose} />}
 			{outline && !hasNoHistory && <BlockChoice outline={outline} leftOut={choices.leftOut} onChange={choose} />}
 			{!outline && !error && <Skeleton label="Reading your history" />}

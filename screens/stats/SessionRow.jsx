@@ -13,16 +13,16 @@ import { causesText, spanText } from './sessionText'
 
 const ICONS = { MANUAL: 'hand-pointer', SCHEDULE: 'calendar-days', LOCATION: 'location-dot' }
 
-const toneOf = ({ endedAt, endReason }) => {
+const toneOf = ({ source, endedAt, endReason }) => {
 	if (endedAt === null) return 'accent'
-	return endReason === null || endReason === 'EMERGENCY' ? 'warning' : 'success'
+	return (source && endReason === null) || endReason === 'EMERGENCY' ? 'warning' : 'success'
 }
 
 /** @param {number} props.at Where an open session ends for the time being. */
 const SessionRow = ({ session, first, last, at, uses24Hour }) => (
 	<RowGroup first={first} last={last}>
 		<Stack row accessible testID="session" style={styles.row}>
-			<IconCircle name={ICONS[session.source]} tone={toneOf(session)} />
+			<IconCircle name={ICONS[session.source] ?? 'file-import'} tone={toneOf(session)} />
 			<Stack fill style={styles.words}>
 				<Stack row wrap gap={null} style={styles.top}>
 					<Text variant="label">{session.blockName}</Text>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native'
 import { FlashList } from '@shopify/flash-list'
 import { useSelector } from 'react-redux'
 
-import { countText } from '../../helpers/countText'
+import { NO_GAPS, withGap } from '../../rules/history/weeks'
 import { dayOf } from '../../rules/time/units'
 import { offsetAt } from '../../rules/time/zone'
 import { SPACE } from '../../theme/metrics'
@@ -17,7 +17,7 @@ import Strip from '../../ui/Strip'
 import Figures from './Figures'
 import { historyItems } from './historyItems'
 import SessionRow from './SessionRow'
-import { dayHeading } from './sessionText'
+import { dayHeading, gapText } from './sessionText'
 import { useStats } from './useStats'
 
 // By default the list would hold on to its first row, and push the figures out of view when a newer one arrives.
@@ -27,10 +27,10 @@ const keyOf = (item) => item.key
 const typeOf = (item) => item.type
 
 const Stats = () => {
-	const { at, stats, pieces, hasOlder, error, loadOlder, retry } = useStats()
+	const { at, stats, weeks, hasOlder, error, loadOlder, retry } = useStats()
 	const zone = useSelector((state) => state.phone.zone)
 	const uses24Hour = useSelector((state) => state.phone.uses24Hour)
-	const items = useMemo(() => historyItems(pieces ?? []), [pieces])
+	const items = useMemo(() => historyItems(weeks ?? []), [weeks])
 
 	const renderItem = ({ item: { type, day, session, first, last } }) =>
 		type === 'day' ? (
@@ -42,27 +42,19 @@ const Stats = () => {
 		)
 
 	// Damage to an old week comes to light only when the list reaches it.
-	const damagedWeeks = new Set([
-		...(stats?.incompleteWeeks ?? []),
-		...(pieces ?? []).filter(({ incomplete }) => incomplete).map(({ week }) => week),
-	]).size
+	const gaps = (weeks ?? []).reduce(withGap, stats ?? NO_GAPS)
 
 	const header = (
 		<Stack gap="lg">
 			<Figures stats={stats} />
-			{damagedWeeks > 0 && (
-				<Strip
-					tone="warning"
-					message={`Sessions from ${countText(damagedWeeks, 'week')} could not be read, so history has a gap and these figures may be too low.`}
-				/>
-			)}
+			{gaps.incompleteWeeks.length > 0 && <Strip tone="warning" message={gapText(gaps)} />}
 		</Stack>
 	)
 
 	const end = (
 		<Stack style={styles.end}>
-			{!error && (pieces === null || hasOlder) && <Skeleton label="Loading history" rows={hasOlder ? 1 : 3} />}
-			{pieces !== null && items.length === 0 && (
+			{!error && (weeks === null || hasOlder) && <Skeleton label="Loading history" rows={hasOlder ? 1 : 3} />}
+			{weeks !== null && items.length === 0 && (
 				<EmptyState icon="chart-simple" title="No sessions yet" message="Each time a block runs, it shows up here." />
 			)}
 		</Stack>

@@ -2,10 +2,10 @@ import { dayOf } from '../../rules/time/units'
 
 /**
  * The list's items: a heading for each day on which sessions started, then its sessions, newest first. Days are worked
- * out across pieces, since a UTC week can end in the middle of a local day.
+ * out across weeks, since a UTC week can end in the middle of a local day.
  */
-export const historyItems = (pieces) => {
-	const dated = pieces
+export const historyItems = (weeks) => {
+	const dated = weeks
 		.flatMap(({ sessions }) => sessions)
 		.map((session) => ({ session, day: dayOf(session.startedAt, session.startOffset) }))
 		.sort((a, b) => b.day - a.day || b.session.startedAt - a.session.startedAt)

@@ -1,3 +1,4 @@
+import { countText } from '../../helpers/countText'
 import { dayText, timeText, weekdayText } from '../../helpers/timeText'
 import { dayOf } from '../../rules/time/units'
 
@@ -6,6 +7,7 @@ const ENDS = {
 	KEY: 'ended by key',
 	SCHEDULE_END: 'ran to its end',
 	RETURNED: 'ended on return',
+	LEFT: 'ended on leaving',
 	EMERGENCY: 'emergency unblock',
 }
 
@@ -21,5 +23,12 @@ export const spanText = ({ startedAt, startOffset, endedAt, endOffset }, uses24H
 	return `${start} – ${timeText(endedAt, endOffset, uses24Hour)}${when}`
 }
 
-export const causesText = ({ source, endedAt, endReason }) =>
-	`${STARTS[source]}, ${endedAt === null ? 'still running' : (ENDS[endReason] ?? 'access lost')}`
+/** Another app's file tells neither how a session started nor how it ended. */
+export const causesText = ({ source, endedAt, endReason }) => {
+	if (!source) return ['Imported', ENDS[endReason]].filter(Boolean).join(', ')
+	const start = endReason === 'LEFT' && source === 'LOCATION' ? 'Started on arriving' : STARTS[source]
+	return `${start}, ${endedAt === null ? 'still running' : (ENDS[endReason] ?? 'access lost')}`
+}
+
+export const gapText = ({ incompleteWeeks, needsUpdate }) =>
+	`Sessions from ${countText(incompleteWeeks.length, 'week')} could not be read, so history has a gap and these figures may be too low.${needsUpdate ? ' Update the app to see those that a newer version saved.' : ''}`

@@ -10,16 +10,16 @@ import { openHistory, readStats } from '../../store/history/readHistory'
 /** Two or three screens of rows. */
 const PAGE = 30
 
-/** Reads on from `pieces` (newest first) to older ones, a week at a time, so that years cost no more than days. */
-const readOlder = async (history, pieces, backToWeek = Infinity) => {
-	const read = [...pieces]
+/** Reads on from `weeks` (newest first) to older ones, a week at a time, so that years cost no more than days. */
+const readOlder = async (history, weeks, backToWeek = Infinity) => {
+	const read = [...weeks]
 	let count = 0
-	for (let index = history.weeks.length - 1 - pieces.length; index >= 0; index -= 1) {
+	for (let index = history.weeks.length - 1 - weeks.length; index >= 0; index -= 1) {
 		const week = history.weeks[index]
 		if (count >= PAGE && week < backToWeek) break
-		await history.visit([week], (piece) => {
-			read.push(piece)
-			count += piece.sessions.length
+		await history.visit([week], (older) => {
+			read.push(older)
+			count += older.sessions.length
 		})
 	}
 	return read
@@ -27,13 +27,14 @@ const readOlder = async (history, pieces, backToWeek = Infinity) => {
 
 const readAfresh = (backToWeek) => async (dispatch) => {
 	const at = now()
-	const [stats, history] = await Promise.all([dispatch(readStats(at)), dispatch(openHistory())])
-	return { at, stats, history, pieces: await readOlder(history, [], backToWeek) }
+	const history = await dispatch(openHistory())
+	const stats = await dispatch(readStats(at, history))
+	return { at, stats, history, weeks: await readOlder(history, [], backToWeek) }
 }
 
 /**
  * The figures and the newest history, read on focus and at each change of the live state while in view. `stats` is null
- * until it is up to date. `pieces` is null until the first read, and then stays, so that the list keeps its place.
+ * until it is up to date. `weeks` is null until the first read, and then stays, so that the list keeps its place.
  */
 export const useStats = () => {
 	const dispatch = useDispatch()
@@ -65,15 +66,15 @@ export const useStats = () => {
 		}
 	}, [dispatch, live, reads])
 
-	const hasOlder = shown !== null && shown.pieces.length < shown.history.weeks.length
+	const hasOlder = shown !== null && shown.weeks.length < shown.history.weeks.length
 
 	const loadOlder = async () => {
 		if (!hasOlder || isExtending.current) return
 		isExtending.current = true
 		try {
-			const pieces = await readOlder(shown.history, shown.pieces)
-			oldestWeek.current = pieces.at(-1).week
-			setShown((latest) => (latest === shown ? { ...shown, pieces } : latest))
+			const weeks = await readOlder(shown.history, shown.weeks)
+			oldestWeek.current = weeks.at(-1).week
+			setShown((latest) => (latest === shown ? { ...shown, weeks } : latest))
 		} catch (failure) {
 			setError(failure)
 		} finally {
@@ -84,7 +85,7 @@ export const useStats = () => {
 	return {
 		at: shown?.at,
 		stats: shown && (!live || shown.live === live) ? shown.stats : null,
-		pieces: shown?.pieces ?? null,
+		weeks: shown?.weeks ?? null,
 		hasOlder,
 		error,
 		loadOlder,

@@ -1,36 +1,25 @@
-import { breathe } from '../../device/clock'
-import { withWeeks } from '../../rules/history/weeks'
-import { DAY } from '../../rules/time/units'
-import { advanceCheckpoint, dropCheckpoint, firstOpenWeek, readCheckpoint } from './checkpoint'
-import { addToPiece } from './pieceStorage'
-import { byWeek, openSessions } from './unfiled'
-import { storedWeeks, writeIndex } from './weekIndex'
+import { DAY, weekOf } from '../../rules/time/units'
+import { countOn, dropCheckpoint, NO_CHECKPOINT, readCheckpoint, writeCheckpoint } from './checkpoint'
+import { historyOf } from './readHistory'
+import { byWeek } from './unfiled'
+import { addToWeeks } from './weekStorage'
 
-/** Stores the outbox's sessions in their weeks' pieces. Doing it twice changes nothing. */
-export const fileOutbox = async (state) => {
-	const open = openSessions(state)
-	const checkpoint = await readCheckpoint(firstOpenWeek(state.at, [...state.outbox, ...open]))
-	if (checkpoint.isStale) {
+/** Stores sessions, given as `byWeek` gives them, and brings the checkpoint up. Doing it twice changes nothing. */
+export const fileSessions = async (state, added) => {
+	let checkpoint = await readCheckpoint(await historyOf(state), state.at)
+	// Dropped first, so that a kill never leaves a checkpoint that lacks a stored session.
+	if (checkpoint === NO_CHECKPOINT || checkpoint.week > added.weeks[0]) {
 		await dropCheckpoint()
+		checkpoint = NO_CHECKPOINT
 	}
+	await addToWeeks(added)
 
-	const { weeks, sessionsIn } = byWeek(state.outbox)
-	const listed = await storedWeeks()
-	const written = []
-	for (const week of weeks) {
-		await breathe()
-		const sessions = sessionsIn(week)
-		if (sessions.length > 0) {
-			await addToPiece(week, listed, sessions)
-			written.push(week)
-		}
-	}
-	const stored = withWeeks(listed, written)
-	await writeIndex(stored)
-
+	const history = await historyOf(state)
 	// Staying a day behind spares a recount when the clock is corrected by a little.
-	const week = firstOpenWeek(state.at - DAY, open)
+	const week = Math.min(history.firstOpenWeek(state.at), weekOf(state.at - DAY))
 	if (week > checkpoint.week) {
-		await advanceCheckpoint(checkpoint, stored, week)
+		await writeCheckpoint(history, await countOn(history, checkpoint, week, { now: Infinity }))
 	}
 }
+
+export const fileOutbox = (state) => fileSessions({ ...state, outbox: [] }, byWeek(state))

@@ -3,9 +3,10 @@ import fc from 'fast-check'
 import { phone } from '../../preview/phone/phone'
 import { DAY, HOUR, MINUTE } from '../../rules/time/units'
 import { freshPhone } from '../../testing/freshPhone'
-import { addBlock, addSchedule, relaunch, sessionsOf, startOnboarded, TAG } from '../../testing/storeSteps'
+import { addBlock, addSchedule, relaunch, seconds, sessionsOf, startOnboarded, TAG } from '../../testing/storeSteps'
 import { blockNow, deleteBlock, saveBlock, unlock, unlockInEmergency } from '../blocks'
-import { readStats } from './readHistory'
+import { transact } from '../transact'
+import { readDays, readStats } from './readHistory'
 
 let app
 let work
@@ -31,7 +32,7 @@ const changeStorage = async (change) => {
 	await phone.openApp()
 }
 
-const pieceKeys = (storage) => Object.keys(storage).filter((key) => key.startsWith('history:week:'))
+const weekKeys = (storage) => Object.keys(storage).filter((key) => key.startsWith('history:week:'))
 
 test('sessions keep the name they ran under, and outlive their block', async () => {
 	await focus(60)
@@ -60,11 +61,11 @@ test('a kill at any write of a long catch-up neither loses nor doubles a session
 	}
 })
 
-test('a damaged piece is kept and reported, and the others still read', async () => {
+test('a damaged week is kept and reported, and the others still read', async () => {
 	await focus(HOUR)
 	await phone.advance(7 * DAY)
 	await focus(HOUR)
-	await changeStorage((storage) => (storage[pieceKeys(storage)[1]] = '{"version":1,"rows":[["s'))
+	await changeStorage((storage) => (storage[weekKeys(storage)[1]] = '{"version":1,"rows":[["s'))
 	expect(await sessionsOf(app)).toHaveLength(1)
 	expect((await stats()).incompleteWeeks).toHaveLength(1)
 
@@ -74,23 +75,27 @@ test('a damaged piece is kept and reported, and the others still read', async ()
 	expect(Object.values((await phone.dump()).asyncStorage)).toContain('{"version":1,"rows":[["s')
 })
 
-test.each([undefined, '{"spans":[[29', '{"spans":[]}', '{"spans":[[9,8]]}', '{"spans":[["1",2]]}'])(
-	'an index of %s hides no week, before or after it is made again',
-	async (text) => {
-		await focus(HOUR)
-		await phone.advance(21 * DAY)
-		await focus(HOUR)
-		await changeStorage((storage) => (storage['history:index'] = text))
-		expect(await sessionsOf(app)).toHaveLength(2)
-		await phone.advance(-14 * DAY)
-		await focus(2 * HOUR)
-		expect((await sessionsOf(app)).map(({ startedAt, endedAt }) => (endedAt - startedAt) / HOUR)).toEqual([1, 2, 1])
-	},
-)
-
-test('a piece that has gone is reported too, also once its week has new sessions', async () => {
+test.each([
+	undefined,
+	'{"spans":[[29',
+	'{"spans":[]}',
+	'{"spans":[[2984,2984]]}',
+	'{"spans":[[9,8]]}',
+	'{"spans":[["1",2]]}',
+])('an index of %s hides no week, before or after it is made again', async (text) => {
 	await focus(HOUR)
-	await changeStorage((storage) => delete storage[pieceKeys(storage)[0]])
+	await phone.advance(21 * DAY)
+	await focus(HOUR)
+	await changeStorage((storage) => (storage['history:index'] = text))
+	expect(await sessionsOf(app)).toHaveLength(2)
+	await phone.advance(-14 * DAY)
+	await focus(2 * HOUR)
+	expect((await sessionsOf(app)).map(({ startedAt, endedAt }) => (endedAt - startedAt) / HOUR)).toEqual([1, 2, 1])
+})
+
+test('a week that has gone is reported too, also once it has new sessions', async () => {
+	await focus(HOUR)
+	await changeStorage((storage) => delete storage[weekKeys(storage)[0]])
 	expect((await stats()).incompleteWeeks).toHaveLength(1)
 	await focus(HOUR)
 	expect(await stats()).toMatchObject({ focusSeconds: HOUR, incompleteWeeks: [expect.any(Number)] })
@@ -163,4 +168,72 @@ test('the checkpoint gives what a full recount gives, however the clock moves', 
 		}),
 		{ seed: 5, numRuns: 25 },
 	)
+})
+
+describe('damage and versions', () => {
+	const changeWeek = (change) =>
+		changeStorage((storage) => {
+			const key = weekKeys(storage).at(-1)
+			storage[key] = JSON.stringify(change(JSON.parse(storage[key])))
+		})
+	const keptTexts = async () =>
+		Object.entries((await phone.dump()).asyncStorage).flatMap(([key, text]) => (key.startsWith('damaged:') ? text : []))
+
+	test('a bad row costs only itself, is reported for good, and its text is kept', async () => {
+		await focus(HOUR)
+		await changeWeek((week) => ({ ...week, rows: [['broken'], ...week.rows, null] }))
+		expect(await stats()).toMatchObject({ focusSeconds: HOUR, incompleteWeeks: [2984] })
+		await focus(HOUR)
+		expect(await stats()).toMatchObject({ focusSeconds: 2 * HOUR, incompleteWeeks: [2984], needsUpdate: false })
+		expect(await keptTexts()).toEqual([expect.stringContaining('["broken"]')])
+	})
+
+	test.each([{ blockName: undefined }, { endedAt: null }, { run: {}, startOffset: undefined }])(
+		'so does a session with %j that was still to be stored',
+		async (damage) => {
+			jest.spyOn(console, 'error').mockImplementation(() => {})
+			await phone.setFault('storageWrites', true)
+			await focus(HOUR)
+			await focus(2 * HOUR)
+			const spoil = (live) => ({ ...live, outbox: [{ ...live.outbox[0], ...damage }, live.outbox[1]] })
+			await app.dispatch(transact(spoil))
+			expect(await stats()).toMatchObject({ focusSeconds: 2 * HOUR, incompleteWeeks: [2984] })
+			await phone.setFault('storageWrites', null)
+			await relaunch()
+			expect(app.getState().live.outbox).toEqual([])
+			expect(await stats()).toMatchObject({ focusSeconds: 2 * HOUR, incompleteWeeks: [2984] })
+			expect(await keptTexts()).toEqual([expect.stringContaining('"startedAt":1804514400')])
+		},
+	)
+
+	test('a week from a newer version is not written over or called damaged, and sessions wait for it', async () => {
+		await focus(HOUR)
+		await changeWeek(() => ({ version: 99, shape: 'unknown' }))
+		await focus(2 * HOUR)
+		await relaunch()
+		expect(await stats()).toMatchObject({ focusSeconds: 2 * HOUR, needsUpdate: true })
+		expect((await phone.dump()).asyncStorage['history:week:2984']).toBe('{"version":99,"shape":"unknown"}')
+		expect(await keptTexts()).toEqual([])
+	})
+})
+
+test('time in the future does not count, though the checkpoint was written under a later clock', async () => {
+	await focus(30 * DAY)
+	await focus(HOUR)
+	await phone.setTime('2027-03-30T09:00:00-04:00')
+	expect(await stats()).toMatchObject({ focusSeconds: 22 * DAY - HOUR, current: 23, best: 23 })
+})
+
+test('days are read with a session that began long before them, and without the years before that', async () => {
+	await addSchedule(app, work.id, '10:00-11:00')
+	await phone.setTime('2031-03-01T12:00:00-05:00')
+	await focus(30 * DAY)
+	const day = seconds('2031-03-30') / DAY
+	const { bytesRead } = await phone.counts()
+	expect(await app.dispatch(readDays(day, day + 2, await phone.now()))).toEqual([
+		{ day, seconds: DAY, counted: true },
+		{ day: day + 1, seconds: 13 * HOUR, counted: true },
+		{ day: day + 2, seconds: 0, counted: false },
+	])
+	expect((await phone.counts()).bytesRead - bytesRead).toBeLessThan(2000)
 })

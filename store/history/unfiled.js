@@ -1,22 +1,30 @@
 import { isBlocking } from '../../rules/blocks/state'
-import { sessionsInWeek, weekSpanOf } from '../../rules/history/runs'
+import { isRun, sessionsInWeek, weekSpanOf } from '../../rules/history/runs'
+import { isClosedSession } from '../../rules/history/storedWeek'
 
 export const openSessions = (state) => state.blocks.filter(isBlocking).map((block) => block.session)
 
-/** Outbox items and open sessions by week: `weeks`, oldest first, and `sessionsIn(week)`. */
-export const byWeek = (items) => {
-	const itemsIn = new Map()
-	for (const item of items) {
-		const [first, last] = weekSpanOf(item)
+/**
+ * The outbox, and any `open` sessions, by week: `weeks`, oldest first, and `contentOf(week)`, which gives its `sessions`
+ * and its `unsound` items. One that has lost its start counts against the present week.
+ */
+export const byWeek = ({ outbox, at }, open = []) => {
+	const found = new Map()
+	const add = (item, isSound) => {
+		const startedAt = Math.abs(item?.startedAt ?? NaN) < 2 ** 36 ? item.startedAt : at
+		const [first, last] = weekSpanOf(isSound ? item : { startedAt })
 		for (let week = first; week <= last; week += 1) {
-			if (!itemsIn.has(week)) {
-				itemsIn.set(week, [])
-			}
-			itemsIn.get(week).push(item)
+			found.set(week, found.get(week) ?? { items: [], unsound: [] })
+			found.get(week)[isSound ? 'items' : 'unsound'].push(item)
 		}
 	}
+	outbox.forEach((item) => add(item, isClosedSession(item) || isRun(item)))
+	open.forEach((session) => add(session, true))
 	return {
-		weeks: [...itemsIn.keys()].sort((a, b) => a - b),
-		sessionsIn: (week) => (itemsIn.get(week) ?? []).flatMap((item) => sessionsInWeek(item, week)),
+		weeks: [...found.keys()].sort((a, b) => a - b),
+		contentOf: (week) => {
+			const { items = [], unsound = [] } = found.get(week) ?? {}
+			return { sessions: items.flatMap((item) => sessionsInWeek(item, week)), unsound }
+		},
 	}
 }

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from './time/units'
+import { DAY, HOUR, MINUTE } from './units'
 
 /** A day since 1970: "2027-03-08". */
 export const isoDate = (day) => new Date(day * DAY * 1000).toISOString().slice(0, 10)

@@ -1,0 +1,74 @@
+import { DAY, weekOf } from '../time/units'
+import { HISTORY_VERSION } from './version'
+
+// A stored week holds the closed sessions that started in one UTC week, oldest first. Rows are arrays, to halve its size.
+
+const YEAR_10000 = 253_402_300_800
+
+const toRow = (s) => [
+	s.id,
+	s.blockId,
+	s.blockName,
+	s.method,
+	s.source,
+	s.startedAt,
+	s.endedAt,
+	s.endReason,
+	s.startOffset,
+	s.endOffset,
+]
+
+const fromRow = (row) =>
+	row && {
+		id: row[0],
+		blockId: row[1],
+		blockName: row[2],
+		method: row[3],
+		source: row[4],
+		startedAt: row[5],
+		endedAt: row[6],
+		endReason: row[7],
+		startOffset: row[8],
+		endOffset: row[9],
+	}
+
+const { abs } = Math
+const { isInteger } = Number
+
+/** An imported session has no block, and may have no method, source or reason. */
+export const isClosedSession = (s) =>
+	typeof s?.id === 'string' &&
+	typeof s.blockName === 'string' &&
+	isInteger(s.startedAt) &&
+	isInteger(s.endedAt) &&
+	isInteger(s.startOffset) &&
+	isInteger(s.endOffset) &&
+	s.startedAt <= s.endedAt &&
+	abs(s.startedAt) + abs(s.endedAt) < YEAR_10000 &&
+	abs(s.startOffset) + abs(s.endOffset) < 2 * DAY
+
+/** `incomplete` marks a week that has lost sessions, so that the gap is reported for good. */
+export const encodeWeek = ({ sessions, incomplete }) =>
+	JSON.stringify({ version: HISTORY_VERSION, incomplete, rows: sessions.map(toRow) })
+
+/** `{ sessions, incomplete }`, with `isDamaged` if some of the text is lost on it, or `isNewer` if it is not ours to read. */
+export const decodeWeek = (week, text) => {
+	try {
+		const { version, incomplete, rows } = JSON.parse(text)
+		if (version > HISTORY_VERSION) {
+			return { sessions: [], incomplete: true, isNewer: true }
+		}
+		const sessions = rows.map(fromRow).filter((s) => isClosedSession(s) && weekOf(s.startedAt) === week)
+		const isDamaged = sessions.length < rows.length
+		return { sessions, incomplete: isDamaged || incomplete === true, isDamaged }
+	} catch {
+		return { sessions: [], incomplete: true, isDamaged: true }
+	}
+}
+
+/** Adds sessions to a week's, once each, however often a kill has made the app try. */
+export const mergeSessions = (stored, added) => {
+	const ids = added.length > 0 && new Set(stored.map(({ id }) => id))
+	const fresh = added.filter(({ id }) => !ids.has(id))
+	return fresh.length === 0 ? stored : stored.concat(fresh).sort((a, b) => a.startedAt - b.startedAt)
+}

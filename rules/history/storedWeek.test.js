@@ -1,0 +1,42 @@
+import { decodeWeek, encodeWeek, mergeSessions } from './storedWeek'
+
+const WEEK = 2984
+const IMPORTED = {
+	id: 'a',
+	blockId: null,
+	blockName: 'Work',
+	method: null,
+	source: null,
+	startedAt: 1804514400,
+	endedAt: 1804518000,
+	endReason: null,
+	startOffset: -18000,
+	endOffset: -18000,
+}
+const LEFT = { ...IMPORTED, id: 'b', blockId: 'work', method: 'QR', source: 'LOCATION', endReason: 'LEFT' }
+
+const readBack = (sessions) => decodeWeek(WEEK, encodeWeek({ sessions, incomplete: false }))
+
+test('sessions read back as they were written', () => {
+	expect(readBack([IMPORTED, LEFT])).toEqual({ sessions: [IMPORTED, LEFT], incomplete: false, isDamaged: false })
+})
+
+test.each([{ id: 7 }, { blockName: null }, { endedAt: 0 }, { endedAt: 1e20 }, { startedAt: 0 }, { endOffset: null }])(
+	'a row with %j costs only itself',
+	(damage) => {
+		expect(readBack([{ ...IMPORTED, ...damage }, LEFT])).toEqual({
+			sessions: [LEFT],
+			incomplete: true,
+			isDamaged: true,
+		})
+	},
+)
+
+test('a newer version is not damage', () => {
+	expect(decodeWeek(WEEK, '{"version":99}')).toEqual({ sessions: [], incomplete: true, isNewer: true })
+})
+
+test('merging takes each id once, oldest first', () => {
+	const earlier = { ...LEFT, startedAt: LEFT.startedAt - 1 }
+	expect(mergeSessions([IMPORTED], [IMPORTED, earlier])).toEqual([earlier, IMPORTED])
+})
