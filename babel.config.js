@@ -1,3 +1,7 @@
+const path = require('node:path')
+
+const SCREENS = path.join(__dirname, 'screens', path.sep)
+
 // Metro's inline requires skip default imports, so these would otherwise load, and start their native side, at launch.
 const ON_FIRST_USE = [
 	'@notifee/react-native',
@@ -17,7 +21,20 @@ const ON_FIRST_USE = [
 	'react-native-vision-camera',
 ]
 
+const isLateLibrary = (name) => ON_FIRST_USE.includes(name)
+
+const presetsWith = (lazyImportExportTransform) => [
+	['module:@react-native/babel-preset', { lazyImportExportTransform }],
+]
+
 module.exports = {
-	presets: [['module:@react-native/babel-preset', { lazyImportExportTransform: ON_FIRST_USE }]],
+	presets: presetsWith(isLateLibrary),
 	plugins: ['react-native-worklets/plugin'],
+	overrides: [
+		{
+			// Screens are default imports too. Here every import of our own waits for its first use.
+			test: (file) => file?.startsWith(SCREENS) && !file.includes('.test.'),
+			presets: presetsWith((name) => name.startsWith('.') || isLateLibrary(name)),
+		},
+	],
 }

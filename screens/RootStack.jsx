@@ -21,10 +21,14 @@ import Welcome from './welcome/Welcome'
 
 const { Navigator, Screen } = createNativeStackNavigator()
 
-const WITH_BACK_BAR = { header: ({ navigation }) => <BackBar onBack={() => navigation.goBack()} /> }
+const WITH_BACK_BAR = {
+	header: ({ navigation }) => <BackBar onBack={() => navigation.goBack()} />,
+	// From iOS 26 a sideways drag anywhere would go back, even one that just missed a slider.
+	fullScreenGestureEnabled: false,
+}
 const WITHOUT_BAR = { headerShown: false }
 
-/** Metro inlines each import where it is used, so a screen and its libraries load when it first opens. */
+/** A screen's code loads when it first opens: see babel.config.js. */
 const SCREENS = [
 	{ name: Route.TABS, getComponent: () => Tabs, options: WITHOUT_BAR },
 	{ name: Route.WELCOME, getComponent: () => Welcome, options: WITHOUT_BAR },
