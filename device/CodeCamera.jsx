@@ -1,9 +1,10 @@
+import { useEffect, useRef } from 'react'
 import { Camera, useCameraDevice, useObjectOutput } from 'react-native-vision-camera'
 
 import { failure } from './parts/failure'
 
-// A new array would rebuild the output at each render.
-const TYPES = ['qr']
+// A new array would rebuild the output at each render. UPC-A has no type: it arrives as EAN-13 with a leading 0.
+const TYPES = ['qr', 'ean-13', 'ean-8', 'upc-e']
 
 // These leave a frozen picture and raise no error. The others end by themselves or do not touch video.
 const INTERRUPTIONS = {
@@ -13,15 +14,24 @@ const INTERRUPTIONS = {
 	'video-device-not-available-due-to-system-pressure': 'The camera is off until this device has cooled down.',
 }
 
-const CodeCamera = ({ active, torch, onCode, onError, style }) => {
+/** Mount it only once permission is granted: Vision Camera sets itself up at once, active or not, and fails without. */
+const CodeCamera = ({ torch, onCode, onError, style }) => {
 	// Lighting a torch that is not there, as on most iPads, is reported as a camera error.
 	const hasTorch = useCameraDevice('back')?.hasTorch
+
+	const mounted = useRef(false)
+	useEffect(() => {
+		mounted.current = true
+		return () => {
+			mounted.current = false
+		}
+	}, [])
 
 	const output = useObjectOutput({
 		types: TYPES,
 		onObjectsScanned: (codes) => {
 			// Frames already on their way still arrive after the camera is told to stop.
-			if (!active) return
+			if (!mounted.current) return
 			for (const { value } of codes) if (value) onCode(value)
 		},
 	})
@@ -29,9 +39,9 @@ const CodeCamera = ({ active, torch, onCode, onError, style }) => {
 	return (
 		<Camera
 			device="back"
-			isActive={active}
+			isActive
 			outputs={[output]}
-			torchMode={active && torch && hasTorch ? 'on' : 'off'}
+			torchMode={torch && hasTorch ? 'on' : 'off'}
 			orientationSource="interface"
 			resizeMode="cover"
 			onError={(cause) => onError(failure('The camera could not start. Try again.', { cause }))}

@@ -1,3 +1,5 @@
+import fs from 'node:fs'
+
 import { render, screen } from '@testing-library/react-native'
 
 import { requestCamera } from './camera'
@@ -20,7 +22,6 @@ const show = async (props) => {
 	const seen = { codes: [], errors: [] }
 	await render(
 		<CodeCamera
-			active
 			onCode={(code) => seen.codes.push(code)}
 			onError={(error) => seen.errors.push(error.message)}
 			{...props}
@@ -29,25 +30,30 @@ const show = async (props) => {
 	return { ...seen, camera: screen.getByTestId('camera').props }
 }
 
-test.each([
-	[true, ['one', 'two']],
-	[false, []],
-])('with active %s the readable codes of a frame give %j', async (active, expected) => {
-	const { camera, codes } = await show({ active })
-	camera.outputs[0].onObjectsScanned([{ value: 'one' }, { value: undefined }, { value: 'two' }])
+test('gives the readable codes of each frame, until it is taken off the screen', async () => {
+	const { camera, codes } = await show()
+	camera.outputs[0].onObjectsScanned([{ value: 'one' }, { value: undefined }, { value: '20123451' }])
+	await screen.unmount()
+	camera.outputs[0].onObjectsScanned([{ value: 'late' }])
 
-	expect(camera.outputs[0].types).toEqual(['qr'])
-	expect(codes).toEqual(expected)
+	expect(codes).toEqual(['one', '20123451'])
+})
+
+test('asks for QR codes and product barcodes, by names that the library has', async () => {
+	const { types } = (await show()).camera.outputs[0]
+	const spec = require.resolve('react-native-vision-camera/src/specs/instances/ScannedObject.nitro.ts')
+
+	expect(types).toEqual(['qr', 'ean-13', 'ean-8', 'upc-e'])
+	for (const type of types) expect(fs.readFileSync(spec, 'utf8')).toContain(`| '${type}'`)
 })
 
 test.each([
-	[true, true, 'on'],
-	[true, false, 'off'],
-	[false, true, 'off'],
-])('with active %s and a torch %s, asking for light gives %s', async (active, hasTorch, mode) => {
+	[true, 'on'],
+	[false, 'off'],
+])('with a torch %s, asking for light gives %s', async (hasTorch, mode) => {
 	mockCamera.hasTorch = hasTorch
 
-	expect((await show({ active, torch: true })).camera.torchMode).toBe(mode)
+	expect((await show({ torch: true })).camera.torchMode).toBe(mode)
 })
 
 test('reports a failure and a lasting interruption, but not going to the background', async () => {

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native'
 
-import { isForeground, onForegroundChange } from './lifecycle'
+import { isActive, isForeground, onActiveChange, onForegroundChange } from './lifecycle'
 
 test.each([
 	['active', true],
@@ -26,4 +26,19 @@ test.each([
 
 	expect(changes).toEqual(expected)
 	expect(AppState.addEventListener.mock.results.at(-1).value.remove).toHaveBeenCalled()
+})
+
+test('the app stops being active as soon as the app switcher or a sheet of iOS’s covers it', () => {
+	AppState.currentState = 'active'
+	const changes = []
+	onActiveChange((active) => changes.push([AppState.currentState, active, isActive()]))
+	for (const state of ['inactive', 'background', 'active']) {
+		AppState.currentState = state
+		AppState.addEventListener.mock.lastCall[1](state)
+	}
+
+	expect(changes).toEqual([
+		['inactive', false, false],
+		['active', true, true],
+	])
 })

@@ -99,6 +99,31 @@ test('acceptance check 2: a code read off the screen unlocks its block', async (
 	expect(JSON.stringify(rest)).not.toContain(code.slice(-32))
 })
 
+test('from first launch to a block ended by its code, with the prompt open when the scanner appears', async ({
+	page,
+	open,
+	phone,
+}) => {
+	await open({ now: NOW })
+	await onboard(page)
+	await startBlock(page, { method: 'QR' })
+	const code = await readKeyCode(page)
+	await phone.holdPrompts()
+	await press(page, 'Scan to confirm')
+	await expect.poll(() => phone.openPrompt()).toBe('camera')
+	await expect(page.getByText('Point the camera')).toBeVisible()
+
+	await phone.answerPrompt('granted')
+	expect(await phone.showCode(code)).toBe(true)
+	await phone.holdPrompts(false)
+	await press(page, 'Save')
+	await blockNow(page)
+	expect(await phone.shielded()).toEqual(['Clips'])
+	await unlock(page, 'Work', code)
+	await expect(blockRow(page, 'Work')).toContainText('Unlocked')
+	expect(await phone.shielded()).toEqual([])
+})
+
 test('acceptance check 3: another block’s code is refused, and a shared app stays shut', async ({
 	page,
 	open,

@@ -1,9 +1,23 @@
+import { openReader } from '../phone/nfc'
+import { openPrompt } from '../phone/permissions'
 import { call, listen } from '../phone/process'
-import { state } from '../phone/state'
+import { observe, state } from '../phone/state'
 
 export const isForeground = () => state.live.app?.foreground ?? false
 
 export const onForegroundChange = (listener) => listen('foreground', (foreground) => listener(foreground))
+
+export const isActive = () => isForeground() && !state.live.app.inSwitcher && !openPrompt() && !openReader()
+
+export const onActiveChange = (listener) => {
+	let was = isActive()
+	return observe(() => {
+		if (isActive() !== was) {
+			was = !was
+			listener(was)
+		}
+	})
+}
 
 export const openSettings = () =>
 	call(() => {

@@ -6,9 +6,11 @@ import { state } from '../phone/state'
 export { watchFixes } from '../phone/location'
 
 export const requestLocationAccess = () =>
-	call(() => {
-		if (state.disk.permissions.location === 'notAsked') {
+	call(async () => {
+		const before = state.disk.permissions.location
+		const answer = await prompt('location')
+		if (answer !== before) {
 			soon(() => emit('enforcer'))
 		}
-		return prompt('location')
+		return answer
 	})

@@ -60,8 +60,8 @@ export const shareFile = ({ path, type }) =>
 	})
 
 export const saveToPhotos = (path) =>
-	call(() => {
-		if (prompt('photos') !== 'granted') {
+	call(async () => {
+		if ((await prompt('photos')) !== 'granted') {
 			throw failure('Allow Physical Blocker to add to Photos in Settings.', 'denied')
 		}
 		state.disk.photos.push(copyOf(path, 'image/png'))

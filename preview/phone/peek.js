@@ -1,4 +1,5 @@
 import { now, uptime } from './clock'
+import { openPrompt } from './permissions'
 import { listenersOf } from './process'
 import { shielded } from './screenTime'
 import { state } from './state'
@@ -20,6 +21,7 @@ export const peek = {
 	/** The theme that the app passed to iOS's sheets. */
 	appScheme: () => state.live.app?.scheme ?? null,
 	isAppOpen: () => state.live.app !== null,
+	openPrompt,
 	/** What the app has left on. */
 	running: () => ({
 		watches: listenersOf('fixes').length,

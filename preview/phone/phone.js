@@ -5,7 +5,7 @@ import { launchApp, pickUp, raiseRegionEvent, setForeground } from './lifecycle'
 import { feedWatches } from './location'
 import { answerReader, failReader, openReader } from './nfc'
 import { peek } from './peek'
-import { PERMISSIONS } from './permissions'
+import { closePrompt, openPrompt, PERMISSIONS } from './permissions'
 import { emit, killProcess } from './process'
 import { closePicker, revoke } from './screenTime'
 import { settle, waitUntil } from './settle'
@@ -95,6 +95,14 @@ const actions = {
 		setForeground(wasInFront)
 		emit('enforcer')
 	},
+	holdPrompts: (hold = true) => {
+		state.live.holdsPrompts = hold
+	},
+	answerPrompt: (answer) =>
+		onceOpen(openPrompt, async (name) => {
+			await actions.setPermission(name, answer)
+			closePrompt()
+		}),
 	setSystemScheme: (scheme) => {
 		state.disk.settings.scheme = scheme
 	},
@@ -128,8 +136,26 @@ const actions = {
 	},
 
 	quitApp: killProcess,
-	openApp: () => (state.live.app === null ? launchApp() : setForeground(true)),
-	leaveApp: () => setForeground(false),
+	openApp: () => {
+		if (state.live.app === null) {
+			return launchApp()
+		}
+		state.live.app.inSwitcher = false
+		setForeground(true)
+	},
+	openSwitcher: () => {
+		if (state.live.app !== null) {
+			state.live.app.inSwitcher = true
+		}
+	},
+	leaveApp: async () => {
+		// iOS ends a tag read as failed while the app still counts as being in front.
+		if (openReader() !== null) {
+			failReader('failed')
+			await settle()
+		}
+		setForeground(false)
+	},
 	/** Kills the app `before` or `after` its nth write from now, to the plan, storage or keychain. Null disarms. */
 	killAtWrite: (nth, when = 'after') => {
 		state.live.killAt = nth === null ? null : { write: state.live.counts.writes + nth, when }

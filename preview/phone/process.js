@@ -12,6 +12,8 @@ export const startProcess = () => {
 		scheme: null,
 		reader: null,
 		picker: null,
+		prompts: [],
+		inSwitcher: false,
 		listeners: { enforcer: new Set(), foreground: new Set(), fixes: new Set(), camera: new Set() },
 	}
 	return state.live.app

@@ -52,6 +52,7 @@ const emptyLive = (device, zone) => ({
 	onLaunch: null,
 	killAt: null,
 	usesWebcam: false,
+	holdsPrompts: false,
 	faults: {},
 	problems: {},
 	timers: new Set(),

@@ -106,7 +106,7 @@ test('the key’s text opened as a link does nothing', async () => {
 })
 
 test.each([
-	['is cancelled', () => phone.cancelTag()],
+	['times out', () => phone.failTag('timeout')],
 	['gives no id', () => phone.tapTag('')],
 	['never answers', () => phone.advance(65)],
 ])('a reader that %s stops, with Retry and the emergency link', async (_, fail) => {
@@ -117,6 +117,28 @@ test.each([
 	expect(await phone.running()).toMatchObject({ reader: false })
 	expect(button(EMERGENCY)).toBeOnTheScreen()
 	await press('Retry')
+	await phone.tapTag(TAG)
+	expectState('Work', 'Unlocked')
+})
+
+test('cancelling a tag scan is no error, and the reader opens again on request', async () => {
+	await startWithBlocks({ blocking: true })
+	await press('Unlock')
+	await phone.cancelTag()
+	expect(screen.queryByRole('alert')).toBeNull()
+	expect(await phone.running()).toMatchObject({ reader: false })
+	expect(button(EMERGENCY)).toBeOnTheScreen()
+	await press('Scan again')
+	await phone.tapTag(TAG)
+	expectState('Work', 'Unlocked')
+})
+
+test('leaving the app in mid-scan is no error, and the reader is open on return', async () => {
+	await startWithBlocks({ blocking: true })
+	await press('Unlock')
+	await phone.leaveApp()
+	await phone.openApp()
+	expect(screen.queryByRole('alert')).toBeNull()
 	await phone.tapTag(TAG)
 	expectState('Work', 'Unlocked')
 })

@@ -1,4 +1,4 @@
-import { openScanner } from '../../phone/camera'
+import { BARCODES, openScanner } from '../../phone/camera'
 import { phone } from '../../phone/phone'
 import { changed, state } from '../../phone/state'
 import Glyph from '../Glyph'
@@ -17,13 +17,21 @@ const CodesCard = () => {
 	const isOpen = openScanner() !== null
 	const printouts = state.world.printedCodes.map((text, index) => [`Printout ${index + 1}`, text]).reverse()
 	return (
-		<Card icon="qrcode" title="Printed codes" cue={isOpen && 'Hold one up'}>
+		<Card icon="qrcode" title="Codes" cue={isOpen && 'Hold one up'}>
 			<fieldset className="things" disabled={!isOpen}>
 				{[...printouts, ['A stranger’s code', STRANGERS_CODE]].map(([label, text]) => (
 					<button key={label} onClick={() => phone.showCode(text)}>
 						<span>
 							<Glyph name="qrcode" /> {label}
 						</span>
+					</button>
+				))}
+				{BARCODES.map(({ label, kind, digits }) => (
+					<button key={label} onClick={() => phone.showCode(digits)}>
+						<span>
+							<Glyph name="barcode" /> {label}
+						</span>{' '}
+						<small>{kind} barcode</small>
 					</button>
 				))}
 			</fieldset>

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react'
 
-import { PERMISSIONS } from '../../phone/permissions'
+import { openPrompt, PERMISSIONS } from '../../phone/permissions'
 import { phone } from '../../phone/phone'
 import { state } from '../../phone/state'
 
@@ -34,8 +34,20 @@ const SettingsCard = () => {
 		return () => clearTimeout(timer)
 	}, [settingsOpened])
 
+	const asking = openPrompt()
+	const cue = asking ? `The app asks for ${LABELS[asking]}` : settingsOpened > noticed && 'Change them here'
+
 	return (
-		<Card icon="gear" title="iOS permissions" cue={settingsOpened > noticed && 'Change them here'}>
+		<Card icon="gear" title="iOS permissions" cue={cue}>
+			{asking && (
+				<div className="row">
+					{PERMISSIONS[asking].map((value) => (
+						<button key={value} onClick={() => phone.answerPrompt(value)}>
+							{WORDS[value]}
+						</button>
+					))}
+				</div>
+			)}
 			{Object.entries(LABELS).map(([name, label]) => (
 				<Choice
 					key={name}
@@ -45,6 +57,7 @@ const SettingsCard = () => {
 					onChange={(value) => phone.setPermission(name, value)}
 				/>
 			))}
+			<Toggle label="Prompts wait for my answer" value={state.live.holdsPrompts} onChange={phone.holdPrompts} />
 			<Choice
 				label="Appearance"
 				value={settings.scheme ?? ''}

@@ -54,7 +54,7 @@ const NewTag = ({ form, onSave, ...saving }) => {
 
 	return (
 		<Page title="Register your tag" footer={footer}>
-			<ErrorStrip error={error} />
+			<ErrorStrip error={error} tone={error?.code === 'cancelled' ? 'soft' : 'danger'} urgent />
 			{error && <TagStatus tone="soft" active={false} />}
 			{keyHash && (
 				<TagStatus icon="check" tone="success" active={false} title="Your tag works">

@@ -79,6 +79,14 @@ test('the reader closes in the background and on leaving, and opens again on ret
 	expect(await phone.running()).toMatchObject({ reader: false })
 })
 
+test('the reason for refusing a tag is still there after a visit to another app', async () => {
+	await openSetup()
+	await phone.tapTag('08EC947F')
+	await phone.leaveApp()
+	await phone.openApp()
+	await expectRefusalThenRecovery(/random id/)
+})
+
 test('a tag may serve two blocks, and unlocks only the one on screen', async () => {
 	await openSetup({ apps: ['News'], blocking: true })
 	await tapTwice(TAG)

@@ -11,16 +11,21 @@ const NfcUnlock = ({ block, title, onScan, footer }) => {
 	// iOS's sheet dims the page, so it repeats the refusal.
 	const reader = useTagReader(wrong.message ? `${wrong.message} ${TAG_PROMPT}` : TAG_PROMPT, attempt)
 
+	const cancelled = reader.error?.code === 'cancelled'
+	const fault = cancelled ? null : reader.error
+
 	const actions = (
 		<>
-			{reader.error && <Button title="Retry" icon="rotate-right" onPress={reader.restart} />}
+			{reader.error && (
+				<Button title={cancelled ? 'Scan again' : 'Retry'} icon="rotate-right" onPress={reader.restart} />
+			)}
 			{footer}
 		</>
 	)
 
 	return (
 		<Page title={title} subtitle={block.name} footer={actions}>
-			<ErrorStrip error={reader.error ?? (wrong.message && wrong)} />
+			<ErrorStrip error={fault ?? (wrong.message && wrong)} />
 			<TagStatus
 				title={reader.error ? 'The reader is closed' : TAG_PROMPT}
 				tone={reader.error ? 'soft' : 'accent'}

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react'
 
 import { setTimer } from '../../../device/clock'
-import { isForeground } from '../../../device/lifecycle'
+import { onForegroundChange } from '../../../device/lifecycle'
 import { readTag, stopReading } from '../../../device/nfc'
 import { useInView } from '../../../hooks/useInView'
 
@@ -30,15 +30,20 @@ export const useTagReader = (prompt, onTag) => {
 		const next = (outcome) => wanted && setTurn(outcome)
 		const cancelTimer = setTimer(PATIENCE_SECONDS, () => next({ error: new Error(SILENT) }))
 		read()
-			.then(async (id) => wanted && next({ open: !(await take(id)) }))
-			// iOS closes the reader when the app is left, which is no failure.
-			.catch((error) => next(isForeground() ? { error } : { open: true }))
+			.then(
+				async (id) => wanted && next({ open: !(await take(id)) }),
+				(error) => next({ error, unread: true }),
+			)
+			.catch((error) => next({ error }))
 		return () => {
 			wanted = false
 			cancelTimer()
 			stopReading()
 		}
 	}, [turn, inView])
+
+	// Leaving the app fails an open read, and iOS reports that failure before it reports the leaving.
+	useEffect(() => onForegroundChange(() => setTurn((last) => (last.unread ? { open: true } : last))), [])
 
 	return { open: Boolean(turn.open), error: turn.error, restart: () => setTurn({ open: true }) }
 }

@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, useState } from 'react'
+import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useDispatch } from 'react-redux'
 
+import { isActive, onActiveChange } from '../../../device/lifecycle'
 import { useInView } from '../../../hooks/useInView'
 import { CORNER } from '../../../theme/metrics'
 import { useTheme } from '../../../theme/useTheme'
@@ -14,14 +15,15 @@ const SIDE = { ofHeight: 0.33, most: 270 }
 const MODULES = 45
 
 /**
- * The code on screen. It is blank in the background and until `guard` has passed again, or the app switcher's snapshot
- * would still show it after a schedule has started.
+ * The code on screen. It is blank from the moment that anything covers the app until `guard` has passed again, or the
+ * app switcher would still show it after a schedule has started.
  */
 const CodeCard = ({ text, guard }) => {
 	const dispatch = useDispatch()
 	const { colors } = useTheme()
 	const { height } = useWindowDimensions()
-	const inView = useInView()
+	const active = useSyncExternalStore(onActiveChange, isActive)
+	const inView = useInView() && active
 	const [check, setCheck] = useState({})
 	const ask = useEffectEvent(() => dispatch(guard))
 
@@ -41,7 +43,7 @@ const CodeCard = ({ text, guard }) => {
 	if (check.error) return <ErrorStrip error={check.error} />
 
 	const size = MODULES * Math.max(3, Math.floor(Math.min(SIDE.most, height * SIDE.ofHeight) / MODULES))
-	const shown = text && check.passed
+	const shown = text && inView && check.passed
 	return (
 		<View style={[styles.card, { borderColor: colors.border, backgroundColor: shown ? PAPER : colors.card }]}>
 			{shown ? (

@@ -55,6 +55,14 @@ test('a code is saved only once it has been scanned, and its secret stays in the
 	expect(JSON.stringify(rest)).not.toContain(code.slice(-32))
 })
 
+test('the code is blank in the app switcher, before the app has gone to the background', async () => {
+	await openSetup()
+	await phone.openSwitcher()
+	expect(shownCode()).toBeNull()
+	await phone.openApp()
+	expect(shownCode()).toBeOnTheScreen()
+})
+
 test('the picture is named after the block, and no temporary file is left', async () => {
 	await openSetup()
 	await press('Share')

@@ -35,7 +35,7 @@ const Viewfinder = ({ active, onScan, onError }) => {
 		<Stack style={styles.grow}>
 			<Shake count={wrong.count} style={styles.grow}>
 				<View style={[styles.grow, styles.window]} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-					<CodeCamera active={active} torch={torch} onCode={onCode} onError={onError} style={StyleSheet.absoluteFill} />
+					{active && <CodeCamera torch={torch} onCode={onCode} onError={onError} style={StyleSheet.absoluteFill} />}
 					{size && <ScanFrame width={size.width} height={size.height} />}
 					<IconButton
 						icon="bolt"
