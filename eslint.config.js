@@ -8,8 +8,8 @@ const APP = ['{App.jsx,index.js,routes.js}', '{device,helpers,hooks,rules,screen
 const DEVICE_LIBRARIES = [
 	'@notifee/[^/]+',
 	'@react-native-async-storage/[^/]+',
-	'@react-native-community/[^/]+',
-	'react-native-(blob-util|device-info|haptic-feedback|keychain|modal-datetime-picker|nfc-manager|share)',
+	'@react-native-(community|documents)/[^/]+',
+	'react-native-(blob-util|device-info|haptic-feedback|keychain|localize|modal-datetime-picker|nfc-manager|share)',
 	'react-native-(nitro|quick|vision)-[^/]+',
 ]
 const NETWORK = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource']

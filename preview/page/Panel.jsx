@@ -6,6 +6,7 @@ import AppCard from './cards/AppCard'
 import ClockCard from './cards/ClockCard'
 import CodesCard from './cards/CodesCard'
 import FaultsCard from './cards/FaultsCard'
+import FilesCard from './cards/FilesCard'
 import NotificationsCard from './cards/NotificationsCard'
 import PositionCard from './cards/PositionCard'
 import SettingsCard from './cards/SettingsCard'
@@ -27,6 +28,7 @@ const Panel = () => {
 					<TagsCard />
 					<CodesCard />
 					<PositionCard />
+					<FilesCard />
 				</div>
 				<div>
 					<AppCard />

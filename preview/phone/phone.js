@@ -1,6 +1,7 @@
 import { openScanner, showFrames } from './camera'
 import { moveClock, now } from './clock'
 import { setFault } from './faults'
+import { closeFilePicker, openFilePicker } from './filePicker'
 import { launchApp, pickUp, raiseRegionEvent, setForeground } from './lifecycle'
 import { feedWatches } from './location'
 import { answerReader, failReader, openReader } from './nfc'
@@ -35,7 +36,7 @@ const onceOpen = async (find, act) => {
 	return found !== null
 }
 
-/** Replaces the phone with a new one, with the app closed. Options: `device`, `zone`, and `now` to stop its clock. */
+/** Replaces the phone with a new one, with the app closed. Options: `device`, `zone`, `locale`, and `now` to stop its clock. */
 export const resetPhone = (options = {}) => {
 	resetState(options)
 	if (options.now !== undefined) {
@@ -115,6 +116,8 @@ const actions = {
 	failTag: (code) => onceOpen(openReader, () => failReader(code)),
 	cancelTag: () => actions.failTag('cancelled'),
 	showCode: (text, frames = 3) => onceOpen(openScanner, (scanner) => showFrames(scanner, text, frames)),
+	/** Answers the open file picker with `{ name, base64 }`; null cancels it. */
+	offerFile: (file) => onceOpen(openFilePicker, () => closeFilePicker(file)),
 	/** Answers the open picker with exactly these names; null cancels it. */
 	answerPicker: (names) =>
 		onceOpen(

@@ -12,6 +12,7 @@ export const startProcess = () => {
 		scheme: null,
 		reader: null,
 		picker: null,
+		filePicker: null,
 		prompts: [],
 		inSwitcher: false,
 		listeners: { enforcer: new Set(), foreground: new Set(), fixes: new Set(), camera: new Set() },

@@ -44,9 +44,10 @@ export const emptyWorld = () => ({
 	printedCodes: [],
 })
 
-const emptyLive = (device, zone) => ({
+const emptyLive = (device, zone, locale) => ({
 	device,
 	zone,
+	locale,
 	/** The running app process, or null. */
 	app: null,
 	onLaunch: null,
@@ -64,8 +65,13 @@ const emptyLive = (device, zone) => ({
 
 export const state = {}
 
-export const resetState = ({ device = 'phone', zone = Intl.DateTimeFormat().resolvedOptions().timeZone } = {}) =>
-	Object.assign(state, { disk: emptyDisk(), world: emptyWorld(), live: emptyLive(device, zone) })
+const HOST = Intl.DateTimeFormat().resolvedOptions()
+
+export const resetState = ({
+	device = 'phone',
+	zone = HOST.timeZone,
+	locale = global.navigator?.language ?? HOST.locale,
+} = {}) => Object.assign(state, { disk: emptyDisk(), world: emptyWorld(), live: emptyLive(device, zone, locale) })
 
 resetState()
 

@@ -1,0 +1,11 @@
+import { state } from '../phone/state'
+import { zoneTable } from '../phone/zoneTable'
+
+const NOT_METRIC = ['US', 'LR', 'MM']
+
+export const decimalSeparator = () =>
+	new Intl.NumberFormat(state.live.locale).formatToParts(0.5).find(({ type }) => type === 'decimal').value
+
+export const isMetric = () => !NOT_METRIC.includes(new Intl.Locale(state.live.locale).maximize().region)
+
+export const utcOffsetAt = (at) => zoneTable(state.live.zone, at, at)[0][1]
