@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright'
 
 import { TARGET } from '../theme/metrics'
 
+import { driverOf } from './support/driver'
 import { expect, test } from './support/fixtures'
 import { TOUR, walk } from './tour/tour'
 
@@ -41,14 +42,13 @@ const layoutFaults = (target) => {
 // As narrow as the smallest phone, and tall, because axe cannot judge the contrast of what is scrolled away.
 test.use({ viewport: { width: 320, height: 1400 } })
 
-for (const [name, leg] of Object.entries(TOUR)) {
+for (const [name, leg] of TOUR) {
 	test(`every state of ${name} meets WCAG AA in both themes, with large targets and no overflow`, async ({
 		page,
 		phone,
-		open,
 	}) => {
 		test.slow()
-		await walk(leg, { page, phone, open }, async (state) => {
+		await walk(leg, driverOf(page), async (state) => {
 			expect.soft(await page.evaluate(layoutFaults, TARGET), state).toEqual([])
 			for (const scheme of ['dark', 'light']) {
 				await phone.setSystemScheme(scheme)

@@ -20,7 +20,11 @@ const ANIMATION = { enter: FadeInDown, exit: FadeOutDown }
 const ABOVE_FOOTER = 88
 
 /** A toast only informs, so a tap goes to whatever lies under it. */
-const TapThrough = ({ children }) => <View style={styles.tapThrough}>{children}</View>
+const TapThrough = ({ children }) => (
+	<View testID="toast" style={styles.tapThrough}>
+		{children}
+	</View>
+)
 
 const ToastHost = () => {
 	const { scheme, colors } = useTheme()

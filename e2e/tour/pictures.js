@@ -1,6 +1,7 @@
 import fs from 'node:fs/promises'
 import path from 'node:path'
 
+import { driverOf } from '../support/driver'
 import { test } from '../support/fixtures'
 
 import { showcase } from './showcase'
@@ -23,8 +24,9 @@ test.use({ viewport: { width: 1280, height: 900 } })
 test('the README’s pictures', async ({ browser, page, phone, open }) => {
 	await fs.mkdir(FOLDER, { recursive: true })
 	const shots = {}
-	await walk(showcase, { page, phone, open: (query) => open({ ...query, panel: 'on' }) }, async (name) => {
+	await walk(showcase, { ...driverOf(page), open: (query) => open({ ...query, panel: 'on' }) }, async (name) => {
 		await phone.setSystemScheme(SCHEMES[name])
+		if (name === 'home') await page.getByRole('heading', { name: 'Home' }).scrollIntoViewIfNeeded()
 		shots[name] = await page.locator('.screen').screenshot()
 		if (name === 'home') await page.screenshot({ path: path.join(FOLDER, 'preview.png') })
 	})

@@ -1,27 +1,25 @@
-import { BLOCK_LEGS } from './blocks'
-import { KEY_LEGS } from './keys'
-import { TAB_LEGS } from './tabs'
-import { TROUBLE_LEGS } from './troubles'
+import fs from 'node:fs'
+import path from 'node:path'
+
+import * as journeys from './journeys'
+
+const LEGS = path.join(__dirname, 'legs')
+
+const legsOf = (file) =>
+	Object.entries(require(path.join(LEGS, file))).map(([name, leg]) => [`${path.parse(file).name}.${name}`, leg])
 
 /**
- * A walk through every screen and state, in legs that each start on a fresh phone.
- *
- * A leg takes `{ page, phone, open, stop }`. It calls `stop(name, text)` at each state, with words that prove the state
- * has been reached.
+ * A walk through every screen and state, as `[name, leg]`. Each export of each file in `legs/` is a leg, which starts on
+ * a fresh phone. LOOK.md lists what a leg can do.
  */
-export const TOUR = { ...BLOCK_LEGS, ...KEY_LEGS, ...TAB_LEGS, ...TROUBLE_LEGS }
+export const TOUR = fs.readdirSync(LEGS).flatMap(legsOf)
 
-/** Walks one leg, and calls `look(name)` at each stop once it is on screen and still. */
-export const walk = (leg, { page, phone, open }, look) => {
-	const stop = async (name, text) => {
-		await page.getByText(text).filter({ visible: true }).first().waitFor()
-		await phone.settle()
-		await page.waitForFunction(() =>
-			document
-				.getAnimations()
-				.every(({ effect, playState }) => playState !== 'running' || effect.getTiming().iterations === Infinity),
-		)
-		await look(name)
+/** Walks one leg with a driver, and calls `look(name)` at each stop once it is on screen and still. */
+export const walk = (leg, driver, look) => {
+	const app = {
+		...driver,
+		...Object.fromEntries(Object.entries(journeys).map(([name, journey]) => [name, journey.bind(null, driver)])),
+		stop: (name, words) => driver.holdStill(words, () => look(name)),
 	}
-	return leg({ page, phone, open, stop })
+	return leg(app)
 }

@@ -1,0 +1,33 @@
+import { north, NOW } from '../scenery'
+
+export const place = async (app) => {
+	await app.open({ now: NOW })
+	await app.phone.setPermission('location', 'whenInUse')
+	await app.onboard()
+	await app.startBlock({ name: 'Flat', method: 'Location' })
+	await app.stop('place, no access', 'Set location access to Always')
+	await app.phone.setPermission('location', 'always')
+	await app.stop('place, not set', 'Not set')
+	await app.press('Use current location')
+	await app.stop('place, done', 'Good signal')
+	await app.slide('Radius', 100)
+	await app.phone.moveTo(north(0, 250))
+	await app.stop('place, warnings', 'The signal is too poor')
+	await app.phone.moveTo(north(0))
+	await app.press('Save')
+
+	await app.press('Block Now')
+	await app.confirm()
+	await app.press('Unlock')
+	await app.stop('place unlock, not left yet', 'Go well outside')
+	await app.phone.moveTo(north(1400))
+	await app.stop('place unlock, away', '1.4 km')
+	await app.phone.setPermission('location', 'denied')
+	await app.stop('place unlock, no access', 'In Settings, tap Location')
+	await app.press('Back')
+	await app.stop('home, place not watched', 'not being watched')
+	await app.phone.setPermission('location', 'always')
+	await app.press('Edit')
+	await app.press('Next')
+	await app.stop('place, locked', 'change its place')
+}

@@ -1,0 +1,27 @@
+import { NOW, OTHER_TAG, UNBROKEN_NAME } from '../scenery'
+
+export const schedules = async (app) => {
+	await app.open({ history: 0, now: NOW })
+	await app.createBlock({ name: UNBROKEN_NAME, tag: OTHER_TAG })
+	await app.openTab('Schedules')
+	await app.stop('schedules, empty', 'No schedules.')
+	await app.press('Add schedule')
+	await app.choose('Work')
+	await app.stop('schedule editor', 'New schedule')
+	await app.press('Save')
+	await app.stop('schedule editor, no days', /at least one/)
+	await app.saveSchedule({ block: UNBROKEN_NAME, days: ['Sun', 'Tue', 'Thu', 'Fri'], start: '22:00', end: '06:00' })
+	await app.stop('schedules, with a toast', 'Schedule saved')
+	await app.press('Add schedule')
+	await app.saveSchedule({ block: 'Work', days: ['Mon', 'Tue', 'Wed', 'Thu', 'Fri'], start: '08:00', end: '12:30' })
+	await app.flip(/^Work/)
+	await app.stop('schedules, refused', 'is blocking')
+	await app.press(new RegExp(UNBROKEN_NAME))
+	await app.stop('schedule editor, overnight', 'Overnight')
+	await app.press('Delete schedule')
+	await app.stop('schedule editor, deleting', 'Delete this schedule?')
+	await app.press('Cancel')
+	await app.press('Back')
+	await app.openTab('Home')
+	await app.stop('home, on a schedule', 'Ends at')
+}

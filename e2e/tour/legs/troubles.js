@@ -1,0 +1,37 @@
+import { NOW, UNBROKEN_NAME } from '../scenery'
+
+export const banners = async (app) => {
+	await app.open({ history: 0, now: NOW })
+	await app.blockNow()
+	await app.relaunchWith((dump) => (dump.asyncStorage['persist:live'] = '{'))
+	await app.stop('home, recovered', 'Your blocks were recovered')
+	await app.press('Dismiss')
+
+	await app.startBlock({ name: UNBROKEN_NAME, method: 'QR' })
+	await app.readCode()
+	await app.phone.quitApp()
+	await app.phone.openApp()
+	await app.stop('home, unfinished set-up', 'Finish setting up')
+	await app.press('Dismiss')
+	await app.stop('home, discarding a set-up', 'Discard this set-up?')
+	await app.confirm()
+
+	await app.phone.quitApp()
+	await app.phone.setFault('keychain', true)
+	await app.phone.openApp()
+	await app.stop('home, a task failed', 'Old codes could not be cleared')
+	await app.phone.setFault('keychain', null)
+	await app.press('Retry')
+
+	await app.phone.setPermission('screenTime', 'denied')
+	await app.stop('home, access lost', 'Screen Time access lost')
+	await app.phone.setPermission('screenTime', 'granted')
+	await app.press('Choose them again')
+	await app.stop('editor, apps forgotten', 'Pick them again')
+
+	await app.relaunchWith((dump) => {
+		dump.asyncStorage['persist:live'] = '{'
+		dump.appGroup.plan = '{'
+	})
+	await app.stop('home, reset', 'Your blocks could not be read')
+}

@@ -1,0 +1,13 @@
+const device = (width, height, top, bottom, keyboardHeight) => ({
+	width,
+	height,
+	insets: { top, bottom, left: 0, right: 0 },
+	keyboardHeight,
+})
+
+/** An iPhone SE with Display Zoom, the smallest screen there is. */
+export const SMALL = device(320, 568, 20, 0, 253)
+export const PHONE = device(390, 844, 47, 34, 336)
+export const TABLET = device(820, 1180, 24, 20, 337)
+
+export const DEVICES = [SMALL, PHONE, TABLET]
