@@ -1,7 +1,7 @@
 import { requestAccess } from '../store/access'
 import { newBlockForm, saveBlock } from '../store/blocks'
 import { createAppStore } from '../store/createAppStore'
-import { fileOutbox } from '../store/history/fileOutbox'
+import { fileUnsaved } from '../store/history/fileUnsaved'
 import { launch } from '../store/launch'
 import { finishOnboarding } from '../store/prefs'
 import { identityOf, sessionId } from '../rules/replay/sessions'
@@ -14,7 +14,7 @@ const WORK_TAG = '04A1B2C3D4E580'
 const A_DAY = 10
 
 /** Ten sessions a day from 08:00, one each hour and a quarter, up to yesterday. */
-const pastSessions = (count, block, { at, zone: zoneName }) => {
+const pastSessions = (count, block, { at, zoneName }) => {
 	const zone = zoneTable(zoneName, at - (Math.ceil(count / A_DAY) + 2) * DAY, at)
 	const today = dayOf(at, offsetAt(zone, at))
 	return Array.from({ length: count }, (_, index) => {
@@ -47,11 +47,11 @@ export const seedHistory = async (count) => {
 		name: 'Work',
 		appSelection: selectionOf(['Clips', 'Chatter']),
 		appCounts: { apps: 2, categories: 0, websites: 0 },
-		grant: getState().live.grant,
+		accessId: getState().live.accessId,
 	}
 	await dispatch(saveBlock(form, { reads: [WORK_TAG, WORK_TAG] }))
 	const { live } = getState()
 	await dispatch((_dispatch, _getState, runtime) =>
-		runtime.inBackground(() => fileOutbox({ ...live, outbox: pastSessions(count, live.blocks[0], live) })),
+		runtime.inBackground(() => fileUnsaved({ ...live, unsaved: pastSessions(count, live.blocks[0], live) })),
 	)
 }

@@ -8,8 +8,8 @@ import {
 	sessionsOf,
 	startOnboarded,
 	TAG,
+	unlockWithKey,
 } from '../testing/storeSteps'
-import { unlock } from '../store/blocks'
 import { deleteSchedule, saveSchedule } from '../store/schedules'
 
 // Corners that the stories seldom reach. Each begins on Monday 8 March 2027, at 09:00 in New York.
@@ -37,7 +37,7 @@ test.each([
 ])('a spent window stays spent when the part in which it was unlocked is %s', async (_, edit) => {
 	const first = await addSchedule(app, work.id, '08:00-12:00')
 	await addSchedule(app, work.id, '09:30-17:00')
-	await app.dispatch(unlock(work.id, TAG))
+	await app.dispatch(unlockWithKey(work.id, TAG))
 	await phone.advance(3600)
 	await app.dispatch(edit(first))
 	expect(await phone.shielded()).toEqual([])

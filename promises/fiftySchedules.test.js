@@ -3,7 +3,7 @@ import fc from 'fast-check'
 import { peek } from '../preview/phone/peek'
 import { phone } from '../preview/phone/phone'
 import { freshPhone } from '../testing/freshPhone'
-import { addBlock, seconds, sessionsOf, startOnboarded } from '../testing/storeSteps'
+import { addBlock, seconds, sessionsOf, startOnboarded, troublesOf } from '../testing/storeSteps'
 import { saveSchedule } from '../store/schedules'
 import { sessionLines } from './testing/compare'
 import { DAY, windowsBetween } from './testing/model/calendar'
@@ -71,7 +71,7 @@ describe.each(SEASONS)('50 schedules on 20 blocks for four weeks of %s, the app 
 		const app = await startOnboarded()
 		const [from, to] = [seconds(start), seconds(start) + 28 * DAY]
 		const blocks = await setUp(app, times)
-		expect(app.getState().phone.problems).toEqual([])
+		expect(troublesOf(app)).toEqual([])
 		expect(new Set(app.getState().live.schedules.flatMap((s) => [s.startMin, s.endMin])).size).toBe(times.length)
 		await phone.quitApp()
 

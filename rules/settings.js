@@ -1,27 +1,26 @@
-import { isBlocking } from './blocks/state'
+import { requireMayChange } from './blocks/guard'
 import { newLiveState } from './liveState'
-import { whileBlocking } from './Refusal'
 
 const TAMPER_SWITCHES = ['denyAppRemoval', 'automaticClock']
 
-const requireNothingBlocking = (state, action) => {
-	const blocking = state.blocks.find(isBlocking)
-	if (blocking) {
-		throw whileBlocking(blocking, action)
-	}
-}
+const requireMayChangeAll = (state, proofs, action) =>
+	state.blocks.forEach((block) => requireMayChange(block, proofs, action))
 
-export const putPref = (state, name, value) => {
+export const putPref = (state, { name, value }, { proofs }) => {
 	if (TAMPER_SWITCHES.includes(name) && !value) {
-		requireNothingBlocking(state, 'turn this off')
+		requireMayChangeAll(state, proofs, 'turn this off')
 	}
 	return { ...state, prefs: { ...state.prefs, [name]: value } }
 }
 
-export const requireErasable = (state) => requireNothingBlocking(state, 'delete all data')
+export const requireErasable = (state, { proofs }) => requireMayChangeAll(state, proofs, 'delete all data')
 
-/** As after a fresh install. The counters go on, so that no older copy or journal entry can pass for a newer one. */
+/**
+ * As after a fresh install, but for the emergency count. The counters go on, so that no older copy or journal entry can
+ * pass for a newer one, and no new session takes the id of an exported one.
+ */
 export const startAfresh = (state, moment) => {
-	requireErasable(state)
-	return { ...newLiveState(moment), rev: state.rev, ack: state.ack, erasing: true }
+	requireErasable(state, moment)
+	const { rev, ack, serial, emergency } = state
+	return { ...newLiveState(moment), rev, ack, serial, emergency, erasing: true }
 }

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useSelector, useStore } from 'react-redux'
 
 import { Route } from '../routes'
+import { selectLive, selectPrefs } from '../store/selectors'
 import { useTheme } from '../theme/useTheme'
 import BackBar from '../ui/BackBar'
 
@@ -45,8 +46,8 @@ const RootStack = () => {
 	const theme = useTheme()
 	const store = useStore()
 	const navigation = useNavigationContainerRef()
-	const onboarded = useSelector((state) => state.live.prefs.onboarded)
-	const [initialState] = useState(() => ({ routes: firstRoutes(store.getState().live) }))
+	const onboarded = useSelector((state) => selectPrefs(state).onboarded)
+	const [initialState] = useState(() => ({ routes: firstRoutes(selectLive(store.getState())) }))
 
 	// Deleting all data leaves the app as after a fresh install.
 	useEffect(() => {

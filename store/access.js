@@ -2,7 +2,7 @@ import { requestLocationAccess } from '../device/location'
 import { requestNotifications } from '../device/notifications'
 import { requestAuthorization } from '../device/screenTime'
 import { sync } from './transact'
-import { unattended } from './unattended'
+import { reportingTrouble } from './troubles'
 
 const ask = (request) => async (dispatch) => {
 	const answer = await request()
@@ -17,4 +17,4 @@ export const requestAccess = () => ask(requestAuthorization)
 export const requestLocation = () => ask(requestLocationAccess)
 
 /** For when a block can first start or end by itself. iOS asks only once, and nothing waits for the answer. */
-export const offerNotifications = () => unattended('notifications', requestNotifications)
+export const offerNotifications = () => reportingTrouble('notifications', requestNotifications)

@@ -1,73 +1,100 @@
-import { randomHex, sha256 } from '../device/crypto'
+import { randomHex } from '../device/crypto'
 import { countSelections, presentPicker } from '../device/screenTime'
-import { formOf, otherSelections, requireWithinTokens } from '../rules/blocks/form'
-import { endInEmergency, endWithKey, requireKey, startBlocking } from '../rules/blocks/blocking'
-import { findBlock, placeOf, requireBlock } from '../rules/blocks/state'
-import { checkForm, putBlock, removeBlock } from '../rules/blocks/edit'
+import { startBlocking } from '../rules/blocks/blocking'
+import { resumeBlock, startPause } from '../rules/blocks/breaks'
+import { checkForm, putBlock, removeBlock, setNeedsKey } from '../rules/blocks/edit'
+import { emptyForm, holdsAll, otherSelections, overlapOf, tokenRefusal } from '../rules/blocks/form'
+import { findBlock, hasApps, isBlocking } from '../rules/blocks/state'
 import { Refusal } from '../rules/Refusal'
 import { offerNotifications, requestAccess } from './access'
 import { sweepSecrets } from './secrets'
-import { keyProved, proofDropped } from './slices'
-import { check, transact } from './transact'
+import { apply, check } from './transact'
 
 export const newId = () => randomHex(6)
 
-export const newBlockForm = (method) => formOf({ id: newId(), method })
+export const newBlockForm = (method) => emptyForm(newId(), method)
 
-const countWithOthers = (live, blockId, selection) =>
-	countSelections([...otherSelections(live, blockId), selection].filter(Boolean))
+const count = (...selections) => countSelections(selections.filter(Boolean))
 
-/** Opens the system picker. Gives the form's new `{ appSelection, appCounts, grant }`, or null if it was cancelled. */
+const countsFor = async (live, { id, appSelection }) => {
+	const [total, withSaved] = await Promise.all([
+		count(...otherSelections(live, id), appSelection),
+		count(findBlock(live, id)?.appSelection, appSelection),
+	])
+	return { total, withSaved }
+}
+
+/**
+ * Opens the system picker. Gives null if it was cancelled, and otherwise the form's new `fields` with the `refusal`, if
+ * any, that saving them would meet for being too many. The ticks are kept either way.
+ */
 export const chooseApps = (form) => async (dispatch, getState) => {
 	if (getState().phone.access !== 'granted' && (await dispatch(requestAccess())) !== 'granted') {
 		throw new Refusal('noAccess', 'Blocking needs Screen Time access.', { field: 'apps' })
 	}
 	const { live } = getState()
-	const isCurrent = form.grant === live.grant || form.appSelection === findBlock(live, form.id)?.appSelection
-	const appSelection = await presentPicker(isCurrent ? form.appSelection : null)
-	if (appSelection === null) {
+	const saved = findBlock(live, form.id)
+	const isCurrent = form.accessId === live.accessId || form.appSelection === saved?.appSelection
+	const chosen = await presentPicker(isCurrent ? form.appSelection : null)
+	if (chosen === null) {
 		return null
 	}
-	requireWithinTokens(await countWithOthers(live, form.id, appSelection))
-	return { appSelection, appCounts: await countSelections([appSelection]), grant: live.grant }
+	const appCounts = await count(chosen)
+	const { total, withSaved } = await countsFor(live, { id: form.id, appSelection: chosen })
+	// iOS spells one set of apps in many ways.
+	const isAsSaved = saved && hasApps(saved) && holdsAll(appCounts, withSaved) && holdsAll(saved.appCounts, withSaved)
+	const appSelection = isAsSaved ? saved.appSelection : chosen
+	return { fields: { appSelection, appCounts, accessId: live.accessId }, refusal: tokenRefusal(total) }
 }
 
 /** Rejects if the form could not be saved whatever its key. */
-export const checkBlockForm = (form) => check((state) => checkForm(state, form))
+export const checkBlockForm = (form) => async (dispatch, getState) => {
+	const counts = await countsFor(getState().live, form)
+	await dispatch(check((state, moment) => checkForm(state, { form, counts }, moment)))
+}
 
 /**
- * @param {object} [evidence] - NFC: `{ reads: [id, id] }`. QR: `{ scanned }`. Location: `{ fix, radius }`, or
- * `{ radius }` to keep the centre. Without it, a saved block keeps its key.
+ * @param {object} [evidence] - For the first key, as `saveKey` takes it; its `kind` defaults to the form's method. For
+ * a Location block, its place as `savePlace` takes it. Without it, a saved block keeps its keys.
  */
 export const saveBlock = (form, evidence) => async (dispatch, getState) => {
-	const totals = await countWithOthers(getState().live, form.id, form.appSelection)
-	await dispatch(
-		transact((state, moment) => putBlock(state, { form, evidence, totals, sha256, proof: getState().proof }, moment)),
-	)
-	dispatch(proofDropped())
+	await dispatch(apply(putBlock, { form, evidence, counts: await countsFor(getState().live, form) }))
 	dispatch(sweepSecrets())
-	if (placeOf(findBlock(getState().live, form.id))) {
+	if (form.method === 'LOCATION') {
 		dispatch(offerNotifications())
 	}
 }
 
+export const saveNeedsKey = (blockId, needsKey) => apply(setNeedsKey, { blockId, needsKey })
+
 export const deleteBlock = (blockId) => async (dispatch) => {
-	await dispatch(transact((state) => removeBlock(state, blockId)))
+	await dispatch(apply(removeBlock, blockId))
 	dispatch(sweepSecrets())
 }
 
-export const blockNow = (blockId) => transact((state, moment) => startBlocking(state, blockId, moment))
+export const blockNow = (blockId) => apply(startBlocking, blockId)
 
-/** `scan` is a tag's id or a code's text. Rejects with code `wrongKey` if it is not this block's. */
-export const unlock = (blockId, scan) =>
-	transact((state, moment) => endWithKey(state, { blockId, scan, sha256 }, moment))
+/** Until `day`, as days since 1970, begins. */
+export const pause = (blockId, day) => apply(startPause, { blockId, day })
 
-export const unlockInEmergency = (blockId, typed) =>
-	transact((state, moment) => endInEmergency(state, { blockId, typed }, moment))
+/** Ends a break or a pause. */
+export const resume = (blockId) => apply(resumeBlock, blockId)
 
-/** Shows that the user holds the old key, so that a blocking block can be given a new one. The session goes on. */
-export const proveKey = (blockId, scan) => async (dispatch, getState) => {
-	const block = requireBlock(getState().live, blockId)
-	requireKey(block, scan, sha256)
-	dispatch(keyProved({ blockId, keyHash: block.keyHash }))
-}
+/**
+ * Which other blocks hold this one's apps: `{ overlap, blocks }`, with `overlap` as `overlapOf` gives it.
+ *
+ * @param {function} [isAmong] - Picks the other blocks to look at; by default those that are blocking.
+ * @param {object} block - A saved block, or a form.
+ */
+export const findOverlap =
+	(block, isAmong = isBlocking) =>
+	async (_dispatch, getState) => {
+		const others = getState().live.blocks.filter((other) => other.id !== block.id && hasApps(other) && isAmong(other))
+		const overlapWith = async (blocks) => {
+			const selections = blocks.map(({ appSelection }) => appSelection)
+			return overlapOf(block.appCounts, await count(...selections), await count(...selections, block.appSelection))
+		}
+		const each = hasApps(block) ? await Promise.all(others.map((other) => overlapWith([other]))) : []
+		const blocks = others.filter((_, index) => (each[index] ?? 'none') !== 'none')
+		return { overlap: blocks.length === 0 ? 'none' : await overlapWith(blocks), blocks }
+	}

@@ -15,11 +15,14 @@ import {
 	sessionsOf,
 	startOnboarded,
 	TAG,
+	troublesOf,
+	unlockWithKey,
 } from '../testing/storeSteps'
 import { requestAccess } from './access'
-import { blockNow, deleteBlock, proveKey, saveBlock, unlock, unlockInEmergency } from './blocks'
-import { makeCode, openDraftCode, openSavedCode } from './codes'
+import { blockNow, deleteBlock, saveBlock } from './blocks'
+import { makeCode, openNewCode, openSavedCode } from './codes'
 import { eraseAll, setPref } from './prefs'
+import { unlockInEmergency } from './unlocking'
 
 const OTHER_TAG = '04FFEEDDCCBB80'
 
@@ -43,9 +46,9 @@ describe('keys', () => {
 		await app.dispatch(blockNow(first.id))
 		await app.dispatch(blockNow(second.id))
 		await relaunch()
-		await expect(app.dispatch(unlock(first.id, second.key))).rejects.toMatchObject({ code: 'wrongKey' })
-		await expect(app.dispatch(unlock(first.id, `${first.key} `))).rejects.toMatchObject({ code: 'wrongKey' })
-		await app.dispatch(unlock(first.id, first.key))
+		await expect(app.dispatch(unlockWithKey(first.id, second.key))).rejects.toMatchObject({ code: 'wrongKey' })
+		await expect(app.dispatch(unlockWithKey(first.id, `${first.key} `))).rejects.toMatchObject({ code: 'wrongKey' })
+		await app.dispatch(unlockWithKey(first.id, first.key))
 		expect(await phone.shielded()).toEqual(['Chatter', 'Clips'])
 		expect(first.key).toMatch(new RegExp(`^blk:v1:${first.id}:[0-9a-f]{32}$`))
 	})
@@ -58,7 +61,7 @@ describe('keys', () => {
 		await addSchedule(app, scheduled.id, '08:00-12:00')
 		await phone.moveTo(metresFrom(HOME, 400))
 		for (const { id } of [manual, scheduled, away]) {
-			await expect(app.dispatch(unlock(id, OTHER_TAG))).rejects.toMatchObject({ code: 'wrongKey' })
+			await expect(app.dispatch(unlockWithKey(id, OTHER_TAG))).rejects.toMatchObject({ code: 'wrongKey' })
 			expect(rowState(app, id)).toBe('BLOCKING')
 		}
 	})
@@ -66,7 +69,7 @@ describe('keys', () => {
 	test.each(['04:a1:b2:c3:d4:e5:80', '04 A1 B2 C3 D4 E5 80', '0x04a1b2c3d4e580'])('%s is the same tag', async (id) => {
 		const block = await addBlock(app)
 		await app.dispatch(blockNow(block.id))
-		await app.dispatch(unlock(block.id, id))
+		await app.dispatch(unlockWithKey(block.id, id))
 		expect(rowState(app, block.id)).toBe('UNLOCKED')
 		await phone.advance(300)
 		expect(rowState(app, block.id)).toBe('IDLE')
@@ -90,19 +93,19 @@ describe('keys', () => {
 		expect(blockOf(app, id)).toEqual(before)
 	})
 
-	test('a draft’s code survives a kill, and an unreadable keychain loses only reprinting', async () => {
+	test('a waiting code survives a kill, and an unreadable keychain loses only reprinting', async () => {
 		const { form, id } = await addBlock(app)
 		const edited = { ...form, method: 'QR' }
-		const { text } = await app.dispatch(makeCode(edited))
+		const { text } = await app.dispatch(makeCode({ blockId: id, form: edited }))
 		await relaunch()
-		expect(await app.dispatch(openDraftCode(edited))).toEqual({ text, problem: null })
+		expect(await app.dispatch(openNewCode({ blockId: id, form: edited }))).toEqual({ text, problem: null })
 		await app.dispatch(saveBlock(edited, { scanned: text }))
-		expect((await app.dispatch(openSavedCode(id))).text).toBe(text)
+		expect((await app.dispatch(openSavedCode(id, blockOf(app, id).keys[0].hash))).text).toBe(text)
 
 		await phone.setFault('keychain', true)
-		expect((await app.dispatch(openSavedCode(id))).text).toBeNull()
+		expect((await app.dispatch(openSavedCode(id, blockOf(app, id).keys[0].hash))).text).toBeNull()
 		await app.dispatch(blockNow(id))
-		await app.dispatch(unlock(id, text))
+		await app.dispatch(unlockWithKey(id, text))
 		expect(await phone.shielded()).toEqual([])
 	})
 })
@@ -115,8 +118,8 @@ describe('while a block is blocking', () => {
 		for (const action of [
 			saveBlock({ ...form, ...appsOf(app, ['News']) }),
 			saveBlock({ ...form, method: 'NFC' }, { reads: [TAG, TAG] }),
-			makeCode(form),
-			openSavedCode(id),
+			makeCode({ blockId: id }),
+			openSavedCode(id, blockOf(app, id).keys[0].hash),
 			deleteBlock(id),
 			eraseAll(),
 			setPref('denyAppRemoval', false),
@@ -142,26 +145,26 @@ describe('while a block is blocking', () => {
 		const { id, form } = await addBlock(app)
 		const replace = () => app.dispatch(saveBlock(form, { reads: [OTHER_TAG, OTHER_TAG] }))
 		await app.dispatch(blockNow(id))
-		await expect(app.dispatch(proveKey(id, OTHER_TAG))).rejects.toMatchObject({ code: 'wrongKey' })
-		await app.dispatch(proveKey(id, TAG))
+		await expect(app.dispatch(unlockWithKey(id, OTHER_TAG, 'keys'))).rejects.toMatchObject({ code: 'wrongKey' })
+		await app.dispatch(unlockWithKey(id, TAG, 'keys'))
 		await phone.leaveApp()
 		await phone.openApp()
 		await expect(replace()).rejects.toMatchObject({ code: 'blocking' })
-		await app.dispatch(proveKey(id, TAG))
+		await app.dispatch(unlockWithKey(id, TAG, 'keys'))
 		await replace()
 		expect(rowState(app, id)).toBe('BLOCKING')
-		await expect(app.dispatch(unlock(id, TAG))).rejects.toMatchObject({ code: 'wrongKey' })
-		await app.dispatch(unlock(id, OTHER_TAG))
+		await expect(app.dispatch(unlockWithKey(id, TAG))).rejects.toMatchObject({ code: 'wrongKey' })
+		await app.dispatch(unlockWithKey(id, OTHER_TAG))
 		expect(await sessionsOf(app)).toMatchObject([{ endReason: 'KEY' }])
 	})
 })
 
-test('names are counted in code points, and there are at most 20 blocks', async () => {
+test('an emoji counts as one character, and there are at most 20 blocks', async () => {
 	await expect(addBlock(app, { name: '   ' })).rejects.toMatchObject({ field: 'name' })
 	await expect(addBlock(app, { name: '🙂'.repeat(41) })).rejects.toThrow('has 41')
 	await expect(addBlock(app, { apps: [] })).rejects.toMatchObject({ field: 'apps' })
 	for (let count = 0; count < 20; count += 1) {
-		await addBlock(app, { name: '🙂'.repeat(40) })
+		await addBlock(app, { name: '🙂'.repeat(39) + String.fromCodePoint(0x1f600 + count) })
 	}
 	await expect(addBlock(app)).rejects.toThrow('up to 20')
 })
@@ -231,7 +234,7 @@ describe('lost Screen Time access', () => {
 		await phone.setPermission('screenTime', 'granted')
 		await phone.openApp()
 		expect(await sessionsOf(app)).toMatchObject([{ endedAt: seconds('2027-03-08T11:00:00-05:00'), endReason: null }])
-		expect(app.getState().live.alerts).toEqual(['accessLost'])
+		expect(troublesOf(app)).toEqual(['accessLost'])
 		expect(rowState(app, id)).toBe('IDLE')
 
 		await app.dispatch(requestAccess())
@@ -240,7 +243,7 @@ describe('lost Screen Time access', () => {
 		await app.dispatch(saveBlock({ ...form, ...appsOf(app, ['News']) }))
 		await app.dispatch(blockNow(id))
 		expect(await phone.shielded()).toEqual(['News'])
-		expect(app.getState().live.alerts).toEqual([])
+		expect(troublesOf(app)).toEqual([])
 	})
 
 	test('data restored onto a phone with no authorization never reads as blocking', async () => {
@@ -251,16 +254,16 @@ describe('lost Screen Time access', () => {
 		await phone.restore({ asyncStorage })
 		await phone.openApp()
 		expect(rowState(app, id)).toBe('IDLE')
-		expect(app.getState().live.alerts).toEqual(['accessLost'])
+		expect(troublesOf(app)).toEqual(['accessLost', 'outOfDate'])
 	})
 })
 
-test('Delete all data leaves nothing of the user, also if the app is killed part of the way', async () => {
+test('Delete all data leaves nothing but the emergency count, also if the app is killed part of the way', async () => {
 	for (const nth of [1, 2, 3, null]) {
 		freshPhone()
 		app = await startOnboarded()
 		await spendEmergency(await addBlock(app, { name: 'Secret', method: 'QR' }))
-		await addSchedule(app, (await addBlock(app, { name: 'Secret', method: 'LOCATION' })).id, '20:00-21:00')
+		await addSchedule(app, (await addBlock(app, { name: 'Secret place', method: 'LOCATION' })).id, '20:00-21:00')
 		await phone.killAtWrite(nth)
 		await app.dispatch(eraseAll())
 		await phone.killAtWrite(null)
@@ -268,7 +271,7 @@ test('Delete all data leaves nothing of the user, also if the app is killed part
 		const { notifications, ...dump } = await phone.dump()
 		expect(notifications).toEqual([])
 		expect(JSON.stringify(dump)).not.toMatch(/Secret|blk:v1|40\.7|daily-/)
-		expect(app.getState().live).toMatchObject({ prefs: { onboarded: false }, alerts: [], erasing: false })
-		expect(left()).toBe(3)
+		expect(app.getState().live).toMatchObject({ prefs: { onboarded: false }, recovery: null, erasing: false })
+		expect(left()).toBe(2)
 	}
 })

@@ -1,20 +1,20 @@
 import { randomHex, sha256 } from '../device/crypto'
 import { readSecret, writeSecret } from '../device/keychain'
-import { findBlock, isBlocking, requireBlock } from '../rules/blocks/state'
-import { codeText, mayReplaceKey, SECRET_BYTES } from '../rules/keys/kinds'
-import { whileBlocking, wrongKey } from '../rules/Refusal'
+import { requireMayChange } from '../rules/blocks/guard'
+import { requireBlock } from '../rules/blocks/state'
+import { codeText, SECRET_BYTES } from '../rules/keys/kinds'
+import { findSetup, putSetup, requireSetupCode, requireSetupVisible, withoutSetup } from '../rules/keys/setups'
 import { secretName, sweepSecrets } from './secrets'
-import { proofDropped } from './slices'
 import { check, transact } from './transact'
-import { unattended } from './unattended'
 
 // A code is given as `{ text, problem }`. With an unreadable keychain `text` is null and `problem` is the phone's
 // message, and the printed code still works, because a scan is matched by its hash.
+// A `target` says what a new code is for: `{ blockId }`, with the `form` to save it with or the key that it `replaces`.
 
-const readCode = async (owner) => {
+const readCode = async (blockId, hash) => {
 	try {
-		const text = await readSecret(secretName(owner))
-		return text !== null && sha256(text) === owner.keyHash
+		const text = await readSecret(secretName(blockId, hash))
+		return text !== null && sha256(text) === hash
 			? { text, problem: null }
 			: { text: null, problem: 'The code is not in this phone’s keychain.' }
 	} catch (error) {
@@ -22,79 +22,51 @@ const readCode = async (owner) => {
 	}
 }
 
-const requireDraftVisible = (state, blockId, proof) => {
-	const block = findBlock(state, blockId)
-	if (!mayReplaceKey(block, proof)) {
-		throw whileBlocking(block, 'make a new code')
-	}
-}
+/** Rejects unless a new code may be shown, saved or shared at this moment. */
+export const checkNewCodeVisible = (blockId) => check((state, moment) => requireSetupVisible(state, blockId, moment))
 
-/** Rejects unless the draft's code may be shown, saved or shared at this moment. */
-export const checkDraftVisible = (blockId) => (dispatch, getState) =>
-	dispatch(check((state) => requireDraftVisible(state, blockId, getState().proof)))
-
-/** Rejects unless a saved block's code may be shown, saved or shared at this moment. */
+/** Rejects unless a block's saved codes may be shown, saved or shared at this moment. */
 export const checkCodeVisible = (blockId) =>
-	check((state) => {
-		const block = requireBlock(state, blockId)
-		if (isBlocking(block)) {
-			throw whileBlocking(block, 'see its code')
-		}
-	})
+	check((state, { proofs }) => requireMayChange(requireBlock(state, blockId), proofs, 'see its code'))
 
-const putDraft = (form, keyHash) => (dispatch, getState) =>
-	dispatch(
-		transact((state) => {
-			requireDraftVisible(state, form.id, getState().proof)
-			return { ...state, draft: { ...form, keyHash } }
-		}),
-	)
+const keepSetup = (target, hash) => transact((state, moment) => putSetup(state, { ...target, hash }, moment))
 
-/** Makes a new code and keeps it, with the form, as the draft. `problem` with a `text` means that it cannot be kept. */
-export const makeCode = (form) => async (dispatch) => {
-	const text = codeText(form.id, randomHex(SECRET_BYTES))
-	const keyHash = sha256(text)
-	// The draft comes first, or a sweep could take the secret for an orphan.
-	await dispatch(putDraft(form, keyHash))
+/** Makes a new code, in place of any that waits. `problem` with a `text` means that it cannot be shown again. */
+export const makeCode = (target) => async (dispatch) => {
+	const text = codeText(target.blockId, randomHex(SECRET_BYTES))
+	const hash = sha256(text)
+	// The set-up comes first, or a sweep could take the secret for an orphan.
+	await dispatch(keepSetup(target, hash))
 	dispatch(sweepSecrets())
 	try {
-		await writeSecret(secretName({ id: form.id, keyHash }), text)
+		await writeSecret(secretName(target.blockId, hash), text)
 		return { text, problem: null }
 	} catch (error) {
 		return { text, problem: error.message }
 	}
 }
 
-/** The draft's code if this block has one, since it may already be printed; else a new one. */
-export const openDraftCode = (form) => async (dispatch, getState) => {
-	const { draft } = getState().live
-	if (draft?.id !== form.id) {
-		return dispatch(makeCode(form))
+/** The code that waits for this block, since it may already be printed; else a new one. */
+export const openNewCode = (target) => async (dispatch, getState) => {
+	const waiting = findSetup(getState().live, target.blockId)
+	if (!waiting) {
+		return dispatch(makeCode(target))
 	}
-	await dispatch(putDraft(form, draft.keyHash))
-	return readCode(draft)
+	await dispatch(keepSetup(target, waiting.hash))
+	return readCode(target.blockId, waiting.hash)
 }
 
-/** Throws unless the scanned text is the draft's code. */
-export const requireDraftCode = (text) => (_dispatch, getState) => {
-	if (sha256(text) !== getState().live.draft?.keyHash) {
-		throw wrongKey()
-	}
-}
+/** Throws unless the scanned text is the code that waits for this block. */
+export const requireNewCode = (blockId, text) => (_dispatch, getState) =>
+	requireSetupCode(getState().live, blockId, sha256(text))
 
-export const discardDraft = (blockId) => async (dispatch) => {
-	await dispatch(transact((state) => (state.draft?.id === blockId ? { ...state, draft: null } : state)))
+export const discardSetup = (blockId) => async (dispatch) => {
+	await dispatch(transact((state) => withoutSetup(state, blockId)))
 	dispatch(sweepSecrets())
 }
 
-/** For leaving the set-up of a replacement key: the proof lapses, and a code that was not saved is discarded. */
-export const abandonNewKey = (blockId) => (dispatch) => {
-	dispatch(proofDropped())
-	return dispatch(unattended('sync', () => dispatch(discardDraft(blockId))))
-}
-
-/** A saved block's code, to print it again. */
-export const openSavedCode = (blockId) => async (dispatch, getState) => {
+/** A saved code, to print it again. */
+export const openSavedCode = (blockId, hash) => async (dispatch) => {
 	await dispatch(checkCodeVisible(blockId))
-	return readCode(requireBlock(getState().live, blockId))
+	return readCode(blockId, hash)
 }

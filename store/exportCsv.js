@@ -7,7 +7,7 @@ import { NO_GAPS, withGap } from '../rules/history/weeks'
 import { dayOf } from '../rules/time/units'
 import { offsetAt } from '../rules/time/zone'
 import { openHistory } from './history/readHistory'
-import { unattended } from './unattended'
+import { reportingTrouble } from './troubles'
 
 /** In characters: about 1,200 rows. Each append crosses to iOS and checks the file, so a week is too little. */
 const CHUNK = 128 * 1024
@@ -58,6 +58,6 @@ export const exportCsv = (filter, controls) => async (dispatch, getState) => {
 		return { ...written, shared: isWanted && (await shareFile({ path: file.path, type: 'text/csv' })) }
 	} finally {
 		// Failing to tidy up must not hide how the export went. The next launch tries again.
-		await dispatch(unattended('tempFiles', file.remove))
+		await dispatch(reportingTrouble('tempFiles', file.remove))
 	}
 }

@@ -3,8 +3,8 @@ import { phone } from '../preview/phone/phone'
 import { filterOf } from '../rules/export/filter'
 import { DAY, HOUR, MINUTE } from '../rules/time/units'
 import { rowsOf } from '../testing/sharedCsv'
-import { addBlock, addSchedule, seconds, startOnboarded, TAG } from '../testing/storeSteps'
-import { blockNow, unlock } from './blocks'
+import { addBlock, addSchedule, seconds, startOnboarded, TAG, unlockWithKey } from '../testing/storeSteps'
+import { blockNow } from './blocks'
 import { exportCsv } from './exportCsv'
 import { previewExport, readOutline } from './exportPreview'
 import { readStats } from './history/readHistory'
@@ -33,7 +33,7 @@ const focusAt = async (iso, length = MINUTE) => {
 	await phone.setTime(iso)
 	await app.dispatch(blockNow(work.id))
 	await phone.advance(length)
-	await app.dispatch(unlock(work.id, TAG))
+	await app.dispatch(unlockWithKey(work.id, TAG))
 }
 
 test('the file is shared as text/csv under the local date, and then removed', async () => {
@@ -55,7 +55,7 @@ test('each time has the offset that it had then, whatever the zone is now', asyn
 	await app.dispatch(blockNow(work.id))
 	await phone.setZone('Asia/Kathmandu')
 	await phone.advance(HOUR)
-	await app.dispatch(unlock(work.id, TAG))
+	await app.dispatch(unlockWithKey(work.id, TAG))
 	await phone.setZone('Europe/Paris')
 	await runExport()
 	expect((await lastRows()).map((row) => [row.started_at_iso, row.ended_at_iso, row.minutes])).toEqual([

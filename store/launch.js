@@ -3,30 +3,33 @@ import { onEnforcerChange } from '../device/enforcer'
 import { clearTempFiles } from '../device/files'
 import { isForeground, onForegroundChange } from '../device/lifecycle'
 import { nextChangeAt } from '../rules/replay/nextChange'
-import { keepHouse } from './housekeeping'
 import { openLiveState } from './saved/openLiveState'
+import { saveInBackground } from './saved/saveInBackground'
 import { sweepSecrets } from './secrets'
-import { launchChanged, proofDropped } from './slices'
-import { askEnforcer, sync, transactFrom } from './transact'
-import { unattended } from './unattended'
+import { selectTrouble } from './selectors'
+import { launchChanged, opened, proofsDropped, taskSucceeded, woke } from './slices'
+import { askEnforcer, sync, transactInTurn } from './transact'
+import { reportingTrouble } from './troubles'
 
-const sweepTempFiles = () => unattended('tempFiles', clearTempFiles)
+const sweepTempFiles = () => reportingTrouble('tempFiles', clearTempFiles)
 
-const open = () => async (dispatch, getState, runtime) => {
+const open = () => async (dispatch, getState) => {
 	const report = await dispatch(askEnforcer({}))
 	// Until the phone's first unlock, stored data looks gone.
 	if (!report.protectedData) {
 		throw new Error('Your data cannot be read until the phone has been unlocked.')
 	}
-	const state = await openLiveState(runtime.backup, report)
-	if (!state) {
+	const found = await dispatch(openLiveState(report))
+	if (!found) {
 		dispatch(launchChanged({ status: 'newer' }))
 		return
 	}
-	runtime.opened = state
-	const first = dispatch(transactFrom(state, (same) => same))
+	dispatch(opened(found))
+	const first = dispatch(transactInTurn((same) => same))
 	// With the state on screen keys can be tried, so a plan that could not be written is no reason to stay shut.
-	await first.catch((error) => (getState().live ? dispatch(unattended('sync', () => first)) : Promise.reject(error)))
+	await first.catch((error) =>
+		getState().live ? dispatch(reportingTrouble('sync', () => first)) : Promise.reject(error),
+	)
 	dispatch(sweepTempFiles())
 	dispatch(sweepSecrets())
 }
@@ -38,8 +41,8 @@ const refresh = () => async (dispatch, getState, runtime) => {
 	}
 	if (getState().live) {
 		await dispatch(sync())
-		if (getState().failures.storage) {
-			dispatch(keepHouse())
+		if (selectTrouble(getState(), 'storage') || selectTrouble(getState(), 'erase')) {
+			dispatch(saveInBackground())
 		}
 		return
 	}
@@ -50,37 +53,51 @@ const refresh = () => async (dispatch, getState, runtime) => {
 	}
 }
 
-const listen = () => (dispatch, getState, runtime) => {
+const LEFT = { type: 'appLeft' }
+
+/** Middleware: saves what a new plan holds, and keeps one timer for the next change that time alone makes. */
+export const afterEachWakeUp = ({ dispatch, getState }) => {
 	let cancelTimer = null
-	const setNextTimer = () => {
-		cancelTimer?.()
-		const { live, phone } = getState()
-		cancelTimer = isForeground() ? setTimer(nextChangeAt(live, phone.zone) - live.at, () => dispatch(refresh())) : null
+	return (next) => (action) => {
+		const result = next(action)
+		if (action === LEFT || woke.match(action)) {
+			cancelTimer?.()
+			const { live, phone } = getState()
+			const wait = live && isForeground() ? nextChangeAt(live, phone.zone) - live.at : null
+			cancelTimer = wait && setTimer(wait, () => dispatch(refresh()))
+		}
+		if (woke.match(action) && action.payload.isStored) {
+			dispatch(saveInBackground())
+		}
+		return result
 	}
-	runtime.afterWaking = setNextTimer
+}
+
+/** Starts the app. Call it once. */
+export const launch = () => (dispatch) => {
 	onEnforcerChange(() => dispatch(refresh()))
 	onForegroundChange(() => {
 		if (isForeground()) {
 			dispatch(refresh())
 		} else {
-			cancelTimer?.()
-			dispatch(proofDropped())
+			dispatch(LEFT)
+			dispatch(proofsDropped())
 		}
 	})
+	return dispatch(refresh())
 }
 
-/** Starts the app, or tries again whatever has failed. */
-export const launch = () => (dispatch, getState, runtime) => {
-	if (!runtime.afterWaking) {
-		dispatch(listen())
-	}
-	const { failures } = getState()
+/** Tries again whatever has failed, the launch included. */
+export const retry = () => (dispatch, getState) => {
 	// Not at every refresh: one can come while a temporary file is being shared.
-	if (failures.tempFiles) {
+	if (selectTrouble(getState(), 'tempFiles')) {
 		dispatch(sweepTempFiles())
 	}
-	if (failures.keychain) {
+	if (selectTrouble(getState(), 'keychain')) {
 		dispatch(sweepSecrets())
 	}
 	return dispatch(refresh())
 }
+
+/** For trouble that is over and cannot be tried again, such as a notification that was not shown. */
+export const dismissTrouble = taskSucceeded

@@ -1,7 +1,8 @@
 import { phone } from '../preview/phone/phone'
 import { START } from '../testing/freshPhone'
 import { addBlock, HOME, metresFrom, rowState, seconds, sessionsOf, startOnboarded } from '../testing/storeSteps'
-import { blockNow, deleteBlock, saveBlock, unlockInEmergency } from './blocks'
+import { blockNow, deleteBlock, saveBlock } from './blocks'
+import { unlockInEmergency } from './unlocking'
 
 const goTo = (metres, accuracy) => phone.moveTo(metresFrom(HOME, metres, accuracy))
 

@@ -1,16 +1,18 @@
-import { dropAlert } from '../rules/alerts'
 import { putPref, startAfresh } from '../rules/settings'
-import { transact } from './transact'
+import { apply, transact } from './transact'
 
-/** `theme`, `denyAppRemoval` or `automaticClock`. */
-export const setPref = (name, value) => transact((state) => putPref(state, name, value))
+export const setPref = (name, value) => apply(putPref, { name, value })
 
 export const finishOnboarding = () => setPref('onboarded', true)
 
-export const dismissAlert = (alert) => transact((state) => dropAlert(state, alert))
+/** The user has read what became of damaged data. */
+export const dismissRecovery = () => transact((state) => ({ ...state, recovery: null }))
 
-/** Resolves once the first try at removing history and secrets is over; one that is cut short is taken up again. */
+/**
+ * Resolves once the first try at removing history and secrets is over. One that fails is the trouble `erase` until a
+ * later try succeeds.
+ */
 export const eraseAll = () => async (dispatch, _getState, runtime) => {
-	await dispatch(transact(startAfresh))
+	await dispatch(apply((state, _, moment) => startAfresh(state, moment)))
 	await runtime.inBackground(() => {})
 }

@@ -1,13 +1,12 @@
 import { putSchedule, removeSchedule } from '../rules/schedules/edit'
 import { offerNotifications } from './access'
 import { newId } from './blocks'
-import { transact } from './transact'
+import { apply } from './transact'
 
-/** @param {object} form - `{ blockId, weekdays, startMin, endMin, enabled }`, with an `id` to edit a saved schedule. */
+/** @param {object} form - `{ blockId, kind, weekdays, startMin, endMin, enabled }`, with an `id` to edit a saved one. */
 export const saveSchedule = (form) => async (dispatch) => {
-	const schedule = { ...form, id: form.id ?? newId() }
-	await dispatch(transact((state, moment) => putSchedule(state, schedule, moment)))
+	await dispatch(apply(putSchedule, { ...form, id: form.id ?? newId() }))
 	dispatch(offerNotifications())
 }
 
-export const deleteSchedule = (scheduleId) => transact((state, moment) => removeSchedule(state, scheduleId, moment))
+export const deleteSchedule = (scheduleId) => apply(removeSchedule, scheduleId)

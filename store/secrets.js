@@ -1,17 +1,22 @@
 import { listSecrets, removeSecret } from '../device/keychain'
-import { unattended } from './unattended'
+import { reportingTrouble } from './troubles'
 
-/** With the hash in the name, a new code can wait beside the block's old one and nothing moves when it is saved. */
-export const secretName = ({ id, keyHash }) => `${id}.${keyHash.slice(0, 12)}`
+/** With the hash in the name, a block can have several codes, and nothing moves when a new one is saved. */
+export const secretName = (blockId, hash) => `${blockId}.${hash.slice(0, 12)}`
+
+const namesInUse = ({ blocks, setups }) => [
+	...blocks.flatMap(({ id, keys }) => keys.map(({ hash }) => secretName(id, hash))),
+	...setups.map(({ blockId, hash }) => secretName(blockId, hash)),
+]
 
 /** Removes secrets that nothing refers to, those left by an earlier install included. */
 const removeUnusedSecrets = () => async (_dispatch, getState) => {
 	for (const name of await listSecrets()) {
-		const { blocks, draft } = getState().live
-		if (![...blocks, draft].some((owner) => owner?.keyHash && secretName(owner) === name)) {
+		if (!namesInUse(getState().live).includes(name)) {
 			await removeSecret(name)
 		}
 	}
 }
 
-export const sweepSecrets = () => (dispatch) => dispatch(unattended('keychain', () => dispatch(removeUnusedSecrets())))
+export const sweepSecrets = () => (dispatch) =>
+	dispatch(reportingTrouble('keychain', () => dispatch(removeUnusedSecrets())))

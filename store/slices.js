@@ -1,11 +1,15 @@
 import { createAction, createSlice } from '@reduxjs/toolkit'
+import { shallowEqual } from 'react-redux'
 
-/** A wake-up's outcome: `{ live, report }`. One action, so that no screen sees the two disagree. */
+/** A wake-up's outcome: `{ live, report, isStored }`. One action, so that no screen sees the parts disagree. */
 export const woke = createAction('woke')
+
+/** The stored state has been read at launch: `{ live }`. */
+export const opened = createAction('opened')
 
 const keepIfEqual = (old, fresh) => (JSON.stringify(old) === JSON.stringify(fresh) ? old : fresh)
 
-/** The state that the rules work on. Only a transaction replaces it. */
+/** The live state as of the last wake-up: what the screens show. */
 export const liveSlice = createSlice({
 	name: 'live',
 	initialState: null,
@@ -13,10 +17,33 @@ export const liveSlice = createSlice({
 	extraReducers: (builder) => builder.addCase(woke, (_, { payload }) => payload.live),
 })
 
-/** What the phone last reported. `zone` is the present zone's table. */
+/**
+ * The live state as it is stored, from which every transaction replays. `isWritten` once this launch has sent a plan.
+ * `openedRev` and `hadBlocks` describe what the launch found.
+ */
+export const storedSlice = createSlice({
+	name: 'stored',
+	initialState: null,
+	reducers: {},
+	extraReducers: (builder) =>
+		builder
+			.addCase(opened, (_, { payload: live }) => ({
+				live,
+				isWritten: false,
+				openedRev: live.rev,
+				hadBlocks: live.blocks.length > 0,
+			}))
+			.addCase(woke, (stored, { payload: { live, isStored } }) => {
+				if (isStored) {
+					Object.assign(stored, { live, isWritten: true })
+				}
+			}),
+})
+
+/** What the phone last reported. `zone` is the present zone's table, and `position` the last confirmed one, or null. */
 export const phoneSlice = createSlice({
 	name: 'phone',
-	initialState: { access: 'unknown', location: 'notAsked', uses24Hour: true, zone: [[0, 0]], problems: [] },
+	initialState: { access: 'unknown', location: 'notAsked', uses24Hour: true, zone: [[0, 0]], position: null },
 	reducers: {},
 	extraReducers: (builder) =>
 		builder.addCase(woke, (phone, { payload: { report } }) => {
@@ -24,7 +51,7 @@ export const phoneSlice = createSlice({
 			phone.location = report.location
 			phone.uses24Hour = report.uses24Hour
 			phone.zone = keepIfEqual(phone.zone, report.zones[report.zone])
-			phone.problems = keepIfEqual(phone.problems, report.problems)
+			phone.position = keepIfEqual(phone.position, report.position ?? null)
 		}),
 })
 
@@ -39,27 +66,36 @@ export const launchSlice = createSlice({
 		}),
 })
 
-/** That a blocking block's old key was scanned: `{ blockId, keyHash }`. Never stored. */
-export const proofSlice = createSlice({
-	name: 'proof',
-	initialState: null,
-	reducers: { keyProved: (_, { payload }) => payload, proofDropped: () => null },
-})
-
-/** Messages of work that failed with no screen waiting for it, by task. Each goes when its task next succeeds. */
-export const failuresSlice = createSlice({
-	name: 'failures',
+/** The keys just presented for a refused change, by block id. See rules/blocks/guard.js. Never stored. */
+export const proofsSlice = createSlice({
+	name: 'proofs',
 	initialState: {},
 	reducers: {
-		taskFailed: (failures, { payload: { task, message } }) => {
-			failures[task] = message
+		proved: (proofs, { payload: { blockId, ...proof } }) => {
+			proofs[blockId] = proof
 		},
-		taskSucceeded: (failures, { payload: task }) => {
-			delete failures[task]
-		},
+		proofsDropped: (proofs) => (shallowEqual(proofs, {}) ? proofs : {}),
 	},
 })
 
+/** What is failing with no screen waiting for it: `{ code, message, isTask }`. Each goes when it next succeeds. */
+export const troublesSlice = createSlice({
+	name: 'troubles',
+	initialState: [],
+	reducers: {
+		taskFailed: (troubles, { payload: { code, message } }) => [
+			...troubles.filter((trouble) => trouble.code !== code),
+			{ code, message, isTask: true },
+		],
+		taskSucceeded: (troubles, { payload: code }) => troubles.filter((trouble) => trouble.code !== code),
+	},
+	// Each report has all of the enforcer's own.
+	extraReducers: (builder) =>
+		builder.addCase(woke, (troubles, { payload: { report } }) =>
+			keepIfEqual(troubles, [...report.problems, ...troubles.filter(({ isTask }) => isTask)]),
+		),
+})
+
 export const { launchChanged } = launchSlice.actions
-export const { keyProved, proofDropped } = proofSlice.actions
-export const { taskFailed, taskSucceeded, taskSucceeded: failureDismissed } = failuresSlice.actions
+export const { proved, proofsDropped } = proofsSlice.actions
+export const { taskFailed, taskSucceeded } = troublesSlice.actions

@@ -2,13 +2,16 @@ import { computeDestinationPoint } from 'geolib'
 
 import { phone } from '../preview/phone/phone'
 import { selectionOf } from '../preview/phone/selection'
-import { findBlock, stateOf } from '../rules/blocks/state'
+import { findBlock } from '../rules/blocks/state'
+import { cameraScan, tagScan } from '../rules/keys/kinds'
 import { requestAccess, requestLocation } from '../store/access'
 import { newBlockForm, saveBlock } from '../store/blocks'
 import { makeCode } from '../store/codes'
 import { openHistory } from '../store/history/readHistory'
 import { finishOnboarding } from '../store/prefs'
 import { saveSchedule } from '../store/schedules'
+import { selectBlockState, selectTroubles } from '../store/selectors'
+import { unlock } from '../store/unlocking'
 import { startStore } from './startStore'
 
 // Short cuts through the real store, for tests whose subject lies further on.
@@ -36,13 +39,13 @@ export const startOnboarded = async () => {
 export const appsOf = (app, names) => ({
 	appSelection: selectionOf(names),
 	appCounts: { apps: names.length, categories: 0, websites: 0 },
-	grant: app.getState().live.grant,
+	accessId: app.getState().live.accessId,
 })
 
 const EVIDENCE = {
 	NFC: async (_app, _form, { tag = TAG }) => ({ key: tag, evidence: { reads: [tag, tag] } }),
 	QR: async (app, form) => {
-		const { text } = await app.dispatch(makeCode(form))
+		const { text } = await app.dispatch(makeCode({ blockId: form.id, form }))
 		return { key: text, evidence: { scanned: text } }
 	},
 	LOCATION: async (app, _form, { place = HOME, radius = 150 }) => {
@@ -52,8 +55,13 @@ const EVIDENCE = {
 	},
 }
 
+const freeName = (app) => {
+	const { blocks } = app.getState().live
+	return blocks.some(({ name }) => name === 'Work') ? `Block ${blocks.length + 1}` : 'Work'
+}
+
 /** Saves a block, and gives its `id`, its `form` and the `key` to scan. */
-export const addBlock = async (app, { name = 'Work', method = 'NFC', apps = ['Clips'], ...options } = {}) => {
+export const addBlock = async (app, { name = freeName(app), method = 'NFC', apps = ['Clips'], ...options } = {}) => {
 	const form = { ...newBlockForm(method), name, ...appsOf(app, apps) }
 	const { key, evidence } = await EVIDENCE[method](app, form, options)
 	await app.dispatch(saveBlock(form, evidence))
@@ -62,16 +70,24 @@ export const addBlock = async (app, { name = 'Work', method = 'NFC', apps = ['Cl
 
 const minuteOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3))
 
-/** `times` reads "22:00-06:00". Gives the saved schedule. */
+/** `times` reads "22:00-06:00", "22:00-key" or "all day". Gives the saved schedule. */
 export const addSchedule = async (app, blockId, times, weekdays = EVERY_DAY) => {
 	const [startMin, endMin] = times.split('-').map(minuteOf)
-	await app.dispatch(saveSchedule({ blockId, weekdays, startMin, endMin, enabled: true }))
+	const kind = times === 'all day' ? 'ALL_DAY' : times.endsWith('key') ? 'UNTIL_KEY' : 'TIMED'
+	await app.dispatch(saveSchedule({ blockId, kind, weekdays, startMin, endMin, enabled: true }))
 	return app.getState().live.schedules.at(-1)
 }
 
+/** A key's text as its reader gives it: a tag's id has letters, and a barcode only digits. */
+export const scanOf = (key) => (/^blk:|^\d{8,13}$/.test(key) ? cameraScan(key) : tagScan(key))
+
+export const unlockWithKey = (blockId, key = TAG, purpose) => unlock(blockId, scanOf(key), purpose)
+
+export const troublesOf = (app) => selectTroubles(app.getState()).map(({ code }) => code)
+
 export const blockOf = (app, blockId) => findBlock(app.getState().live, blockId)
 
-export const rowState = (app, blockId) => stateOf(blockOf(app, blockId), app.getState().live.at)
+export const rowState = (app, blockId) => selectBlockState(app.getState(), blockOf(app, blockId))
 
 /** Every session, open ones too, oldest first. */
 export const sessionsOf = async (app) => {

@@ -36,7 +36,7 @@ const enforce = (fix) => {
 	}
 	const at = now()
 	const accessLost = isAccessLost()
-	const { memory, on, notices } = step(plan, loadMemory(), {
+	const { memory, on, guarding, notices } = step(plan, loadMemory(), {
 		now: at,
 		uptime: uptime(),
 		zoneName: zone,
@@ -46,7 +46,7 @@ const enforce = (fix) => {
 		accessLost,
 	})
 	const selections = plan.blocks.filter((block) => on.includes(block.id)).map((block) => block.selection)
-	writeShields(selections, plan.switches)
+	writeShields(selections, guarding ? plan.switches : {})
 	storeMemory(memory)
 	renewCanary()
 	return notices

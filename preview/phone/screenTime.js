@@ -33,11 +33,10 @@ export const renewCanary = () => {
 /** Without access a write seems to succeed and does nothing. */
 export const writeShields = (selections, switches) => {
 	if (isGranted()) {
-		const on = selections.length > 0
 		state.disk.screenTime.tokens = tokensOf(selections)
 		state.disk.screenTime.switches = {
-			denyAppRemoval: on && switches.denyAppRemoval,
-			automaticClock: on && switches.automaticClock,
+			denyAppRemoval: Boolean(switches.denyAppRemoval),
+			automaticClock: Boolean(switches.automaticClock),
 		}
 	}
 }

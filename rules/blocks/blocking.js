@@ -1,54 +1,69 @@
-import { produce } from 'immer'
-
-import { hasApps, isBlocking, requireBlock } from './state'
 import { allowanceAt, spendOne } from '../emergency'
 import { release } from '../enforcer/holds'
-import { METHODS } from '../methods'
-import { Refusal, wrongKey } from '../Refusal'
-import { setHolds } from '../replay/sessions'
+import { requireKey } from '../keys/kinds'
+import { Refusal } from '../Refusal'
+import { closeSession, openSession, setHolds } from '../replay/sessions'
+import { noteAct } from '../replay/wrongClock'
+import { localTime } from '../time/zone'
+import { mayChange, mayChangeKeys } from './guard'
+import { hasApps, isBlocking, isLocked, requireBlock, termsOf, withBlock } from './state'
 
 export const EMERGENCY_WORD = 'UNLOCK'
 
-export const startBlocking = produce((state, blockId, { now, zone, access }) => {
+/** Changes some of a block's holds on the user's say. */
+export const actOnHolds = (state, block, changes, endReason, moment) =>
+	setHolds(noteAct(state, block.id, moment.now), block.id, { ...block.holds, ...changes }, endReason, moment)
+
+export const startBlocking = (state, blockId, moment) => {
 	const block = requireBlock(state, blockId)
-	if (access !== 'granted') {
+	if (moment.access !== 'granted') {
 		throw new Refusal('noAccess', 'Blocking needs Screen Time access.')
 	}
 	if (!hasApps(block)) {
 		throw new Refusal('apps', `Choose the apps for “${block.name}” again first.`)
 	}
-	if (!isBlocking(block)) {
-		setHolds(state, block, { ...block.holds, manual: true }, 'MANUAL', now, zone)
-	}
-})
-
-/** Refuses a scan that is not this block's key. */
-export const requireKey = (block, scan, sha256) => {
-	const { keyText } = METHODS[block.method]
-	if (!keyText || sha256(keyText(scan)) !== block.keyHash) {
-		throw wrongKey()
-	}
+	return isBlocking(block) ? state : actOnHolds(state, block, { manual: true, breakEnd: null }, null, moment)
 }
 
-export const endWithKey = produce((state, { blockId, scan, sha256 }, { now, zone }) => {
-	const block = requireBlock(state, blockId)
-	requireKey(block, scan, sha256)
-	if (isBlocking(block)) {
-		setHolds(state, block, release(block.holds, now), 'KEY', now, zone)
-	}
-})
+export const releasedHolds = (state, block, { now, zone }) =>
+	release(block.holds, termsOf(state, block).windows, localTime(zone, now))
 
-export const endInEmergency = produce((state, { blockId, typed }, { now, zone }) => {
-	const block = requireBlock(state, blockId)
+/** Refuses a scan that is no key of this block, and otherwise remembers its reader for next time. */
+export const acceptKey = (state, block, scan, { sha256 }) => {
+	requireKey(block, scan, sha256)
+	return block.lastReader === scan.reader ? state : withBlock(state, block.id, { lastReader: scan.reader })
+}
+
+/** The key ends a session, or a break for good. */
+export const endWithKey = (before, { blockId, scan }, moment) => {
+	const block = requireBlock(before, blockId)
+	const state = acceptKey(before, block, scan, moment)
+	if (!isLocked(block)) {
+		return state
+	}
+	const released = actOnHolds(state, block, releasedHolds(state, block, moment), 'KEY', moment)
+	return isBlocking(block) ? released : withBlock(released, blockId, { lastEnd: { ...block.lastEnd, at: moment.now } })
+}
+
+/** Whether an emergency unblock would end anything or, given the `purpose` of a refusal, let that change through. */
+export const needsEmergency = (block, purpose, proofs) =>
+	isLocked(block) || (Boolean(purpose) && !(purpose === 'keys' ? mayChangeKeys : mayChange)(block, proofs))
+
+export const endInEmergency = (before, { blockId, typed, purpose }, moment) => {
+	const block = requireBlock(before, blockId)
 	if (typed.trim() !== EMERGENCY_WORD) {
 		throw new Refusal('word', `Type ${EMERGENCY_WORD}, in capitals, to confirm.`, { field: 'word' })
 	}
-	if (!isBlocking(block)) {
-		return
+	if (!needsEmergency(block, purpose, moment.proofs)) {
+		return before
 	}
-	if (allowanceAt(state.emergency, now).left <= 0) {
+	if (allowanceAt(before.emergency, moment.now).left <= 0) {
 		throw new Refusal('noneLeft', 'You have no emergency unblocks left.')
 	}
-	state.emergency = spendOne(state.emergency, now)
-	setHolds(state, block, release(block.holds, now), 'EMERGENCY', now, zone)
-})
+	const paid = { ...before, emergency: spendOne(before.emergency, moment.now) }
+	// With no session to end, an empty one records the emergency, so that it still costs the day its streak.
+	const state = isBlocking(block)
+		? paid
+		: closeSession(openSession(paid, blockId, moment), blockId, 'EMERGENCY', moment)
+	return isLocked(block) ? actOnHolds(state, block, releasedHolds(state, block, moment), 'EMERGENCY', moment) : state
+}

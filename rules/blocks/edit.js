@@ -1,88 +1,110 @@
-import { produce } from 'immer'
-
-import { dropAlert } from '../alerts'
-import { cleanName, requireApps, requireRoomForBlock, requireWithinTokens } from './form'
-import { findBlock, hasApps, isBlocking, requireBlock } from './state'
 import { NO_HOLDS } from '../enforcer/holds'
-import { mayReplaceKey } from '../keys/kinds'
-import { METHODS, NO_KEY } from '../methods'
-import { Refusal, whileBlocking } from '../Refusal'
+import { putKey } from '../keys/edit'
+import { withoutSetup } from '../keys/setups'
+import { makeLocationBlock } from '../places/edit'
+import { Refusal } from '../Refusal'
+import { noteAct } from '../replay/wrongClock'
+import { holdsAll, nameOf, requireApps, requireRoomForBlock, tokenRefusal } from './form'
+import { requireMayChange } from './guard'
+import { findBlock, hasApps, hasKeys, methodOf, requireBlock, withBlock } from './state'
 
-/** Refuses an editor's form that could not be saved whatever its key. The editor also asks before key set-up. */
-export const checkForm = (state, form) => {
+/**
+ * Refuses a form that could not be saved whatever its key. The editor also asks before key set-up.
+ *
+ * @param {object} counts - Of tokens: `total` for all blocks with this form, and `withSaved` for the form and the
+ * block as it is saved.
+ */
+export const checkForm = (state, { form, counts }, { proofs }) => {
 	const saved = findBlock(state, form.id)
 	if (!saved) {
 		requireRoomForBlock(state)
 	}
-	cleanName(form.name)
+	nameOf(state, form)
 	requireApps(form)
-	const hasNewApps = form.appSelection !== saved?.appSelection
-	if (saved && isBlocking(saved) && hasNewApps) {
-		throw whileBlocking(saved, 'change its apps')
-	}
-	if (saved && isBlocking(saved) && form.method !== saved.method) {
-		throw whileBlocking(saved, 'change its unlock method')
-	}
-	if (hasNewApps && (state.grant === null || form.grant !== state.grant)) {
+	if (form.appSelection !== saved?.appSelection && (state.accessId === null || form.accessId !== state.accessId)) {
 		throw new Refusal('apps', 'Screen Time access was turned off after you chose these apps. Choose them again.', {
 			field: 'apps',
 		})
 	}
+	if (tokenRefusal(counts.total)) {
+		throw tokenRefusal(counts.total)
+	}
+	if (saved && hasApps(saved) && !holdsAll(form.appCounts, counts.withSaved)) {
+		requireMayChange(saved, proofs, 'remove apps from it')
+	}
+	if (saved && form.method !== methodOf(saved)) {
+		requireMayChange(saved, proofs, 'change its unlock method')
+	}
+	if (saved?.needsKey && !form.needsKey) {
+		requireMayChange(saved, proofs, 'turn this off')
+	}
 }
 
-const keyFieldsFor = (state, { form, evidence, proof, sha256 }, moment) => {
-	const saved = findBlock(state, form.id)
-	if (!evidence && saved?.method === form.method) {
-		return {}
+/** A block with no way to unlock yet. It exists only inside `putBlock`. */
+const newBlock = (id, now) => ({
+	id,
+	createdAt: now,
+	actedAt: now,
+	keys: [],
+	lastReader: null,
+	place: null,
+	needsKey: false,
+	holds: NO_HOLDS,
+	session: null,
+	lastEnd: null,
+	today: null,
+})
+
+const withMethod = (state, { form, evidence }, moment) => {
+	if (form.method === 'LOCATION') {
+		return makeLocationBlock(state, form.id, evidence ?? {}, moment)
 	}
-	if (!mayReplaceKey(saved, proof)) {
-		throw whileBlocking(saved, METHODS[saved.method].keyText ? 'replace its key' : 'change its place')
-	}
-	const context = { ...moment, saved, sha256, draft: state.draft, blockId: form.id }
-	return { ...NO_KEY, ...METHODS[form.method].confirm(evidence ?? {}, context) }
+	const replaces = findBlock(state, form.id).keys[0]?.hash
+	return putKey(state, { blockId: form.id, evidence: { kind: form.method, ...evidence }, replaces }, moment)
 }
 
 /**
  * Creates or edits a block.
  *
- * @param {object} edit
- * @param {object} edit.form - The editor's values.
- * @param {object} [edit.evidence] - What key set-up gathered. Without it a saved block keeps its key.
- * @param {object} edit.totals - Token counts of all blocks together, this one included.
- * @param {object} [edit.proof] - That the old key was scanned.
+ * @param {object} edit - As for `checkForm`, with the `evidence` that set-up gathered for the block's first key or its
+ * place. Without it a saved block keeps its keys.
  */
 export const putBlock = (before, edit, moment) => {
-	const { id, method, name, appSelection, appCounts } = edit.form
-	checkForm(before, edit.form)
-	requireWithinTokens(edit.totals)
-	const keyFields = keyFieldsFor(before, edit, moment)
-
-	const after = produce(before, (state) => {
-		if (!findBlock(state, id)) {
-			state.blocks.push({ id, createdAt: moment.now, holds: NO_HOLDS, session: null, lastEnd: null, today: null })
-		}
-		const block = findBlock(state, id)
-		Object.assign(block, keyFields, { method, appSelection, appCounts, name: cleanName(name), updatedAt: moment.now })
-		// A new place is centred on the user, and a block that has left its place behind is not away from it.
-		if (edit.evidence?.fix || block.radiusM === null) {
-			block.holds = { ...block.holds, side: 'inside' }
-		}
-		if (state.draft?.id === id) {
-			state.draft = null
-		}
+	checkForm(before, edit, moment)
+	const { form, evidence } = edit
+	const saved = findBlock(before, form.id)
+	const added = saved ? before : { ...before, blocks: [...before.blocks, newBlock(form.id, moment.now)] }
+	// A code that was made for a new block may be printed, so if another key comes first it waits on as a spare.
+	const setups = added.setups.map((setup) => (!saved && setup.blockId === form.id ? { ...setup, form: null } : setup))
+	const keyed =
+		saved && !evidence && form.method === methodOf(saved) ? added : withMethod({ ...added, setups }, edit, moment)
+	const block = findBlock(keyed, form.id)
+	const edited = withBlock(keyed, form.id, {
+		name: nameOf(before, form),
+		appSelection: form.appSelection,
+		appCounts: form.appCounts,
+		needsKey: Boolean(form.needsKey) && hasKeys(block),
+		updatedAt: moment.now,
 	})
-	return after.blocks.every(hasApps) ? dropAlert(after, 'accessLost') : after
+	const state = saved && hasApps(saved) ? edited : noteAct(edited, form.id, moment.now)
+	return state.recovery === 'reset' ? { ...state, recovery: null } : state
 }
 
-export const removeBlock = (state, blockId) => {
+/** "Changes need the key". Anyone may turn it on. */
+export const setNeedsKey = (state, { blockId, needsKey }, { proofs }) => {
 	const block = requireBlock(state, blockId)
-	if (isBlocking(block)) {
-		throw whileBlocking(block, 'delete it')
+	if (block.needsKey && !needsKey) {
+		requireMayChange(block, proofs, 'turn this off')
 	}
+	return withBlock(state, blockId, { needsKey: needsKey && hasKeys(block) })
+}
+
+export const removeBlock = (before, blockId, { proofs, now }) => {
+	requireMayChange(requireBlock(before, blockId), proofs, 'delete it')
+	const state = withoutSetup(noteAct(before, blockId, now), blockId)
 	return {
 		...state,
 		blocks: state.blocks.filter(({ id }) => id !== blockId),
 		schedules: state.schedules.filter((schedule) => schedule.blockId !== blockId),
-		draft: state.draft?.id === blockId ? null : state.draft,
 	}
 }

@@ -1,23 +1,40 @@
+import { cleanName, isSameName } from '../names'
 import { Refusal } from '../Refusal'
+import { findBlock, methodOf } from './state'
 
 const MAX_BLOCKS = 20
-export const MAX_NAME = 40
 /** iOS silently stops shielding past this many tokens of a kind. */
 const MAX_TOKENS = 50
 
 const TOKEN_KINDS = { apps: 'single apps', websites: 'websites', categories: 'categories' }
 
-export const nameLength = (name) => [...name.trim()].length
+/** @returns {import('../shapes').Form} The editor's values for a saved block. */
+export const formOf = (block) => {
+	const { id, name, appSelection, appCounts, needsKey } = block
+	return { id, name, method: methodOf(block), appSelection, appCounts, accessId: null, needsKey }
+}
 
-export const cleanName = (name) => {
-	const length = nameLength(name)
-	if (length === 0) {
+export const emptyForm = (id, method) => ({
+	id,
+	name: '',
+	method,
+	appSelection: null,
+	appCounts: null,
+	accessId: null,
+	needsKey: false,
+})
+
+/** Blocks that were saved with one name may keep it. */
+export const nameOf = (state, form) => {
+	const name = cleanName(form.name)
+	if (name === '') {
 		throw new Refusal('name', 'Give the block a name.', { field: 'name' })
 	}
-	if (length > MAX_NAME) {
-		throw new Refusal('name', `Keep the name to ${MAX_NAME} characters. This one has ${length}.`, { field: 'name' })
+	const twin = state.blocks.find((block) => block.id !== form.id && isSameName(block.name, name))
+	if (twin && name !== findBlock(state, form.id)?.name) {
+		throw new Refusal('name', `You already have a block named “${twin.name}”. Choose another name.`, { field: 'name' })
 	}
-	return name.trim()
+	return name
 }
 
 export const requireApps = ({ appSelection, appCounts }) => {
@@ -26,18 +43,33 @@ export const requireApps = ({ appSelection, appCounts }) => {
 	}
 }
 
-/** @param {object} totals - The counts of all blocks together, with this block's new choice. */
-export const requireWithinTokens = (totals) => {
-	for (const [kind, words] of Object.entries(TOKEN_KINDS)) {
-		if (totals[kind] > MAX_TOKENS) {
-			const advice = kind === 'categories' ? 'Choose fewer.' : 'Choose a whole category instead: it counts as one.'
-			throw new Refusal(
-				'tokens',
-				`That makes ${totals[kind]} ${words} across your blocks, and iOS can block ${MAX_TOKENS}. ${advice}`,
-				{ field: 'apps' },
-			)
-		}
+/** Why these counts, of all blocks together, are too many for iOS; null if they are not. */
+export const tokenRefusal = (totals) => {
+	const kind = Object.keys(TOKEN_KINDS).find((each) => totals[each] > MAX_TOKENS)
+	if (!kind) {
+		return null
 	}
+	const advice = kind === 'categories' ? 'Choose fewer.' : 'Choose a whole category instead: it counts as one.'
+	const message = `That makes ${totals[kind]} ${TOKEN_KINDS[kind]} across your blocks, and iOS can block ${MAX_TOKENS}.`
+	return new Refusal('tokens', `${message} ${advice}`, { field: 'apps' })
+}
+
+/** Selections are opaque, so sets are compared by size: one holds another if their union is no larger than it is. */
+export const holdsAll = (counts, unionCounts) =>
+	Object.keys(TOKEN_KINDS).every((kind) => counts[kind] === unionCounts[kind])
+
+/**
+ * How much of a block's apps other blocks hold: `all`, `some`, `none`, or `perhaps` when a category is involved, since
+ * iOS does not say which apps are in one. Each argument is counts: the block's, the others' and their union's.
+ */
+export const overlapOf = (own, others, union) => {
+	if (holdsAll(others, union)) {
+		return 'all'
+	}
+	if (Object.keys(TOKEN_KINDS).some((kind) => own[kind] + others[kind] > union[kind])) {
+		return 'some'
+	}
+	return (own.categories > 0 && others.apps > 0) || (others.categories > 0 && own.apps > 0) ? 'perhaps' : 'none'
 }
 
 export const requireRoomForBlock = (state) => {
@@ -49,13 +81,3 @@ export const requireRoomForBlock = (state) => {
 /** Selections that share iOS's token limit with this block's. */
 export const otherSelections = (state, blockId) =>
 	state.blocks.filter((block) => block.id !== blockId && block.appSelection !== null).map((block) => block.appSelection)
-
-/** The editor's values for a saved block, or for a new one given only `id` and `method`. */
-export const formOf = ({ id, method, name = '', appSelection = null, appCounts = null }) => ({
-	id,
-	name,
-	method,
-	appSelection,
-	appCounts,
-	grant: null,
-})

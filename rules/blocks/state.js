@@ -1,17 +1,31 @@
+import { isReleased } from '../enforcer/holds'
 import { Refusal } from '../Refusal'
-import { dayOf, MINUTE } from '../time/units'
-import { offsetAt } from '../time/zone'
+import { weekOfBlock } from '../schedules/weeklyWindows'
+import { MINUTE } from '../time/units'
+import { localDay, localTime } from '../time/zone'
 
 /** How long a row says how its session ended. */
 export const AFTERGLOW = 5 * MINUTE
 
 export const isBlocking = (block) => block.session !== null
 
+export const isOnBreak = (block) => block.holds.breakEnd !== null
+
+export const isPaused = (block) => block.holds.pauseEnd !== null
+
+/** Blocking or on a break: the key or an emergency unblock has something to end. */
+export const isLocked = (block) => isBlocking(block) || isOnBreak(block)
+
 /** Losing Screen Time access voids a block's apps, and it does nothing until they are chosen again. */
 export const hasApps = (block) => block.appSelection !== null
 
-export const placeOf = (block) =>
-	block.radiusM === null ? null : { lat: block.placeLat, lng: block.placeLng, radius: block.radiusM }
+export const hasKeys = (block) => block.keys.length > 0
+
+/** A block with keys blocks while the user stays at its place. One without blocks while the user is away from it. */
+export const isStay = (block) => hasKeys(block) && block.place !== null
+
+/** NFC, QR or LOCATION. A barcode counts as QR. */
+export const methodOf = ({ keys }) => (keys.length === 0 ? 'LOCATION' : keys[0].kind === 'NFC' ? 'NFC' : 'QR')
 
 export const findBlock = (state, blockId) => state.blocks.find((block) => block.id === blockId)
 
@@ -23,18 +37,34 @@ export const requireBlock = (state, blockId) => {
 	return block
 }
 
-/** IDLE, BLOCKING, UNLOCKED or EMERGENCY. It is derived, so it cannot disagree with the session. */
-export const stateOf = (block, now) => {
-	if (isBlocking(block)) {
-		return 'BLOCKING'
-	}
+export const withBlock = (state, blockId, fields) => ({
+	...state,
+	blocks: state.blocks.map((block) => (block.id === blockId ? { ...block, ...fields } : block)),
+})
+
+const NO_WEEK = { windows: [], starts: [] }
+
+/** @returns {import('../shapes').Terms} */
+export const termsOf = (state, block) => ({
+	...(hasApps(block) ? weekOfBlock(state.schedules, block.id) : NO_WEEK),
+	stay: isStay(block),
+})
+
+/** Whether the user is where the place would block, and has been let off for this absence or stay. */
+export const isPlaceReleased = (block) =>
+	block.place !== null && !block.holds.place && (block.holds.side === 'inside') === isStay(block)
+
+/** BLOCKING, BREAK, PAUSED, UNLOCKED, EMERGENCY or IDLE. It is derived, so it cannot disagree with the session. */
+export const stateOf = (block, now, zone) => {
 	const { lastEnd, holds } = block
-	if (!lastEnd?.reason) {
-		return 'IDLE'
+	if (isLocked(block)) {
+		return isBlocking(block) ? 'BLOCKING' : 'BREAK'
 	}
-	const isRecent = now >= lastEnd.at && now < lastEnd.at + AFTERGLOW
-	const isSpent = holds.spentAt !== null || holds.side !== 'inside'
-	if (!isRecent && !isSpent) {
+	if (isPaused(block)) {
+		return 'PAUSED'
+	}
+	const isRecent = now >= lastEnd?.at && now < lastEnd.at + AFTERGLOW
+	if (!lastEnd?.reason || !(isRecent || isReleased(holds, localTime(zone, now)) || isPlaceReleased(block))) {
 		return 'IDLE'
 	}
 	return lastEnd.reason === 'EMERGENCY' ? 'EMERGENCY' : 'UNLOCKED'
@@ -45,14 +75,12 @@ export const secondsBlocked = (block, now, zone) => {
 	if (isBlocking(block)) {
 		return Math.max(0, now - block.session.startedAt)
 	}
-	return block.today?.day === dayOf(now, offsetAt(zone, now)) ? block.today.seconds : 0
+	return block.today?.day === localDay(zone, now) ? block.today.seconds : 0
 }
 
-/** When the block will end by itself: only if a schedule's window is all that holds it. */
-export const scheduledEnd = ({ holds }) => (holds.manual || holds.away ? null : holds.windowEnd)
-
-/** Whether the user has yet to be clearly outside the place, without which a return ends no manual or window hold. */
+/** Whether the user has yet to be clearly outside the place, without which a return ends only the place hold. */
 export const needsTrip = ({ holds }) => holds.side !== 'far'
 
-/** Whether being inside the place would leave the block on. */
-export const waitsForTrip = (block) => needsTrip(block) && (block.holds.manual || block.holds.windowEnd !== null)
+/** Whether being inside the place would leave a Location block on. */
+export const waitsForTrip = (block) =>
+	needsTrip(block) && (block.holds.manual || block.holds.untilKey || block.holds.windowEnd !== null)

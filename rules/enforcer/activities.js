@@ -1,71 +1,95 @@
-import { DAY, DAY_MINUTES, HOUR, MINUTE } from '../time/units'
+import { DAY, HOUR, MINUTE } from '../time/units'
 
 /*
- * iOS allows 20 activities, and calls back only at the first use of the phone inside or after one. A short activity at
- * each edge would be slept through. So the times of day that matter are paired into long, overlapping "rungs": any two
- * uses on either side of an edge then lie in different sets of rungs, and cause a callback. All of them repeat, so
- * nothing expires while the app stays closed.
+ * iOS allows 20 activities, and calls back only at the first use of the phone inside or after one, so a short activity
+ * at each edge would be slept through. Instead the times that matter are paired into long activities that overlap, like
+ * the rungs of a ladder. Any two uses on either side of an edge then lie in different sets of activities, and cause a
+ * callback. All of them repeat, so nothing expires while the app stays closed.
  */
 
-const MAX_POINTS = 36
-const CROWDED_POINTS = 24
+const MOST_ACTIVITIES = 20
 /** iOS refuses less than 15 minutes; one more keeps clear of the limit. */
-const SHORTEST_RUNG = 16
+const SHORTEST = 16 * MINUTE
 /** A second chance soon after each edge, for a callback that is lost or early. */
-const BACKUP_DELAY = 2
-const TICK = 5
+const BACKUP_DELAY = 2 * MINUTE
+/** The longest that the phone is in use with no wake-up. It bounds what a new zone or lost access can get wrong. */
+const HEARTBEAT = 15 * MINUTE
+/** The same during a break, or when there are more edges than room. */
+const TICK = 5 * MINUTE
+
+/** Up to this many breaks can each have an activity of their own, and so end to the second. */
+export const MOST_EXACT_BREAKS = 6
+
+const PERIODS = { daily: DAY, hourly: HOUR }
 
 const activity = (repeats, start, end) => ({ name: `${repeats}-${start}-${end}`, repeats, start, end })
+const required = (one) => ({ ...one, required: true })
 
-const ALWAYS = [activity('daily', 0, DAY - 1), activity('hourly', 0, HOUR - 1)]
+const EACH_DAY = activity('daily', 0, DAY - 1)
+const EACH_HOUR = activity('hourly', 0, HOUR - 1)
 
-/** A wake-up in every five minutes of use. */
-const TICKS = Array.from({ length: 30 / TICK }, (_, index) =>
-	activity('hourly', index * TICK * MINUTE, (index * TICK + 30) * MINUTE),
-)
+const ascending = (numbers) => [...new Set(numbers)].sort((a, b) => a - b)
+const spread = (period, count) => Array.from({ length: count }, (_, index) => Math.floor((index * period) / count))
 
-const ascending = (numbers) => [...numbers].sort((a, b) => a - b)
-
-const pair = (points) =>
-	points.slice(0, points.length / 2).map((start, index) => [start, points[index + points.length / 2]])
-
-const splitWidestGap = (points) => {
-	const gaps = points.map((point, index) => (points[index + 1] ?? DAY_MINUTES) - point)
-	const widest = gaps.indexOf(Math.max(...gaps))
-	return ascending([...points, points[widest] + Math.floor(gaps[widest] / 2)])
-}
-
-const rungsThrough = (minutes) => {
-	let points = ascending(minutes)
-	while (points.length % 2 === 1 || pair(points).some(([start, end]) => end - start < SHORTEST_RUNG)) {
-		points = splitWidestGap(points)
+/** Rungs through these seconds of the day, adding points until every rung is long enough. Null if they do not fit. */
+const ladder = (repeats, seconds, room) => {
+	const period = PERIODS[repeats]
+	let points = ascending([0, ...seconds.map((second) => second % period)])
+	while (points.length <= 2 * room) {
+		const half = points.length / 2
+		const gaps = points.map((point, index) => (points[index + 1] ?? period) - point)
+		const widest = Math.max(...gaps)
+		const rungs = points.slice(0, half).map((start, index) => activity(repeats, start, points[index + half]))
+		if (rungs.every(({ start, end }) => end - start >= SHORTEST) && Number.isInteger(half)) {
+			if (repeats === 'daily' || widest <= HEARTBEAT) {
+				return rungs
+			}
+		}
+		const middle = points[gaps.indexOf(widest)] + Math.max(1, Math.floor(widest / 2 / MINUTE)) * MINUTE
+		points = ascending([...points, middle])
 	}
-	return pair(points).map(([start, end]) => activity('daily', start * MINUTE, end * MINUTE))
+	return null
 }
 
-const fit = (minutes, mostPoints) => {
-	const rungs = rungsThrough(minutes)
-	return rungs.length * 2 <= mostPoints ? rungs : null
+/** A daily activity with one end at a break's, so that it works even on a phone where hourly ones do not repeat. */
+const endingBreak = (second) => (second < DAY / 2 ? activity('daily', second, DAY - 1) : activity('daily', 0, second))
+
+const dailyLadder = (edges, room) => {
+	const exact = ascending([0, ...edges])
+	const backups = ascending(edges).map((edge) => (edge + BACKUP_DELAY) % DAY)
+	const withBackups = [...new Set([...exact, ...backups])].slice(0, Math.max(exact.length, 2 * room))
+	return edges.length === 0 ? [] : (ladder('daily', withBackups, room) ?? ladder('daily', exact, room))
 }
 
 /**
- * The activities to register for these times of day, in minutes. Up to 35 distinct times are exact. With more, times
- * on a five-minute grid are exact and the rest at most four minutes late.
+ * The activities to register. Up to 35 distinct times of day are exact. With more, times on a five-minute grid are
+ * exact and the rest at most four minutes late. Those marked `required` are registered before a break lifts a shield.
+ *
+ * @param {number[]} edges - Seconds of the day at which a schedule can change a shield.
+ * @param {number[]} breakEnds - Likewise for breaks, which are never late.
  */
-export const wakeUpsFor = (edges) => {
-	if (edges.length === 0) {
-		return ALWAYS
-	}
-	const exact = new Set([0, ...edges])
-	if (exact.size <= MAX_POINTS) {
-		const backups = ascending(new Set(edges))
-			.map((edge) => (edge + BACKUP_DELAY) % DAY_MINUTES)
-			.filter((backup) => !exact.has(backup))
-		const rungs = fit([...exact, ...backups].slice(0, MAX_POINTS), MAX_POINTS) ?? fit(exact, MAX_POINTS)
-		if (rungs) {
-			return [...ALWAYS, ...rungs]
-		}
-	}
-	const hours = Array.from({ length: CROWDED_POINTS }, (_, hour) => hour * 60)
-	return [...ALWAYS, ...rungsThrough(hours), ...TICKS]
+export const activitiesFor = (edges, breakEnds = []) => {
+	const areFew = new Set(breakEnds).size <= MOST_EXACT_BREAKS
+	const ends = areFew ? breakEnds : breakEnds.map((end) => Math.ceil(end / MINUTE) * MINUTE)
+	const own = areFew ? ascending(ends).map(endingBreak).map(required) : []
+	const room = MOST_ACTIVITIES - own.length - 1
+
+	const ticks = spread(HOUR, HOUR / TICK)
+	const ticking = ladder('hourly', [...ticks, ...ends], room - 1) ?? ladder('hourly', ticks, room - 1)
+	const usual = ends.length > 0 ? ticking : ladder('hourly', spread(HOUR, HOUR / HEARTBEAT), room - 1)
+	const daily = dailyLadder(edges, room - 1 - usual.length)
+	// Too many times of day can still be few enough minutes of the hour.
+	const hourly = [EACH_HOUR, ...(daily ? usual : (ladder('hourly', [...edges, ...ends], room) ?? ticking))]
+	const spare = Math.max(0, room - hourly.length)
+	const coarse = spread(DAY / MINUTE, 2 * spare).map((minute) => minute * MINUTE)
+
+	const all = [
+		...own,
+		...(areFew ? hourly : hourly.map(required)),
+		EACH_DAY,
+		...(daily ?? ladder('daily', coarse, spare) ?? []),
+	]
+	return all
+		.filter(({ name }, index) => all.findIndex((other) => other.name === name) === index)
+		.slice(0, MOST_ACTIVITIES)
 }

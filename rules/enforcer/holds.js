@@ -1,39 +1,73 @@
-/**
- * What keeps one block on.
- * - `manual`: Block Now.
- * - `windowEnd`: the running window's end, kept as an instant so that no clock or zone change brings it forward.
- * - `away`: outside the place, and this absence is not spent.
- * - `side`: the last known side of the place. It stays `far` for the rest of an absence that was clearly outside.
- * - `spentAt`: when the holds were last released. The window that contains this instant does not block again.
- */
-export const NO_HOLDS = Object.freeze({ manual: false, windowEnd: null, away: false, side: 'inside', spentAt: null })
+import { localTime } from '../time/zone'
+import { covers, stretchAt } from './windows'
 
-export const isHeld = (holds) => holds.manual || holds.away || holds.windowEnd !== null
+// What keeps one block on. `Holds` in rules/shapes.js explains each field, and advance.js how they change by themselves.
 
-/** A key, a return or an emergency unblock. */
-export const release = (holds, now) => ({ ...holds, manual: false, windowEnd: null, away: false, spentAt: now })
+export const NO_HOLDS = Object.freeze({
+	manual: false,
+	untilKey: false,
+	nextStart: null,
+	windowEnd: null,
+	running: [],
+	released: [],
+	place: false,
+	side: 'inside',
+	checking: false,
+	breakEnd: null,
+	pauseEnd: null,
+})
 
-export const leaveEndedWindow = (holds, now) =>
-	holds.windowEnd !== null && holds.windowEnd <= now ? { ...holds, windowEnd: null } : holds
+/** Old releases are kept because a flight west, or a clock that is put right, comes back to them. */
+const RELEASES_KEPT = 8
 
-/** Takes up the window that covers the present (null if none does), unless it is spent. */
-export const enterWindow = (holds, covering) => {
-	if (covering === null) {
-		return holds.spentAt === null ? holds : { ...holds, spentAt: null }
+/** Whether the block is blocking. A break suspends every hold. A pause keeps schedules from starting, and suspends the place's. */
+export const isOn = (holds) =>
+	holds.breakEnd === null &&
+	(holds.manual || holds.untilKey || holds.windowEnd !== null || (holds.place && holds.pauseEnd === null))
+
+export const isReleased = (holds, local) => holds.released.some((stretch) => covers(stretch, local))
+
+const contains = (outer, inner) => outer[0] <= inner[0] && inner[1] <= outer[1]
+
+/** Adds a stretch to a list, in place of any that it contains. Gives the same list if there is nothing to add. */
+export const withStretch = (list, stretch) =>
+	stretch === null || list.some((other) => contains(other, stretch))
+		? list
+		: [...list.filter((other) => !contains(stretch, other)), stretch]
+
+export const withoutHolds = (holds) => ({
+	...holds,
+	manual: false,
+	untilKey: false,
+	windowEnd: null,
+	running: [],
+	place: false,
+	breakEnd: null,
+})
+
+/** What a key, a return or an emergency unblock does: every hold goes, and the present window does not block again. */
+export const release = (holds, windows, local) => ({
+	...withoutHolds(holds),
+	released: [...holds.running, stretchAt(windows, local)].reduce(withStretch, holds.released).slice(-RELEASES_KEPT),
+})
+
+/** A window or a break keeps the time that it had left, and whatever now lies ahead of the clock runs as usual. */
+export const afterSetBack = (holds, seconds, local) => {
+	const hasBegun = ([start]) => start <= local
+	return {
+		...holds,
+		nextStart: holds.nextStart !== null && holds.nextStart <= local ? holds.nextStart : null,
+		windowEnd: holds.windowEnd && holds.windowEnd - seconds,
+		running: holds.running.filter(hasBegun),
+		released: holds.released.filter(hasBegun),
+		breakEnd: holds.breakEnd && holds.breakEnd - seconds,
 	}
-	const spent = holds.spentAt !== null && covering.start <= holds.spentAt && holds.spentAt < covering.end
-	const running = holds.windowEnd !== null && holds.windowEnd >= covering.end
-	return spent || running ? holds : { ...holds, windowEnd: covering.end, spentAt: null }
 }
 
-/** Applies the side that a good fix showed. */
-export const seeSide = (holds, side, now) => {
-	if (side === holds.side || (side === 'outside' && holds.side === 'far')) {
-		return holds
-	}
-	if (side !== 'inside') {
-		return { ...holds, side, away: holds.away || holds.side === 'inside' }
-	}
-	// Only a real trip is a key: drift across the edge ends the away hold and nothing else.
-	return holds.side === 'far' ? { ...release(holds, now), side } : { ...holds, side, away: false }
-}
+/** Holds as stored in any format. Format 1 calls the place hold `away`, and keeps only the instant of a release. */
+export const readHolds = ({ away = false, spentAt = null, ...stored }, windows, zone) => ({
+	...NO_HOLDS,
+	place: away,
+	...stored,
+	released: withStretch(stored.released ?? [], spentAt && stretchAt(windows, localTime(zone, spentAt))),
+})

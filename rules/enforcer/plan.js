@@ -1,71 +1,69 @@
-import { hasApps, placeOf } from '../blocks/state'
-import { NO_HOLDS } from './holds'
-import { DAY_MINUTES, MINUTE } from '../time/units'
+import { hasApps, isStay, termsOf } from '../blocks/state'
+import { LIVE_VERSION } from '../liveState'
+import { DAY, MINUTE } from '../time/units'
 import { offsetAt } from '../time/zone'
-import { wakeUpsFor } from './activities'
-import { weeklyWindows } from '../schedules/weeklyWindows'
+import { activitiesFor } from './activities'
+import { ACCESS_NOTICE, CAVEATS, noticesFor } from './notices'
 
-/** The version of all that is stored: the plan, its copy in the app's storage, and history. */
-export const FORMAT_VERSION = 1
+/** Raise it when an earlier enforcer would get the plan wrong. A new field with a default needs no second reader. */
+export const PLAN_VERSION = 2
 
-const ACCESS_NOTICE = {
-	title: 'Screen Time access lost',
-	body: 'Nothing is being blocked. Open Physical Blocker to turn it back on.',
-}
+const secondOfDay = (at, zone) => (at + offsetAt(zone, at)) % DAY
 
-const noticesFor = ({ name }) => ({
-	left: { title: `${name} is blocking`, body: 'You left your place. Return to unlock your apps.' },
-	returned: { title: `${name} is unlocked`, body: 'You are back at your place, and its apps are free.' },
-	ended: { title: `${name} is unlocked`, body: 'Its scheduled time is over.' },
-})
-
-/** The times of day at which a shield can change. A window that began in another zone ends off its schedule. */
-const edgesOf = (blocks, zone) => {
-	const edges = new Set()
-	for (const { windows, holds } of blocks) {
-		for (const [start, end] of windows) {
-			edges.add(start % DAY_MINUTES).add(end % DAY_MINUTES)
-		}
-		if (holds.windowEnd !== null) {
-			edges.add(Math.ceil((holds.windowEnd + offsetAt(zone, holds.windowEnd)) / MINUTE) % DAY_MINUTES)
-		}
+/** The times of day at which a schedule can change a shield. A window that began in another zone ends off its own. */
+const edgesOf = ({ windows, starts, holds }, zone) => {
+	const minutes = [...windows.flat(), ...starts]
+	if (holds.windowEnd !== null) {
+		minutes.push(Math.ceil(secondOfDay(holds.windowEnd, zone) / MINUTE))
 	}
-	return [...edges]
+	return minutes.map((minute) => (minute * MINUTE) % DAY)
 }
 
-/** What the enforcer needs, and with it the rest of the live state: writing the plan stores a change. */
-export const planOf = ({ rev, ack, at, zone: zoneName, ...rest }, zone) => {
-	const blocks = rest.blocks.filter(hasApps).map((block) => ({
+const activitiesOf = (blocks, zone) =>
+	activitiesFor(
+		[...new Set(blocks.flatMap((block) => edgesOf(block, zone)))],
+		blocks.filter(({ holds }) => holds.breakEnd !== null).map(({ holds }) => secondOfDay(holds.breakEnd, zone)),
+	)
+
+/**
+ * What the enforcer needs, and with it the rest of the live state, so that one write stores a change.
+ *
+ * @returns {import('../shapes').Plan}
+ */
+export const planOf = (state, zone) => {
+	const { rev, ack, at, zoneName, ...rest } = state
+	const blocks = state.blocks.filter(hasApps).map((block) => ({
 		id: block.id,
 		selection: block.appSelection,
-		windows: weeklyWindows(rest.schedules, block.id),
-		place: placeOf(block),
+		...termsOf(state, block),
+		place: block.place && { lat: block.place.lat, lng: block.place.lng, radius: block.place.radius },
 		holds: block.holds,
-		notices: noticesFor(block),
+		notices: noticesFor(block, isStay(block)),
 	}))
+	// Selections are the bulk of the plan, so nothing that the enforcer has is written twice.
+	const remainder = (block) => (hasApps(block) ? { ...block, appSelection: undefined, holds: undefined } : block)
 	return {
-		version: FORMAT_VERSION,
+		version: PLAN_VERSION,
 		rev,
 		ack,
 		at,
 		zone: zoneName,
 		blocks,
 		accessNotice: ACCESS_NOTICE,
-		wakeUps: blocks.length > 0 ? wakeUpsFor(edgesOf(blocks, zone)) : [],
-		switches: { denyAppRemoval: rest.prefs.denyAppRemoval, automaticClock: rest.prefs.automaticClock },
-		// Selections are the bulk of the plan, and the extension has little memory, so none is written twice.
-		app: { ...rest, blocks: rest.blocks.map((block) => ({ ...block, appSelection: undefined, holds: undefined })) },
+		caveats: CAVEATS,
+		wakeUps: blocks.length > 0 ? activitiesOf(blocks, zone) : [],
+		switches: { denyAppRemoval: state.prefs.denyAppRemoval, automaticClock: state.prefs.automaticClock },
+		// It comes last, because the enforcer stops reading here.
+		app: { version: LIVE_VERSION, ...rest, blocks: state.blocks.map(remainder) },
 	}
 }
 
-export const liveStateOf = ({ rev, ack, at, zone, blocks, app }) => ({
-	rev,
-	ack,
-	at,
-	zone,
-	...app,
-	blocks: app.blocks.map((block) => {
-		const enforced = blocks.find(({ id }) => id === block.id)
-		return { ...block, appSelection: enforced?.selection ?? null, holds: enforced?.holds ?? NO_HOLDS }
-	}),
-})
+/** The live state in a plan, as `{ version, state }`. Throws if the plan's two lists of blocks disagree. */
+export const liveStateIn = ({ rev, ack, at, zone, blocks, app: { version = 1, ...app } }) => {
+	const enforced = new Map(blocks.map((block) => [block.id, { appSelection: block.selection, holds: block.holds }]))
+	if (app.blocks.filter(({ id }) => enforced.has(id)).length !== blocks.length) {
+		throw new Error('The plan enforces a block that it does not describe.')
+	}
+	const whole = app.blocks.map((block) => ({ ...block, ...enforced.get(block.id) }))
+	return { version, state: { rev, ack, at, zoneName: zone, ...app, blocks: whole } }
+}

@@ -1,11 +1,34 @@
-import { DAY, MINUTE, weekOf, weekStart } from '../time/units'
+import { DAY, MINUTE, WEEK, weekOf, weekStart } from '../time/units'
 import { instantOf, offsetAt } from '../time/zone'
 
-/**
- * The windows that end after `from` and start by `to`, as instants in time order.
- *
- * @param {number[][]} windows - Sorted, merged `[start, end]` minutes from Sunday 00:00; an end may pass Saturday.
- */
+// A weekly time is minutes from Sunday 00:00, and a window is `[start, end]` of them; its end may pass Saturday.
+// A stretch is one occurrence of a window, as `[start, end]` in local time.
+
+/** When a weekly time last came, in local time. */
+export const lastCame = (minute, local) => {
+	const thisWeek = weekStart(weekOf(local)) + minute * MINUTE
+	return thisWeek <= local ? thisWeek : thisWeek - WEEK
+}
+
+/** When the first of some weekly times next comes, or null if there are none. */
+export const nextComes = (minutes, local) =>
+	minutes.length === 0 ? null : Math.min(...minutes.map((minute) => lastCame(minute, local))) + WEEK
+
+export const covers = (stretch, local) => stretch[0] <= local && local < stretch[1]
+
+/** The stretch of the window that covers a local time, or null. */
+export const stretchAt = (windows, local) => {
+	for (const window of windows) {
+		const start = lastCame(window[0], local)
+		const end = start + (window[1] - window[0]) * MINUTE
+		if (local < end) {
+			return [start, end]
+		}
+	}
+	return null
+}
+
+/** The windows that end after `from` and start by `to`, as instants in time order. */
 export const windowsBetween = (windows, zone, from, to) => {
 	const found = []
 	// A day of slack covers any clock change, and spares converting windows that are nowhere near.
@@ -27,6 +50,3 @@ export const windowsBetween = (windows, zone, from, to) => {
 	}
 	return found
 }
-
-/** The window that covers an instant, or null. */
-export const windowAt = (windows, zone, at) => windowsBetween(windows, zone, at, at)[0] ?? null

@@ -4,7 +4,7 @@ import { weekOf, weekStart } from '../time/units'
 import { offsetAt } from '../time/zone'
 
 /**
- * Stands in the outbox for one session for each window that lies between `from` and `to`, so that catching up on a
+ * Stands among the unsaved sessions for one session for each window that lies between `from` and `to`, so that catching up on a
  * year takes no longer than on a day.
  */
 export const newRun = (block, { serial, windows, zone, from, to }) => ({
@@ -22,10 +22,10 @@ export const isRun = (item) =>
 	[item.startedAt, item.endedAt, item.run?.serial, item.run?.zone?.[0]?.[1]].every(Number.isInteger) &&
 	[item.run.windows, item.run.zone].every(isTable)
 
-/** The first and last week in which the sessions of an outbox item, or an open session, can start. */
+/** The first and last week in which the sessions of an unsaved item, or an open session, can start. */
 export const weekSpanOf = (item) => [weekOf(item.startedAt), weekOf(item.run ? item.endedAt : item.startedAt)]
 
-/** The sessions of an outbox item, or an open session, that start in one week. */
+/** The sessions of an unsaved item, or an open session, that start in one week. */
 export const sessionsInWeek = (item, week) => {
 	const [first, last] = weekSpanOf(item)
 	if (week < first || week > last) {

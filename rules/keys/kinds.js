@@ -1,14 +1,17 @@
-import { isBlocking } from '../blocks/state'
-import { Refusal } from '../Refusal'
+import { Refusal, wrongKey } from '../Refusal'
 
 export const SECRET_BYTES = 16
 
 export const codeText = (blockId, secret) => `blk:v1:${blockId}:${secret}`
 
+/** What a reader gave. A key matches only through its own reader, so a tag's id in a printed code opens nothing. */
+export const tagScan = (id) => ({ reader: 'tag', text: id })
+export const cameraScan = (text) => ({ reader: 'camera', text })
+
 const TAG_ADVICE = 'Use a plain NFC sticker or card, such as an NTAG213, 215 or 216.'
 
 /** A tag's id as upper-case hex with no separators, however the reader spells it. */
-export const cleanTagId = (id) => {
+const cleanTagId = (id) => {
 	const clean = String(id ?? '')
 		.replace(/0x|[^0-9a-z]/gi, '')
 		.toUpperCase()
@@ -34,6 +37,65 @@ export const steadyTagId = (reads) => {
 	return id
 }
 
-/** Whether a new key may be shown and saved: while blocking, only with `proof` that the old one was scanned. */
-export const mayReplaceKey = (block, proof) =>
-	!block || !isBlocking(block) || (proof?.blockId === block.id && proof.keyHash === block.keyHash)
+/** A UPC-A code is the EAN-13 code with a leading 0, and readers give either. */
+const cleanBarcode = (text) => (/^\d{12}$/.test(text) ? `0${text}` : String(text))
+
+/** The digits that one or more reads of a new barcode agree on. */
+export const steadyBarcode = (reads) => {
+	const [digits, ...others] = reads.map(cleanBarcode)
+	if (![digits, ...others].every((read) => /^(\d{8}|\d{13})$/.test(read))) {
+		throw new Refusal('notBarcode', 'That is not a product barcode. Look for the stripes with digits under them.')
+	}
+	if (others.some((other) => other !== digits)) {
+		throw new Refusal('changingBarcode', 'The two scans gave different barcodes. Scan the same one twice.')
+	}
+	return digits
+}
+
+const readTwice =
+	(thing, steady) =>
+	(evidence, { sha256 }) => {
+		if (!(evidence.reads?.length >= 2)) {
+			throw new Refusal('unconfirmed', `Scan the ${thing} twice before saving.`)
+		}
+		return sha256(steady(evidence.reads))
+	}
+
+const confirmCode = ({ scanned = '' }, { sha256, setup }) => {
+	if (sha256(scanned) !== setup?.hash) {
+		throw new Refusal('unconfirmed', 'Scan the code once before saving, to be sure that it works.')
+	}
+	return setup.hash
+}
+
+/**
+ * All that the rules know of each kind of key.
+ * - `reader`: `tag` or `camera`.
+ * - `textOf(scanned)`: the text whose hash must match.
+ * - `confirm(evidence, { sha256, setup })`: the hash of a new key from what set-up gathered, or a refusal.
+ */
+export const KEY_KINDS = {
+	NFC: { reader: 'tag', textOf: cleanTagId, confirm: readTwice('tag', steadyTagId) },
+	QR: { reader: 'camera', textOf: String, confirm: confirmCode },
+	BARCODE: { reader: 'camera', textOf: cleanBarcode, confirm: readTwice('barcode', steadyBarcode) },
+}
+
+export const readerOf = (key) => KEY_KINDS[key.kind].reader
+
+/** The readers of a block's keys, the last one used first. */
+export const readersOf = ({ keys, lastReader }) => {
+	const readers = [...new Set(keys.map(readerOf))]
+	return readers.includes(lastReader) ? [...new Set([lastReader, ...readers])] : readers
+}
+
+/** The block's key that a scan matches, if any. */
+export const findKey = (block, { reader, text }, sha256) =>
+	block.keys.find((key) => readerOf(key) === reader && sha256(KEY_KINDS[key.kind].textOf(text)) === key.hash)
+
+export const requireKey = (block, scan, sha256) => {
+	const key = findKey(block, scan, sha256)
+	if (!key) {
+		throw wrongKey()
+	}
+	return key
+}

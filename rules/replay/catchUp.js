@@ -1,56 +1,111 @@
-import { produce } from 'immer'
-
-import { withAlert } from '../alerts'
-import { hasApps } from '../blocks/state'
+import { findBlock, hasApps, withBlock } from '../blocks/state'
 import { followClock } from '../emergency'
-import { NO_HOLDS, seeSide } from '../enforcer/holds'
-import { nextSerial } from '../liveState'
+import { afterSetBack } from '../enforcer/holds'
+import { awaitingPosition, restingHolds } from '../places/watching'
+import { localTime } from '../time/zone'
 import { passTime } from './passTime'
-import { setHolds } from './sessions'
-import { weeklyWindows } from '../schedules/weeklyWindows'
+import { advanceBlock, setHolds } from './sessions'
+import { beginTrip, endTrip, inferFrom, isPutRight, noteAct, putRight, skip } from './wrongClock'
 
-/** Moves blocks through time on a draft. Each has its own position, since a crossing concerns only one. */
-const timelineOf = (state, { schedules, at }, zones) => {
-	const reached = new Map()
-	const moveBlock = (block, to) => {
-		const from = reached.get(block.id) ?? at
-		passTime(state, block, { windows: weeklyWindows(schedules, block.id), zone: zones[state.zone], from, to })
-		reached.set(block.id, to)
-	}
-	const moveAll = (to) => {
-		state.blocks.filter(hasApps).forEach((block) => moveBlock(block, to))
-		state.at = to
-	}
-	return { moveBlock, moveAll }
+// A replay is `{ state, reached }`. A crossing takes only its own block past `state.at`, and `reached` says how far.
+
+const eachBlock = (state, change) => state.blocks.reduce(change, state)
+
+const moveBlock = ({ state, reached }, blockId, to, zone) => {
+	const from = reached[blockId] ?? state.at
+	const start = inferFrom(state, blockId, from, to)
+	const skipped = start > from ? advanceBlock(state, findBlock(state, blockId), { now: start, zone }) : state
+	return passTime(skipped, blockId, { zone, from: start, to })
 }
 
-const loseAccess = (state, zone) => {
-	for (const block of state.blocks.filter(hasApps)) {
-		setHolds(state, block, NO_HOLDS, null, state.at, zone)
-		block.appSelection = null
-		state.alerts = withAlert(state.alerts, 'accessLost')
-	}
-	state.grant = null
+/** Time passes, except for `unlived` seconds by which the clock is known to have been set forward. */
+const moveAll = ({ state: before, reached }, to, zone, unlived = 0) => {
+	const { at } = before
+	const isLived = before.blocks.every(({ id }) => inferFrom(before, id, at, to) === at)
+	const state = eachBlock(before, (next, { id }) => moveBlock({ state: next, reached }, id, to, zone))
+	const moved = skip({ ...state, at: to }, isLived ? unlived : to - at)
+	return { state: to >= moved.trip?.to ? endTrip(moved) : moved, reached: {} }
 }
 
-const replay = (state, entry, { moveBlock, moveAll }, zones) => {
-	if (entry.type === 'place') {
-		const block = state.blocks.find(({ id }) => id === entry.blockId)
-		if (block && hasApps(block)) {
-			moveBlock(block, entry.at)
-			const cause = entry.side === 'inside' ? 'RETURNED' : 'LOCATION'
-			setHolds(state, block, seeSide(block.holds, entry.side, entry.at), cause, entry.at, zones[state.zone])
+/** The clock reads `now`, however it got there. `moved` is how much of that is known to have been set by hand. */
+const readClock = ({ state: before, reached }, { now, zone, moved }) => {
+	let state = before
+	if (moved < 0) {
+		const local = localTime(zone, now)
+		state = eachBlock(state, (next, { id, holds }) =>
+			withBlock(next, id, { holds: afterSetBack(holds, -moved, local) }),
+		)
+	}
+	if (now < state.at) {
+		return moveAll({ state: { ...beginTrip(state, { now, zone }), at: now }, reached: {} }, now, zone)
+	}
+	if (isPutRight(state, now)) {
+		return moveAll({ state: putRight(state, zone), reached: {} }, now, zone)
+	}
+	return moveAll({ state, reached }, now, zone, Math.max(0, moved))
+}
+
+const loseAccess = (state, moment) => ({
+	...eachBlock(state, (next, block) =>
+		hasApps(block)
+			? withBlock(setHolds(next, block.id, restingHolds(block), null, moment), block.id, { appSelection: null })
+			: next,
+	),
+	accessId: null,
+})
+
+/** Time ran as usual up to the wake-up before the one that made the entry. */
+const upTo = (replay, { after }, zone) => (after > replay.state.at ? moveAll(replay, after, zone) : replay)
+
+/** What each type of journal entry does. `zone` is the table of the zone that the replay is in. */
+const ENTRIES = {
+	place: (replay, { blockId, at, side }, zone) => {
+		if (!findBlock(replay.state, blockId)?.appSelection) {
+			return replay
 		}
-		return
+		const moved = moveBlock(replay, blockId, at, zone)
+		const crossed = advanceBlock(moved, findBlock(moved, blockId), { now: at, zone, side })
+		const isCrossing = side !== findBlock(moved, blockId).holds.side
+		return {
+			state: isCrossing ? noteAct(crossed, blockId, at) : crossed,
+			reached: { ...replay.reached, [blockId]: at },
+		}
+	},
+	// Nobody knows when a zone changed, so the time since the last wake-up counts as the new zone's, as in the enforcer.
+	clock: (before, entry, zone, zones) => {
+		const { state, reached } = upTo(before, entry, zone)
+		const moved = entry.moved ?? Math.min(0, entry.at - entry.after)
+		return readClock(
+			{ state: { ...state, zoneName: entry.zone }, reached },
+			{ now: entry.at, zone: zones[entry.zone], moved },
+		)
+	},
+	accessLost: (before, entry, zone) => {
+		const { state, reached } = upTo(before, entry, zone)
+		return { state: loseAccess(state, { now: entry.after, zone }), reached }
+	},
+}
+
+const replayJournal = (before, { journal, zones }) => {
+	const entries = journal.filter(({ seq }) => seq > before.ack)
+	// What the enforcer saw between losing access and knowing of it blocked nothing.
+	const loss = entries.find(({ type }) => type === 'accessLost')
+	const counts = (entry) => entry.type in ENTRIES && !(entry.seq < loss?.seq && entry.at > loss.after)
+	return entries
+		.filter(counts)
+		.reduce((replay, entry) => ENTRIES[entry.type](replay, entry, zones[replay.state.zoneName], zones), {
+			state: { ...before, ack: entries.at(-1)?.seq ?? before.ack },
+			reached: {},
+		})
+}
+
+const followAccess = (state, { access, zones }) => {
+	// Data restored onto another phone has no journal to tell of the loss.
+	if (state.accessId !== null && (access === 'denied' || access === 'notAsked')) {
+		return loseAccess(state, { now: state.at, zone: zones[state.zoneName] })
 	}
-	// Time ran as usual up to the wake-up before this one.
-	moveAll(entry.after)
-	if (entry.type === 'accessLost') {
-		loseAccess(state, zones[state.zone])
-	} else {
-		state.zone = entry.zone
-		moveAll(entry.at)
-	}
+	const serial = state.serial + 1
+	return state.accessId === null && access === 'granted' ? { ...state, serial, accessId: serial } : state
 }
 
 /**
@@ -59,28 +114,15 @@ const replay = (state, entry, { moveBlock, moveAll }, zones) => {
  *
  * @param {object} moment - See `momentOf`.
  */
-export const catchUp = (before, { now, zoneName, zones, journal, access }) =>
-	produce(before, (state) => {
-		const timeline = timelineOf(state, before, zones)
-		for (const entry of journal) {
-			if (entry.seq > state.ack) {
-				replay(state, entry, timeline, zones)
-				state.ack = entry.seq
-			}
-		}
-		// Data restored onto another phone has no journal to tell of the loss.
-		if (state.grant !== null && (access === 'denied' || access === 'notAsked')) {
-			loseAccess(state, zones[state.zone])
-		}
-		if (state.grant === null && access === 'granted') {
-			state.grant = nextSerial(state)
-		}
-		state.zone = zoneName
-		timeline.moveAll(now)
-		state.emergency = followClock(before.emergency, now)
-	})
+export const catchUp = (before, moment) => {
+	const { now, zone, zoneName } = moment
+	const replay = replayJournal(before, moment)
+	const present = { ...followAccess(replay.state, moment), zoneName }
+	const { state } = readClock({ ...replay, state: present }, { now, zone, moved: 0 })
+	return { ...awaitingPosition(state, moment), emergency: followClock(state.emergency, now) }
+}
 
-/** The enforcer's report as the rules take it: `zone` is the present zone's table. */
+/** What the phone says of the present, as the rules take it. `zone` is the present zone's table. */
 export const momentOf = ({ now, zone, zones, journal, access, location }) => ({
 	now,
 	zoneName: zone,

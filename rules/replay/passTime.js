@@ -1,45 +1,62 @@
-import { enterWindow, isHeld, leaveEndedWindow } from '../enforcer/holds'
-import { windowAt, windowsBetween } from '../enforcer/windows'
+import { findBlock, termsOf } from '../blocks/state'
+import { nextEdge } from '../enforcer/advance'
+import { stretchAt } from '../enforcer/windows'
 import { newRun } from '../history/runs'
-import { nextSerial } from '../liveState'
-import { setHolds } from './sessions'
 import { DAY } from '../time/units'
+import { instantOf, localTime } from '../time/zone'
+import { advanceBlock, setHolds } from './sessions'
 
 /** Windows that ended longer ago than this cannot show on Home, so they need not be replayed one by one. */
 const REPLAYED = 2 * DAY
 
-/**
- * Brings one block from `from` to `to`, opening and closing its scheduled sessions at their true times. The cost does
- * not depend on the span: older windows go to the outbox as one run, which history expands later. Works on a draft of
- * the state; `to` is before `from` when the clock was set back.
- */
-export const passTime = (state, block, { windows, zone, from, to }) => {
-	const begin = (window, at) => setHolds(state, block, enterWindow(block.holds, window), 'SCHEDULE', at, zone)
-	const finishBy = (at) => {
-		const { windowEnd } = block.holds
-		setHolds(state, block, leaveEndedWindow(block.holds, at), 'SCHEDULE_END', windowEnd, zone)
-	}
+const isSuspended = (holds) => holds.breakEnd !== null || holds.pauseEnd !== null
 
-	// After a change of clock or zone another window can overlap the running one, and then extends it.
-	const { windowEnd: heldUntil } = block.holds
-	if (heldUntil !== null && heldUntil <= to) {
-		begin(windowAt(windows, zone, heldUntil - 1), heldUntil)
-	}
-	const runningEnd = block.holds.windowEnd ?? from
-	finishBy(to)
-	if (windows.length > 0 && to > from && !isHeld(block.holds)) {
-		// A window that had started by `from` has already been taken up or spent.
-		const earliest = Math.max(from + 1, runningEnd)
-		const recent = Math.max(earliest, to - REPLAYED)
-		if (recent > earliest) {
-			state.outbox.push(newRun(block, { serial: nextSerial(state), windows, zone, from: earliest, to: recent }))
-		}
-		for (const window of windowsBetween(windows, zone, recent, to)) {
-			if (window.start > from) {
-				begin(window, window.start)
-				finishBy(to)
+/** Windows only attach to such a hold, so they leave no mark. */
+const outlastsWindows = (holds) => holds.manual || holds.untilKey || holds.place
+
+const windowStartAt = (windows, zone, at) => {
+	const stretch = stretchAt(windows, localTime(zone, at))
+	return stretch && instantOf(zone, stretch[0])
+}
+
+/** Whether a window begins at `edge`, and from there on each window is simply one session. */
+const isPlainFrom = (edge, holds, windows, zone) =>
+	holds.nextStart === null &&
+	(holds.windowEnd ?? edge) === edge &&
+	holds.released.every(([, end]) => end <= localTime(zone, edge)) &&
+	windowStartAt(windows, zone, edge) === edge
+
+/** Stores the windows between two instants as one run, which history expands later. */
+const addRun = (before, block, { windows, zone, from, to }) => {
+	const holds = { ...block.holds, windowEnd: null, running: [] }
+	const state = setHolds(before, block.id, holds, 'SCHEDULE_END', { now: from, zone })
+	const serial = state.serial + 1
+	return { ...state, serial, unsaved: [...state.unsaved, newRun(block, { serial, windows, zone, from, to })] }
+}
+
+/**
+ * Brings one block from `from` to `to`, stopping at each edge so that its sessions get their true times. The cost does
+ * not depend on the span.
+ */
+export const passTime = (before, blockId, { zone, from, to }) => {
+	const terms = termsOf(before, findBlock(before, blockId))
+	const recent = to - REPLAYED
+	let state = before
+	let now = from
+	do {
+		const block = findBlock(state, blockId)
+		const { holds } = block
+		now = now < to ? Math.min(to, nextEdge(holds, terms, { now, zone })) : to
+		if (now < recent && !isSuspended(holds)) {
+			const runEnd = windowStartAt(terms.windows, zone, recent) ?? recent
+			if (outlastsWindows(holds)) {
+				now = recent
+			} else if (now < runEnd && isPlainFrom(now, holds, terms.windows, zone)) {
+				state = addRun(state, block, { windows: terms.windows, zone, from: now, to: runEnd })
+				now = runEnd
 			}
 		}
-	}
-	begin(windowAt(windows, zone, to), to)
+		state = advanceBlock(state, findBlock(state, blockId), { now, zone })
+	} while (now < to)
+	return state
 }

@@ -1,52 +1,77 @@
-import { isHeld } from '../enforcer/holds'
-import { nextSerial } from '../liveState'
+import { findBlock, methodOf, termsOf, withBlock } from '../blocks/state'
+import { advance } from '../enforcer/advance'
+import { isOn } from '../enforcer/holds'
 import { DAY, dayOf } from '../time/units'
 import { offsetAt } from '../time/zone'
 
 /** The letter keeps spreadsheets from reading an id as a number or a date. */
 export const sessionId = (startedAt, serial) => `s${startedAt.toString(36)}-${serial}`
 
-/** A session has its own copy of these, so that history outlives the block. */
-export const identityOf = (block) => ({ blockId: block.id, blockName: block.name, method: block.method })
+/** Serials rise as sessions are made, whatever the clock says. */
+export const serialOf = ({ id }) => Number(id.slice(id.indexOf('-') + 1))
 
-const open = (state, block, source, at, zone) => {
-	block.session = {
-		id: sessionId(at, nextSerial(state)),
-		...identityOf(block),
-		source,
-		startedAt: at,
-		endedAt: null,
-		endReason: null,
-		startOffset: offsetAt(zone, at),
-		endOffset: null,
+/** A session has its own copy of these, so that history outlives the block. */
+export const identityOf = (block) => ({ blockId: block.id, blockName: block.name, method: methodOf(block) })
+
+export const startingAt = (session, at, zone) => ({ ...session, startedAt: at, startOffset: offsetAt(zone, at) })
+
+const sourceOf = (holds) => {
+	if (holds.place && !holds.manual) {
+		return 'LOCATION'
 	}
+	return !holds.manual && (holds.untilKey || holds.windowEnd !== null) ? 'SCHEDULE' : 'MANUAL'
 }
 
-const close = (state, block, endReason, at, zone) => {
-	const { startedAt } = block.session
-	// The clock may have been set back past the start.
-	const endedAt = Math.max(startedAt, at)
-	const endOffset = offsetAt(zone, endedAt)
-	state.outbox.push({ ...block.session, endedAt, endReason, endOffset })
-	block.session = null
-	block.lastEnd = { at, reason: endReason }
+export const openSession = (state, blockId, { now, zone }) => {
+	const block = findBlock(state, blockId)
+	const serial = state.serial + 1
+	const unstarted = { id: sessionId(now, serial), ...identityOf(block), source: sourceOf(block.holds) }
+	const session = { ...startingAt(unstarted, now, zone), endedAt: null, endReason: null, endOffset: null }
+	return withBlock({ ...state, serial }, blockId, { session })
+}
 
+export const closeSession = (state, blockId, endReason, { now, zone }) => {
+	const block = findBlock(state, blockId)
+	const { isCarried, ...session } = block.session
+	const endedAt = Math.max(session.startedAt, now)
+	const endOffset = offsetAt(zone, endedAt)
+	const ended = { session: null, lastEnd: { at: now, reason: endReason, seconds: endedAt - session.startedAt } }
+	// Time that only a wrong clock blocked, and that ran out by itself, is no part of history.
+	if (isCarried && endReason === 'SCHEDULE_END') {
+		return withBlock(state, blockId, ended)
+	}
 	const day = dayOf(endedAt, endOffset)
 	const earlier = block.today?.day === day ? block.today.seconds : 0
-	block.today = { day, seconds: earlier + endedAt - Math.max(startedAt, day * DAY - endOffset) }
+	const today = { day, seconds: earlier + endedAt - Math.max(session.startedAt, day * DAY - endOffset) }
+	return {
+		...withBlock(state, blockId, { ...ended, today }),
+		unsaved: [...state.unsaved, { ...session, endedAt, endReason, endOffset }],
+		trip: state.trip && { ...state.trip, sessions: state.trip.sessions.filter(({ id }) => id !== session.id) },
+	}
 }
 
-/**
- * The only way that holds change, so that a block has an open session exactly while it has a hold. Works on a draft
- * of the state.
- *
- * @param {string|null} cause - The source if this opens a session, the end reason if it closes one.
- */
-export const setHolds = (state, block, holds, cause, at, zone) => {
-	block.holds = holds
-	if (isHeld(holds) && block.session === null) {
-		open(state, block, cause, at, zone)
-	} else if (!isHeld(holds) && block.session !== null) {
-		close(state, block, cause, at, zone)
+/** The only way that holds change, so that a block has an open session exactly while it is on. */
+export const setHolds = (state, blockId, holds, endReason, moment) => {
+	const changed = withBlock(state, blockId, { holds })
+	const isOpen = findBlock(state, blockId).session !== null
+	if (isOn(holds) === isOpen) {
+		return changed
 	}
+	return isOpen ? closeSession(changed, blockId, endReason, moment) : openSession(changed, blockId, moment)
+}
+
+const END_REASONS = { ended: 'SCHEDULE_END', returned: 'RETURNED', departed: 'LEFT' }
+
+/** Takes one block to `now` in one stride, opening and closing its sessions. See `advance` for the moment. */
+export const advanceBlock = (from, block, moment) => {
+	let state = from
+	advance(block.holds, termsOf(state, block), moment, (event, before, holds) => {
+		const at = { now: event === 'ended' ? before.windowEnd : moment.now, zone: moment.zone }
+		// A window of the present clock gets a session of its own, in place of one carried from a later clock.
+		if (holds.running.length > before.running.length && findBlock(state, block.id).session?.isCarried) {
+			state = closeSession(state, block.id, 'SCHEDULE_END', at)
+		}
+		state = setHolds(state, block.id, holds, END_REASONS[event], at)
+	})
+	return state
 }

@@ -1,64 +1,90 @@
-import { produce } from 'immer'
-
-import { findBlock, hasApps, isBlocking } from '../blocks/state'
-import { enterWindow, isHeld } from '../enforcer/holds'
-import { windowAt, windowsBetween } from '../enforcer/windows'
-import { Refusal, whileBlocking } from '../Refusal'
-import { DAY_MINUTES } from '../time/units'
-import { isEndless, ownWindows, weeklyWindows } from './weeklyWindows'
+import { mayChange, refusalOf } from '../blocks/guard'
+import { findBlock, withBlock } from '../blocks/state'
+import { lastCame } from '../enforcer/windows'
+import { Refusal } from '../Refusal'
+import { noteAct } from '../replay/wrongClock'
+import { DAY_MINUTES, WEEK_MINUTES } from '../time/units'
+import { isEndless, ownStarts, ownWindows, weekOfBlock } from './weeklyWindows'
 
 export const MAX_SCHEDULES = 50
 
 const isMinuteOfDay = (minute) => Number.isInteger(minute) && minute >= 0 && minute < DAY_MINUTES
 
-const cleanSchedule = (state, { id, blockId, weekdays, startMin, endMin, enabled }) => {
-	const days = [0, 1, 2, 3, 4, 5, 6].filter((day) => weekdays.includes(day))
+const timesOf = ({ kind, startMin, endMin }) => {
+	if (kind === 'ALL_DAY') {
+		return { kind, startMin: 0, endMin: 0 }
+	}
+	if (kind === 'UNTIL_KEY' && isMinuteOfDay(startMin)) {
+		return { kind, startMin, endMin: startMin }
+	}
+	if (!isMinuteOfDay(startMin) || !isMinuteOfDay(endMin)) {
+		const message = kind === 'UNTIL_KEY' ? 'Set a start time.' : 'Set a start time and an end time.'
+		throw new Refusal('times', message, { field: 'times' })
+	}
+	if (startMin === endMin) {
+		const message = 'The start and the end must be different times. For a whole day, turn on All day.'
+		throw new Refusal('times', message, { field: 'times' })
+	}
+	return { kind: 'TIMED', startMin, endMin }
+}
+
+const cleanSchedule = (state, form, now) => {
+	const { id, blockId, enabled } = form
+	const weekdays = [0, 1, 2, 3, 4, 5, 6].filter((day) => form.weekdays.includes(day))
 	if (!findBlock(state, blockId)) {
 		throw new Refusal('block', 'Choose a block.', { field: 'block' })
 	}
-	if (days.length === 0) {
+	if (weekdays.length === 0) {
 		throw new Refusal('weekdays', 'Choose at least one day.', { field: 'weekdays' })
 	}
-	if (!isMinuteOfDay(startMin) || !isMinuteOfDay(endMin)) {
-		throw new Refusal('times', 'Set a start time and an end time.', { field: 'times' })
-	}
-	if (startMin === endMin) {
-		throw new Refusal('times', 'The start and the end must be different times.', { field: 'times' })
-	}
-	return { id, blockId, weekdays: days, startMin, endMin, enabled }
+	return { id, blockId, weekdays, ...timesOf(form), enabled, savedAt: now }
 }
 
-/** The windows that a schedule gives one block: none if it is gone, off or another block's. */
-const windowsFor = (schedule, blockId) =>
-	schedule?.enabled && schedule.blockId === blockId ? ownWindows(schedule) : []
+/** What a schedule gives one block: nothing if it is gone, off or another block's. */
+const givenTo = (blockId, schedule) => {
+	const counts = Boolean(schedule?.enabled) && schedule.blockId === blockId
+	return {
+		windows: counts ? ownWindows(schedule) : [],
+		starts: counts && schedule.kind === 'UNTIL_KEY' ? ownStarts(schedule) : [],
+	}
+}
 
-/** Refuses to take anything away from a running window. `next` is undefined for a deletion. */
-const requireNoWeakening = (state, saved, next, { now, zone }) => {
+const isWithin = ([start, end], [outerStart, outerEnd]) =>
+	((start - outerStart + WEEK_MINUTES) % WEEK_MINUTES) + end - start <= outerEnd - outerStart
+
+/** Whether a window is part of the running one. One that a clock set back has left running could be any of them. */
+const isRunning = ([start], { windowEnd, running }) =>
+	windowEnd !== null && (running.length === 0 || running.some(([from, to]) => lastCame(start, to - 1) >= from))
+
+/** Whether a schedule is part of its block's running window. */
+export const isPartOfRunning = (schedule, { id, holds }) =>
+	givenTo(id, schedule).windows.some((window) => isRunning(window, holds))
+
+/** Refuses to take anything from a running window, or anything at all if changes need the key. */
+const requireNoWeakening = (state, saved, next, { proofs }) => {
 	const block = saved && findBlock(state, saved.blockId)
-	if (!block || block.holds.windowEnd === null) {
+	if (!block || mayChange(block, proofs)) {
 		return
 	}
-	// After a change of clock or zone, the running window need not be the one that covers the present.
-	const lastMoment = block.holds.windowEnd - 1
-	const merged = weeklyWindows(state.schedules, block.id)
-	const running = windowAt(merged, zone, now) ?? windowAt(merged, zone, lastMoment)
-	if (!running) {
-		return
-	}
-	const partsOf = (schedule) => windowsBetween(windowsFor(schedule, block.id), zone, running.start, running.end - 1)
-	const kept = partsOf(next)
-	if (!partsOf(saved).every((part) => kept.some(({ start, end }) => start <= part.start && end >= part.end))) {
-		throw whileBlocking(block, next ? 'shorten, move or turn off this schedule' : 'delete this schedule')
+	const had = givenTo(block.id, saved)
+	const kept = givenTo(block.id, next)
+	const lost = had.windows.filter((window) => !kept.windows.some((other) => isWithin(window, other)))
+	const isWeaker = lost.length > 0 || had.starts.some((start) => !kept.starts.includes(start))
+	if (block.needsKey ? isWeaker : lost.some((window) => isRunning(window, block.holds))) {
+		throw refusalOf(block, next ? 'shorten, move or turn off this schedule' : 'delete this schedule')
 	}
 }
 
-/** A spent window stays spent through an edit that cuts off the instant of its release. For use on a draft. */
-const keepSpent = (state, saved, now) => {
-	const holds = saved && findBlock(state, saved.blockId).holds
-	if (holds && holds.spentAt !== null) {
-		holds.spentAt = now
-	}
-}
+/** Swaps the list of schedules. A block whose starts have changed looks for its next one afresh. */
+const withSchedules = (before, schedules, changed, now) =>
+	changed.filter(Boolean).reduce(
+		(state, { blockId, kind }) => {
+			const { holds } = findBlock(state, blockId)
+			const noted = noteAct(state, blockId, now)
+			return kind === 'UNTIL_KEY' ? withBlock(noted, blockId, { holds: { ...holds, nextStart: null } }) : noted
+		},
+		{ ...before, schedules },
+	)
 
 export const requireRoomForSchedule = (state) => {
 	if (state.schedules.length >= MAX_SCHEDULES) {
@@ -66,53 +92,34 @@ export const requireRoomForSchedule = (state) => {
 	}
 }
 
-export const putSchedule = (before, form, moment) => {
-	const schedule = cleanSchedule(before, form)
-	const saved = before.schedules.find(({ id }) => id === schedule.id)
+/** The state with a form saved, whether or not a key would be needed first. */
+export const withSchedule = (state, form, now) => {
+	const schedule = cleanSchedule(state, form, now)
+	const saved = state.schedules.find(({ id }) => id === schedule.id)
 	if (!saved) {
-		requireRoomForSchedule(before)
+		requireRoomForSchedule(state)
 	}
-	requireNoWeakening(before, saved, schedule, moment)
 	const schedules = saved
-		? before.schedules.map((other) => (other === saved ? schedule : other))
-		: [...before.schedules, schedule]
-	if (isEndless(weeklyWindows(schedules, schedule.blockId))) {
+		? state.schedules.map((other) => (other === saved ? schedule : other))
+		: [...state.schedules, schedule]
+	if (isEndless(weekOfBlock(schedules, schedule.blockId).windows)) {
 		throw new Refusal('endless', 'With its other schedules, this block would never unlock. Leave a gap somewhere.', {
 			field: 'times',
 		})
 	}
-
-	const coversNow = (candidate) => windowAt(windowsFor(candidate, schedule.blockId), moment.zone, moment.now) !== null
-	return produce(before, (state) => {
-		state.schedules = schedules
-		keepSpent(state, saved, moment.now)
-		// A schedule that newly covers the present starts now.
-		if (coversNow(schedule) && !coversNow(saved)) {
-			findBlock(state, schedule.blockId).holds.spentAt = null
-		}
-	})
+	return withSchedules(state, schedules, [saved, schedule], now)
 }
 
-/** Whether saving this form would start a session. A form that would be refused starts none. */
-export const blocksAtOnce = (before, form, moment) => {
-	try {
-		const state = putSchedule(before, form, moment)
-		const block = findBlock(state, form.blockId)
-		const covering = windowAt(weeklyWindows(state.schedules, block.id), moment.zone, moment.now)
-		return hasApps(block) && !isBlocking(block) && isHeld(enterWindow(block.holds, covering))
-	} catch (error) {
-		if (error instanceof Refusal) {
-			return false
-		}
-		throw error
-	}
+export const putSchedule = (before, form, moment) => {
+	const state = withSchedule(before, form, moment.now)
+	const [saved, next] = [before, state].map(({ schedules }) => schedules.find(({ id }) => id === form.id))
+	requireNoWeakening(before, saved, next, moment)
+	return state
 }
 
-export const removeSchedule = (before, scheduleId, moment) => {
-	const saved = before.schedules.find(({ id }) => id === scheduleId)
-	requireNoWeakening(before, saved, undefined, moment)
-	return produce(before, (state) => {
-		state.schedules = before.schedules.filter((schedule) => schedule !== saved)
-		keepSpent(state, saved, moment.now)
-	})
+export const removeSchedule = (state, scheduleId, moment) => {
+	const saved = state.schedules.find(({ id }) => id === scheduleId)
+	requireNoWeakening(state, saved, undefined, moment)
+	const schedules = state.schedules.filter((schedule) => schedule !== saved)
+	return withSchedules(state, schedules, [saved], moment.now)
 }

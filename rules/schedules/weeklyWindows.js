@@ -1,8 +1,14 @@
 import { DAY_MINUTES, WEEK_MINUTES } from '../time/units'
 
-/** One schedule's `[start, end]` minutes from Sunday 00:00. A window belongs to the day on which it starts. */
-export const ownWindows = ({ weekdays, startMin, endMin }) =>
-	weekdays.map((day) => [day * DAY_MINUTES + startMin, (endMin < startMin ? day + 1 : day) * DAY_MINUTES + endMin])
+const lengthOf = ({ kind, startMin, endMin }) =>
+	kind === 'ALL_DAY' ? DAY_MINUTES : (endMin - startMin + DAY_MINUTES) % DAY_MINUTES
+
+/** The weekly times at which a schedule starts. */
+export const ownStarts = ({ weekdays, startMin }) => weekdays.map((day) => day * DAY_MINUTES + startMin)
+
+/** One schedule's windows. A window belongs to the day on which it starts, and "until I use my key" has none. */
+export const ownWindows = (schedule) =>
+	schedule.kind === 'UNTIL_KEY' ? [] : ownStarts(schedule).map((start) => [start, start + lengthOf(schedule)])
 
 /** Merges overlapping windows, round the end of the week too. Windows that only touch stay apart. */
 const merge = (windows) => {
@@ -22,18 +28,22 @@ const merge = (windows) => {
 	return merged
 }
 
+export const enabledFor = (schedules, blockId) =>
+	schedules.filter((schedule) => schedule.enabled && schedule.blockId === blockId)
+
 // Every wake-up needs these and schedules seldom change, so they are kept for as long as the same list is in use.
 const known = new WeakMap()
 
-/** A block's merged windows, from its enabled schedules. */
-export const weeklyWindows = (schedules, blockId) => {
+/** A block's week: its merged `windows`, and the `starts` of its schedules that run until the key is used. */
+export const weekOfBlock = (schedules, blockId) => {
 	if (!known.has(schedules)) {
 		known.set(schedules, new Map())
 	}
 	const byBlock = known.get(schedules)
 	if (!byBlock.has(blockId)) {
-		const enabled = schedules.filter((schedule) => schedule.enabled && schedule.blockId === blockId)
-		byBlock.set(blockId, merge(enabled.flatMap(ownWindows)))
+		const enabled = enabledFor(schedules, blockId)
+		const starts = enabled.filter(({ kind }) => kind === 'UNTIL_KEY').flatMap(ownStarts)
+		byBlock.set(blockId, { windows: merge(enabled.flatMap(ownWindows)), starts })
 	}
 	return byBlock.get(blockId)
 }

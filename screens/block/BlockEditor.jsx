@@ -4,8 +4,8 @@ import { useIsFocused } from '@react-navigation/native'
 
 import { useAction } from '../../hooks/useAction'
 import { Route } from '../../routes'
-import { MAX_NAME, nameLength } from '../../rules/blocks/form'
-import { hasApps, isBlocking } from '../../rules/blocks/state'
+import { hasApps, isBlocking, methodOf } from '../../rules/blocks/state'
+import { MAX_NAME, nameLength } from '../../rules/names'
 import { checkBlockForm, chooseApps } from '../../store/blocks'
 import Button from '../../ui/basics/Button'
 import Input from '../../ui/basics/Input'
@@ -44,7 +44,11 @@ const BlockEditor = ({ navigation, route }) => {
 	}
 	const choose = () => {
 		Keyboard.dismiss()
-		run(async (dispatch) => change(await dispatch(chooseApps(form))))
+		run(async (dispatch) => {
+			const chosen = await dispatch(chooseApps(form))
+			change(chosen?.fields)
+			if (chosen?.refusal) throw chosen.refusal
+		})
 	}
 	const next = async () => {
 		Keyboard.dismiss()
@@ -79,7 +83,11 @@ const BlockEditor = ({ navigation, route }) => {
 				returnKeyType="done"
 			/>
 			<AppsField form={form} voided={Boolean(block) && !hasApps(block)} error={errorAt('apps')} onChoose={choose} />
-			<MethodField method={form.method} savedMethod={block?.method} onChange={(method) => edit({ method })} />
+			<MethodField
+				method={form.method}
+				savedMethod={block && methodOf(block)}
+				onChange={(method) => edit({ method })}
+			/>
 			{block && <DeleteBlock block={block} />}
 			<LeaveQuestion blockId={form.id} unsaved={unsaved} hasDraft={hasDraft} />
 		</Page>

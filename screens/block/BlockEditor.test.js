@@ -70,7 +70,7 @@ test('too many single apps are refused, and neither that nor a cancelled picker 
 	expectText(/51 single apps across your blocks.*category/)
 	await press('Choose apps')
 	await phone.answerPicker(null)
-	expectText('1 app')
+	expectText('48 apps')
 })
 
 test('leaving asks only when there is something to lose', async () => {
@@ -143,7 +143,7 @@ test('a schedule that starts under the open editor refuses fewer apps at Next', 
 	await phone.setTime(TEN)
 	await pickApps('News')
 	await press('Next')
-	expectText('“Work” is blocking. Unlock it to change its apps.')
+	expectText('“Work” is blocking. Unlock it to remove apps from it.')
 	expect(await phone.shielded()).toEqual(['Clips', 'News'])
 
 	await press('Unlock')
@@ -158,7 +158,7 @@ test('a schedule that starts after Next refuses fewer apps at Save', async () =>
 	await press('Next')
 	await phone.setTime(TEN)
 	await press('Save')
-	expectText('“Work” is blocking. Unlock it to change its apps.')
+	expectText('“Work” is blocking. Unlock it to remove apps from it.')
 	expect(await phone.shielded()).toEqual(['Clips', 'News'])
 })
 

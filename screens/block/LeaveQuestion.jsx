@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native'
 
 import { useAction } from '../../hooks/useAction'
-import { discardDraft } from '../../store/codes'
+import { discardSetup } from '../../store/codes'
 import ConfirmDialog from '../../ui/ConfirmDialog'
 import ErrorStrip from '../../ui/ErrorStrip'
 
@@ -14,7 +14,7 @@ const LeaveQuestion = ({ blockId, unsaved, hasDraft }) => {
 	usePreventRemove(useIsFocused() && unsaved, ({ data }) => setLeaving(data.action))
 
 	const leave = async () => {
-		if (!hasDraft || (await run(discardDraft(blockId)))) navigation.dispatch(leaving)
+		if (!hasDraft || (await run(discardSetup(blockId)))) navigation.dispatch(leaving)
 	}
 
 	return (

@@ -2,8 +2,8 @@ import { useState } from 'react'
 import { useSelector } from 'react-redux'
 
 import { formOf } from '../../rules/blocks/form'
-import { findBlock } from '../../rules/blocks/state'
 import { newBlockForm } from '../../store/blocks'
+import { selectBlock, selectSetups } from '../../store/selectors'
 import { METHOD_VIEWS } from '../methods/methodViews'
 
 const EDITED = ['name', 'method', 'appSelection']
@@ -12,9 +12,9 @@ export const offeredMethods = () => Object.keys(METHOD_VIEWS).filter((method) =>
 
 /** The editor's values. They start from this block's draft if it has one, whose code may already be printed. */
 export const useBlockForm = (blockId) => {
-	const block = useSelector((state) => findBlock(state.live, blockId))
-	const draft = useSelector(({ live }) =>
-		live.draft && findBlock(live, live.draft.id)?.id === blockId ? live.draft : null,
+	const block = useSelector((state) => selectBlock(state, blockId))
+	const draft = useSelector(
+		(state) => selectSetups(state).find((setup) => selectBlock(state, setup.blockId)?.id === blockId)?.form,
 	)
 	const [untouched] = useState(() => (block ? formOf(block) : newBlockForm(offeredMethods()[0])))
 	const [form, setForm] = useState(draft ?? untouched)

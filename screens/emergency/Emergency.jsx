@@ -4,9 +4,9 @@ import { useSelector } from 'react-redux'
 
 import { useAction } from '../../hooks/useAction'
 import { EMERGENCY_WORD } from '../../rules/blocks/blocking'
-import { findBlock } from '../../rules/blocks/state'
 import { ALLOWANCE } from '../../rules/emergency'
-import { unlockInEmergency } from '../../store/blocks'
+import { selectBlock } from '../../store/selectors'
+import { unlockInEmergency } from '../../store/unlocking'
 import Button from '../../ui/basics/Button'
 import Card from '../../ui/basics/Card'
 import IconCircle from '../../ui/basics/IconCircle'
@@ -22,7 +22,7 @@ import { useAllowance } from './useAllowance'
 
 const Emergency = ({ route }) => {
 	const { blockId, purpose } = route.params
-	const name = useSelector(({ live }) => findBlock(live, blockId)?.name ?? '')
+	const name = useSelector((state) => selectBlock(state, blockId)?.name ?? '')
 	const { left, refreshDate } = useAllowance()
 	const { run, busy, error, clearError } = useAction()
 	const [typed, setTyped] = useState('')

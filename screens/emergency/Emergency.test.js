@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native'
 
 import { DAY } from '../../rules/time/units'
-import { blockNow, unlockInEmergency } from '../../store/blocks'
+import { blockNow } from '../../store/blocks'
+import { unlockInEmergency } from '../../store/unlocking'
 import { blockRow, confirm, phone, press, settle, startApp, type } from '../../testing/startApp'
 import { addBlock, addSchedule, startOnboarded } from '../../testing/storeSteps'
 

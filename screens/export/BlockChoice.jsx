@@ -2,6 +2,7 @@ import { useMemo } from 'react'
 import { useSelector } from 'react-redux'
 
 import { blockChoicesOf } from '../../rules/export/outline'
+import { selectBlocks } from '../../store/selectors'
 import CheckRow from '../../ui/CheckRow'
 import RowGroup from '../../ui/RowGroup'
 import Section from '../../ui/Section'
@@ -12,7 +13,7 @@ const captionOf = ({ deleted, formerName, firstDay, lastDay }) =>
 	[deleted && 'Deleted', formerName && `Was “${formerName}”`, daysText(firstDay, lastDay)].filter(Boolean).join(' · ')
 
 const BlockChoice = ({ outline, leftOut, onChange }) => {
-	const liveBlocks = useSelector((state) => state.live.blocks)
+	const liveBlocks = useSelector(selectBlocks)
 	const blocks = useMemo(() => blockChoicesOf(outline, liveBlocks), [outline, liveBlocks])
 	const hasAll = leftOut.length === 0
 

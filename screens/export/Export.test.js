@@ -2,10 +2,11 @@ import { fireEvent, screen, within } from '@testing-library/react-native'
 
 import { phone as barePhone } from '../../preview/phone/phone'
 import { DAY, HOUR, MINUTE } from '../../rules/time/units'
-import { blockNow, deleteBlock, saveBlock, unlock, unlockInEmergency } from '../../store/blocks'
+import { blockNow, deleteBlock, saveBlock } from '../../store/blocks'
+import { unlockInEmergency } from '../../store/unlocking'
 import { rowsOf } from '../../testing/sharedCsv'
 import { phone, press, settle, startApp, type } from '../../testing/startApp'
-import { addBlock, addSchedule, startOnboarded, TAG } from '../../testing/storeSteps'
+import { addBlock, addSchedule, startOnboarded, TAG, unlockWithKey } from '../../testing/storeSteps'
 
 let app
 let work
@@ -15,7 +16,7 @@ beforeEach(async () => {
 	work = await addBlock(app)
 })
 
-const focus = async (length, { id } = work, end = unlock(id, TAG)) => {
+const focus = async (length, { id } = work, end = unlockWithKey(id, TAG)) => {
 	await app.dispatch(blockNow(id))
 	await barePhone.advance(length)
 	await app.dispatch(end)

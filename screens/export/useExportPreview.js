@@ -2,6 +2,7 @@ import { useCallback, useEffect, useMemo, useState } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { previewExport, readOutline } from '../../store/exportPreview'
+import { selectRevision } from '../../store/selectors'
 
 /** The result of the latest `read(signal)` thunk to finish. The one before stays on screen until then. */
 const useLatest = (read, onError) => {
@@ -22,7 +23,7 @@ const useLatest = (read, onError) => {
 
 /** The `outline` of history and the filter's `preview`, each null until it is known. */
 export const useExportPreview = (filter) => {
-	const rev = useSelector((state) => state.live.rev)
+	const rev = useSelector(selectRevision)
 	const [attempt, setAttempt] = useState(0)
 	const [error, setError] = useState(null)
 

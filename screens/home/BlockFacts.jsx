@@ -1,9 +1,10 @@
 import { shallowEqual, useSelector } from 'react-redux'
 
 import { timeText, weekdayText } from '../../helpers/timeText'
-import { isBlocking, scheduledEnd } from '../../rules/blocks/state'
+import { isBlocking, methodOf } from '../../rules/blocks/state'
 import { dayOf } from '../../rules/time/units'
 import { offsetAt } from '../../rules/time/zone'
+import { selectForecast, selectToday, selectUses24Hour, selectZone } from '../../store/selectors'
 import LineIcon from '../../ui/basics/LineIcon'
 import Stack from '../../ui/basics/Stack'
 import Text from '../../ui/basics/Text'
@@ -13,13 +14,13 @@ import { METHOD_VIEWS } from '../methods/methodViews'
 
 import { useTimeBlocked } from './useTimeBlocked'
 
-const endText = (block, { live, phone }) => {
-	const end = scheduledEnd(block)
+const endText = (block, state) => {
+	const end = isBlocking(block) ? selectForecast(state, block).endsAt : null
 	if (end === null) return null
-	const offset = offsetAt(phone.zone, end)
+	const offset = offsetAt(selectZone(state), end)
 	const day = dayOf(end, offset)
-	const isToday = day === dayOf(live.at, offsetAt(phone.zone, live.at))
-	return `Ends ${isToday ? '' : `${weekdayText(day)} `}at ${timeText(end, offset, phone.uses24Hour)}`
+	const isToday = day === selectToday(state)
+	return `Ends ${isToday ? '' : `${weekdayText(day)} `}at ${timeText(end, offset, selectUses24Hour(state))}`
 }
 
 const Fact = ({ icon, text }) => (
@@ -37,9 +38,9 @@ const TimeFact = ({ block }) => (
 
 /** The lines of a row: its time, what ends it, and whatever its method has to add. */
 const BlockFacts = ({ block }) => {
-	const view = METHOD_VIEWS[block.method]
+	const view = METHOD_VIEWS[methodOf(block)]
 	const ends = useSelector((state) => endText(block, state))
-	const status = useSelector((state) => view.statusOf?.(block, state.phone), shallowEqual)
+	const status = useSelector((state) => view.statusOf?.(block, state), shallowEqual)
 	return (
 		<>
 			<Stack accessible gap="xs">

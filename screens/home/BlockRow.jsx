@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native'
 
 import { appsText } from '../../helpers/countText'
 import { Route } from '../../routes'
-import { hasApps, isBlocking } from '../../rules/blocks/state'
+import { hasApps, isBlocking, methodOf } from '../../rules/blocks/state'
 import Button from '../../ui/basics/Button'
 import Card from '../../ui/basics/Card'
 import IconCircle from '../../ui/basics/IconCircle'
@@ -31,7 +31,7 @@ const BlockRow = ({ block }) => {
 		<>
 			<Card testID={`block:${block.name}`} tone={on ? 'accent' : undefined}>
 				<Stack row>
-					<IconCircle name={METHOD_VIEWS[block.method].icon} size={44} filled={on} />
+					<IconCircle name={METHOD_VIEWS[methodOf(block)].icon} size={44} filled={on} />
 					<Stack row wrap fill gap="xs" style={styles.heading}>
 						<Stack gap={null} style={styles.names}>
 							<Text variant="item" level={3}>

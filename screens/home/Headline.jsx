@@ -2,7 +2,8 @@ import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { appsText } from '../../helpers/countText'
-import { isBlocking, secondsBlocked } from '../../rules/blocks/state'
+import { isBlocking, methodOf, secondsBlocked } from '../../rules/blocks/state'
+import { selectBlocks, selectHasAccess, selectNow, selectZone } from '../../store/selectors'
 import { SPACE } from '../../theme/metrics'
 import Badge from '../../ui/basics/Badge'
 import Stack from '../../ui/basics/Stack'
@@ -13,10 +14,10 @@ import { METHOD_VIEWS } from '../methods/methodViews'
 import { useTimeBlocked } from './useTimeBlocked'
 
 /** The block with the most time so far: of those that are on, or else of today's. Times overlap, so none are added. */
-const selectLongest = ({ live, phone }) => {
-	const on = live.blocks.filter(isBlocking)
-	const secondsOf = (block) => secondsBlocked(block, live.at, phone.zone)
-	const candidates = on.length > 0 ? on : live.blocks.filter((block) => secondsOf(block) > 0)
+const selectLongest = (state) => {
+	const on = selectBlocks(state).filter(isBlocking)
+	const secondsOf = (block) => secondsBlocked(block, selectNow(state), selectZone(state))
+	const candidates = on.length > 0 ? on : selectBlocks(state).filter((block) => secondsOf(block) > 0)
 	return candidates.sort((a, b) => secondsOf(b) - secondsOf(a))[0]
 }
 
@@ -36,14 +37,14 @@ const wordsFor = (longest, onCount, granted) => {
 	return {
 		badge: { label, icon: 'lock', tone: 'accent' },
 		caption: `since ${longest.name} started`,
-		keyLine: METHOD_VIEWS[longest.method].keyLine,
+		keyLine: METHOD_VIEWS[methodOf(longest)].keyLine,
 	}
 }
 
 /** What is blocked, for how long, and which key ends it. */
 const Headline = ({ blocks }) => {
 	const longest = useSelector(selectLongest)
-	const granted = useSelector((state) => state.phone.access === 'granted')
+	const granted = useSelector(selectHasAccess)
 	const { badge, caption, keyLine } = wordsFor(longest, blocks.filter(isBlocking).length, granted)
 	return (
 		<Stack accessible center gap="xs" testID="headline" style={styles.headline}>

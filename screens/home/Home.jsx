@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux'
 import { useAction } from '../../hooks/useAction'
 import { Route } from '../../routes'
 import { requireRoomForBlock } from '../../rules/blocks/form'
+import { selectBlocks, selectLacksAccess, selectLive } from '../../store/selectors'
 import Button from '../../ui/basics/Button'
 import Stack from '../../ui/basics/Stack'
 import EmptyState from '../../ui/EmptyState'
@@ -20,8 +21,8 @@ import TroubleBanners from './TroubleBanners'
 
 const Home = () => {
 	const navigation = useNavigation()
-	const blocks = useSelector((state) => state.live.blocks)
-	const lacksAccess = useSelector(({ phone }) => phone.access === 'denied' || phone.access === 'notAsked')
+	const blocks = useSelector(selectBlocks)
+	const lacksAccess = useSelector(selectLacksAccess)
 	const { run, error, clearError } = useAction()
 	useFocusEffect(useCallback(() => clearError, [clearError]))
 
@@ -30,7 +31,7 @@ const Home = () => {
 		icon: 'plus',
 		onPress: () =>
 			run((_dispatch, getState) => {
-				requireRoomForBlock(getState().live)
+				requireRoomForBlock(selectLive(getState()))
 				navigation.navigate(Route.BLOCK_EDITOR)
 			}),
 	}

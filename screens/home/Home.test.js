@@ -1,9 +1,10 @@
 import { screen, within } from '@testing-library/react-native'
 import { AccessibilityInfo } from 'react-native'
 
-import { blockNow, unlock, unlockInEmergency } from '../../store/blocks'
+import { blockNow } from '../../store/blocks'
+import { unlockInEmergency } from '../../store/unlocking'
 import { blockRow, confirm, phone, press, startApp } from '../../testing/startApp'
-import { addBlock, addSchedule, startOnboarded } from '../../testing/storeSteps'
+import { addBlock, addSchedule, startOnboarded, unlockWithKey } from '../../testing/storeSteps'
 import Button from '../../ui/basics/Button'
 import Card from '../../ui/basics/Card'
 
@@ -112,7 +113,7 @@ test('a row says when its schedule ends, unless something else holds it too', as
 describe('with no emergency unblocks left', () => {
 	const spendAll = async (app) => {
 		const { id, key } = await startWork(app)
-		await app.dispatch(unlock(id, key))
+		await app.dispatch(unlockWithKey(id, key))
 		for (let spent = 0; spent < 3; spent += 1) {
 			await app.dispatch(blockNow(id))
 			await app.dispatch(unlockInEmergency(id, 'UNLOCK'))

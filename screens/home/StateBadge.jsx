@@ -1,23 +1,25 @@
 import { useEffect, useRef } from 'react'
 import { useSelector } from 'react-redux'
 
-import { stateOf } from '../../rules/blocks/state'
+import { selectBlockState, selectHasAccess } from '../../store/selectors'
 import { announce } from '../../ui/announce'
 import Badge from '../../ui/basics/Badge'
 
 const BADGES = {
 	IDLE: { label: 'Idle' },
 	BLOCKING: { label: 'Blocking', tone: 'accent', icon: 'lock' },
+	BREAK: { label: 'On a break', tone: 'warning', icon: 'mug-hot' },
+	PAUSED: { label: 'Paused', icon: 'pause' },
 	UNLOCKED: { label: 'Unlocked', tone: 'success', icon: 'lock-open' },
 	EMERGENCY: { label: 'Emergency', tone: 'warning', icon: 'life-ring' },
 	UNSURE: { label: 'Checking…' },
 }
 
 const StateBadge = ({ block }) => {
-	const badge = useSelector(({ live, phone }) => {
-		const state = stateOf(block, live.at)
+	const badge = useSelector((all) => {
+		const state = selectBlockState(all, block)
 		// Until iOS vouches for access, an open session may be shielding nothing.
-		return BADGES[state === 'BLOCKING' && phone.access !== 'granted' ? 'UNSURE' : state]
+		return BADGES[state === 'BLOCKING' && !selectHasAccess(all) ? 'UNSURE' : state]
 	})
 
 	const said = useRef(badge)

@@ -1,13 +1,13 @@
 import { useDispatch, useSelector } from 'react-redux'
 
 import { useAction } from '../../hooks/useAction'
-import { launch } from '../../store/launch'
-import { dismissAlert } from '../../store/prefs'
-import { failureDismissed } from '../../store/slices'
+import { dismissTrouble, retry } from '../../store/launch'
+import { dismissRecovery } from '../../store/prefs'
+import { selectTroubles } from '../../store/selectors'
 import Banner from '../../ui/Banner'
 import ErrorStrip from '../../ui/ErrorStrip'
 
-const ALERTS = {
+const WORDED = {
 	accessLost: {
 		tone: 'danger',
 		title: 'Screen Time access lost',
@@ -17,6 +17,10 @@ const ALERTS = {
 		title: 'Your blocks were recovered',
 		message: 'Some saved data was damaged. Your blocks and keys work as before, but history may have gaps.',
 	},
+	outOfDate: {
+		title: 'Your blocks were restored from a copy',
+		message: 'Some saved data was damaged, so your latest changes may be missing. Check your keys and schedules.',
+	},
 	reset: {
 		tone: 'danger',
 		title: 'Your blocks could not be read',
@@ -24,7 +28,7 @@ const ALERTS = {
 	},
 }
 
-/** What `launch` tries again, by a problem's code or a task's name. Any other failure is over, and can be dismissed. */
+/** What Retry tries again. Any other failure is over, and can be dismissed. */
 const RETRIED = {
 	shields: 'Some apps may not be blocked',
 	wakeUps: 'Schedules may run late',
@@ -32,6 +36,7 @@ const RETRIED = {
 	memory: 'Blocks may not start or end on time',
 	sync: 'Your blocks could not be updated',
 	storage: 'Your history could not be saved',
+	erase: 'Your data has not all been deleted yet',
 	keychain: 'Old codes could not be cleared',
 	tempFiles: 'Temporary files could not be removed',
 }
@@ -39,27 +44,24 @@ const RETRIED = {
 /** Everything that went wrong with no screen there to say so. */
 const TroubleBanners = () => {
 	const dispatch = useDispatch()
-	const alerts = useSelector((state) => state.live.alerts)
-	const problems = useSelector((state) => state.phone.problems)
-	const failures = useSelector((state) => state.failures)
+	const troubles = useSelector(selectTroubles)
 	const { run, busy, error } = useAction()
 
-	const retry = { title: 'Retry', loading: busy, onPress: () => run(launch()) }
-	const troubles = [...problems.map(({ code, message }) => [code, message]), ...Object.entries(failures)]
+	const propsOf = ({ code, message }) => {
+		if (code in WORDED) {
+			return { ...WORDED[code], onDismiss: code === 'accessLost' ? undefined : () => run(dismissRecovery()) }
+		}
+		return code in RETRIED
+			? { title: RETRIED[code], message, action: { title: 'Retry', loading: busy, onPress: () => run(retry()) } }
+			: { title: message, onDismiss: () => dispatch(dismissTrouble(code)) }
+	}
 
 	return (
 		<>
 			<ErrorStrip error={error} />
-			{alerts.map((alert) => (
-				<Banner key={alert} {...ALERTS[alert]} onDismiss={() => run(dismissAlert(alert))} />
+			{troubles.map((trouble) => (
+				<Banner key={trouble.code + trouble.message} {...propsOf(trouble)} />
 			))}
-			{troubles.map(([name, message]) =>
-				name in RETRIED ? (
-					<Banner key={name + message} title={RETRIED[name]} message={message} action={retry} />
-				) : (
-					<Banner key={name} title={message} onDismiss={() => dispatch(failureDismissed(name))} />
-				),
-			)}
 		</>
 	)
 }

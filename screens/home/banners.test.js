@@ -81,7 +81,9 @@ test('data restored onto a phone with no access never reads Blocking', async () 
 	expect(blockRow('Work').getByText('Idle')).toBeOnTheScreen()
 	await press('Try again')
 	expect(screen.queryByText(PROMPT)).toBeNull()
-	await press('Dismiss')
+	await press('Edit', blockRow('Work'))
+	await press('Delete block')
+	await confirm()
 	expect(screen.queryByText(LOST)).toBeNull()
 })
 
@@ -139,9 +141,10 @@ test('a notification that failed is reported until dismissed', async () => {
 
 describe('an unfinished QR set-up', () => {
 	const openWithDraft = async () => {
-		const { text } = await startWork((app) =>
-			app.dispatch(makeCode({ ...newBlockForm('QR'), name: 'Evening', ...appsOf(app, ['News']) })),
-		)
+		const { text } = await startWork((app) => {
+			const form = { ...newBlockForm('QR'), name: 'Evening', ...appsOf(app, ['News']) }
+			return app.dispatch(makeCode({ blockId: form.id, form }))
+		})
 		await startApp()
 		return text
 	}

@@ -3,8 +3,9 @@ import { useSelector } from 'react-redux'
 
 import { haptic } from '../../device/haptics'
 import { useAction } from '../../hooks/useAction'
-import { hasApps, isBlocking } from '../../rules/blocks/state'
+import { hasApps, isBlocking, methodOf } from '../../rules/blocks/state'
 import { blockNow } from '../../store/blocks'
+import { selectHasAccess } from '../../store/selectors'
 import { useAllowance } from '../emergency/useAllowance'
 import { METHOD_VIEWS } from '../methods/methodViews'
 
@@ -13,8 +14,8 @@ export const useBlockNow = (block) => {
 	const { run, busy, error } = useAction()
 	const [asking, setAsking] = useState(false)
 	const { left, refreshDate } = useAllowance()
-	const canStart = useSelector((state) => state.phone.access === 'granted') && hasApps(block) && !isBlocking(block)
-	const methodWarning = useSelector((state) => METHOD_VIEWS[block.method].blockNowWarning?.(block, state.phone))
+	const canStart = useSelector(selectHasAccess) && hasApps(block) && !isBlocking(block)
+	const methodWarning = useSelector((state) => METHOD_VIEWS[methodOf(block)].blockNowWarning?.(block, state))
 
 	const warning = [methodWarning, left <= 0 && `You have no emergency unblocks left until ${refreshDate}.`]
 		.filter(Boolean)

@@ -6,13 +6,14 @@ import { lengthText } from '../../helpers/timeText'
 import { useInView } from '../../hooks/useInView'
 import { isBlocking, secondsBlocked } from '../../rules/blocks/state'
 import { MINUTE } from '../../rules/time/units'
+import { selectNow, selectZone } from '../../store/selectors'
 
 /** A block's time so far, as text. It renders its caller again each minute, so call it from a leaf. */
 export const useTimeBlocked = (block) => {
 	const running = useInView() && isBlocking(block)
-	const zone = useSelector((state) => state.phone.zone)
+	const zone = useSelector(selectZone)
 	// The store catches up when the clock is changed, and at midnight.
-	const caughtUpAt = useSelector((state) => state.live.at)
+	const caughtUpAt = useSelector(selectNow)
 	const [ticks, tick] = useReducer((count) => count + 1, 0)
 	const seconds = secondsBlocked(block, now(), zone)
 

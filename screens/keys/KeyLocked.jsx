@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 
 import { Route } from '../../routes'
-import { whileBlocking } from '../../rules/Refusal'
+import { refusalOf } from '../../rules/blocks/guard'
 import Notice from '../../ui/Notice'
 import Page from '../../ui/Page'
 
 const forNewMethod = (block) => ({
 	title: 'Unlock it first',
-	message: whileBlocking(block, 'change its unlock method').message,
+	message: refusalOf(block, 'change its unlock method').message,
 	button: 'Unlock',
 })
 

@@ -2,10 +2,11 @@ import { useEffect, useState } from 'react'
 import { useDispatch, useSelector, useStore } from 'react-redux'
 
 import { useAction } from '../../hooks/useAction'
-import { findBlock, isBlocking } from '../../rules/blocks/state'
-import { mayReplaceKey } from '../../rules/keys/kinds'
+import { isBlocking, methodOf } from '../../rules/blocks/state'
 import { saveBlock } from '../../store/blocks'
-import { abandonNewKey } from '../../store/codes'
+import { discardSetup } from '../../store/codes'
+import { selectBlock, selectMayChangeKeys, selectSetup } from '../../store/selectors'
+import { dropProofs } from '../../store/unlocking'
 import { showToast } from '../../ui/toast'
 import { METHOD_VIEWS } from '../methods/methodViews'
 
@@ -15,25 +16,30 @@ import KeyLocked from './KeyLocked'
  * A new code that was under way when the app closed may be printed by now, so its set-up goes on. A blocking block
  * resumes only if the draft itself was opened: a rename must not ask for the old key.
  */
-const resumesNewKey = ({ draft }, form, block) =>
-	draft?.id === form.id && draft.method === form.method && (form === draft || !isBlocking(block))
+const resumesNewKey = (setup, { form, resumed }, block) =>
+	setup?.form.method === form.method && (resumed || !isBlocking(block))
 
 const KeySetup = ({ navigation, route }) => {
 	const { form } = route.params
 	const dispatch = useDispatch()
 	const store = useStore()
-	const block = useSelector((state) => findBlock(state.live, form.id))
-	const mayReplace = useSelector((state) => mayReplaceKey(findBlock(state.live, form.id), state.proof))
+	const block = useSelector((state) => selectBlock(state, form.id))
+	const mayReplace = useSelector((state) => !block || selectMayChangeKeys(state, block))
 	const { run, busy, error } = useAction()
 	// Fixed on opening, or saving would swap the page just before it closes.
-	const [hasKey] = useState(block?.method === form.method)
+	const [hasKey] = useState(Boolean(block) && methodOf(block) === form.method)
 	const [replace, setReplace] = useState(
-		() => hasKey && (route.params.replace || resumesNewKey(store.getState().live, form, block)),
+		() =>
+			hasKey && (route.params.replace || resumesNewKey(selectSetup(store.getState(), form.id), route.params, block)),
 	)
 
 	// Any other draft belongs to the editor, which asks before it is discarded.
 	useEffect(() => {
-		if (replace) return navigation.addListener('beforeRemove', () => dispatch(abandonNewKey(form.id)))
+		if (replace)
+			return navigation.addListener('beforeRemove', () => {
+				dispatch(dropProofs())
+				dispatch(discardSetup(form.id))
+			})
 	}, [replace, navigation, dispatch, form.id])
 
 	const save = (evidence) =>

@@ -1,8 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native'
-import { shallowEqual, useSelector } from 'react-redux'
+import { useSelector } from 'react-redux'
 
 import { Route } from '../../routes'
-import { isBlocking } from '../../rules/blocks/state'
+import { selectLockedBlocks } from '../../store/selectors'
 import Button from '../../ui/basics/Button'
 import Notice from '../../ui/Notice'
 import Page from '../../ui/Page'
@@ -14,7 +14,7 @@ import Strip from '../../ui/Strip'
 const Crashed = ({ error, retry }) => {
 	const navigation = useNavigation()
 	const route = useRoute()
-	const blocking = useSelector((state) => state.live.blocks.filter(isBlocking), shallowEqual)
+	const blocking = useSelector(selectLockedBlocks)
 	const [title, target] =
 		route.name === Route.UNLOCK ? ['Emergency unblock', Route.EMERGENCY] : ['Unlock', Route.UNLOCK]
 

@@ -5,6 +5,7 @@ import { render, screen, userEvent } from '@testing-library/react-native'
 import { Provider } from 'react-redux'
 
 import { Route } from '../../routes'
+import { NO_HOLDS } from '../../rules/enforcer/holds'
 import Text from '../../ui/basics/Text'
 
 import { guardScreen } from './guardScreen'
@@ -12,8 +13,8 @@ import { guardScreen } from './guardScreen'
 const { Navigator, Screen } = createNativeStackNavigator()
 
 const blocks = [
-	{ id: 'a', name: 'Work', session: null },
-	{ id: 'b', name: 'Evening', session: { id: 's' } },
+	{ id: 'a', name: 'Work', session: null, holds: NO_HOLDS },
+	{ id: 'b', name: 'Evening', session: { id: 's' }, holds: NO_HOLDS },
 ]
 
 let broken

@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux'
 
+import { selectLaunch, selectTheme } from '../../store/selectors'
 import ThemeProvider from '../../theme/ThemeProvider'
 import ToastHost from '../../ui/ToastHost'
 
@@ -8,8 +9,8 @@ import Splash from './Splash'
 
 /** Holds its children back until the saved state is read, then shows them in the saved theme. */
 const LaunchGate = ({ children }) => {
-	const { status, message } = useSelector((state) => state.launch)
-	const preference = useSelector((state) => state.live?.prefs.theme)
+	const { status, message } = useSelector(selectLaunch)
+	const preference = useSelector(selectTheme)
 
 	if (status === 'opening') return <Splash />
 	return (

@@ -1,6 +1,6 @@
 import { useDispatch } from 'react-redux'
 
-import { launch } from '../../store/launch'
+import { retry } from '../../store/launch'
 import Notice from '../../ui/Notice'
 import Page from '../../ui/Page'
 import Strip from '../../ui/Strip'
@@ -20,7 +20,7 @@ const LaunchProblem = ({ status, message }) => {
 			: {
 					title: 'Your blocks could not be opened',
 					message,
-					action: { title: 'Retry', onPress: () => dispatch(launch()) },
+					action: { title: 'Retry', onPress: () => dispatch(retry()) },
 				}
 	return (
 		<Page kind="alone" centered>

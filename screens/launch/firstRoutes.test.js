@@ -2,13 +2,13 @@ import { firstRoutes } from './firstRoutes'
 
 const draft = { id: 'a', name: 'Work' }
 const idle = { id: 'a', session: null }
-const routesFor = (live) => firstRoutes({ prefs: { onboarded: true }, blocks: [], draft, ...live })
+const routesFor = (live) => firstRoutes({ prefs: { onboarded: true }, blocks: [], setups: [{ form: draft }], ...live })
 
 test('an unfinished set-up of a new block resumes over an empty editor', () => {
 	expect(routesFor()).toEqual([
 		{ name: 'Tabs' },
 		{ name: 'BlockEditor' },
-		{ name: 'KeySetup', params: { form: draft } },
+		{ name: 'KeySetup', params: { form: draft, resumed: true } },
 	])
 })
 

@@ -4,8 +4,8 @@ import { useNavigation } from '@react-navigation/native'
 import { useSelector } from 'react-redux'
 
 import { Route } from '../../routes'
-import { findBlock } from '../../rules/blocks/state'
 import { saveSchedule } from '../../store/schedules'
+import { selectBlock, selectUses24Hour } from '../../store/selectors'
 import { SPACE } from '../../theme/metrics'
 import Badge from '../../ui/basics/Badge'
 import Card from '../../ui/basics/Card'
@@ -21,8 +21,8 @@ const OVERNIGHT = 'Overnight'
 /** `run` is the screen's `useAction`, which shows any refusal. */
 const ScheduleCard = ({ schedule, run }) => {
 	const navigation = useNavigation()
-	const name = useSelector(({ live }) => findBlock(live, schedule.blockId)?.name)
-	const uses24Hour = useSelector((state) => state.phone.uses24Hour)
+	const name = useSelector((state) => selectBlock(state, schedule.blockId)?.name)
+	const uses24Hour = useSelector(selectUses24Hour)
 
 	const { id, enabled } = schedule
 	const days = daysText(schedule.weekdays)

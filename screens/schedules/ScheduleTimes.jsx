@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux'
 
 import TimeField from '../../device/TimeField'
 import { clockText } from '../../helpers/timeText'
+import { selectUses24Hour } from '../../store/selectors'
 import { useTheme } from '../../theme/useTheme'
 import Field from '../../ui/basics/Field'
 import FieldButton from '../../ui/basics/FieldButton'
@@ -14,7 +15,7 @@ const EDGES = { startMin: 'Start', endMin: 'End' }
 
 const ScheduleTimes = ({ form, error, onChange }) => {
 	const { field, fieldText } = useTheme()
-	const uses24Hour = useSelector((state) => state.phone.uses24Hour)
+	const uses24Hour = useSelector(selectUses24Hour)
 	return (
 		<Field error={error} hint={isOvernight(form) && 'Overnight: it ends the day after each day you chose.'}>
 			<Stack row wrap>

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux'
 import { useAction } from '../../hooks/useAction'
 import { Route } from '../../routes'
 import { requireRoomForSchedule } from '../../rules/schedules/edit'
+import { selectBlocks, selectSchedules, selectTrouble } from '../../store/selectors'
 import { check } from '../../store/transact'
 import IconButton from '../../ui/basics/IconButton'
 import Stack from '../../ui/basics/Stack'
@@ -17,9 +18,9 @@ import ScheduleCard from './ScheduleCard'
 const ADD = 'Add schedule'
 
 const Schedules = ({ navigation }) => {
-	const schedules = useSelector((state) => state.live.schedules)
-	const hasBlocks = useSelector((state) => state.live.blocks.length > 0)
-	const wakeUpProblem = useSelector((state) => state.phone.problems.find(({ code }) => code === 'wakeUps'))
+	const schedules = useSelector(selectSchedules)
+	const hasBlocks = useSelector((state) => selectBlocks(state).length > 0)
+	const wakeUpProblem = useSelector((state) => selectTrouble(state, 'wakeUps'))
 	const { run, error, clearError } = useAction()
 	useFocusEffect(useCallback(() => clearError, [clearError]))
 

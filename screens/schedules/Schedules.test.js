@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native'
 
 import { MAX_SCHEDULES } from '../../rules/schedules/edit'
-import { blockNow, unlock } from '../../store/blocks'
+import { blockNow } from '../../store/blocks'
 import { confirm, flip, phone, press, startApp, type } from '../../testing/startApp'
-import { addBlock, addSchedule, startOnboarded } from '../../testing/storeSteps'
+import { addBlock, addSchedule, startOnboarded, unlockWithKey } from '../../testing/storeSteps'
 
 const AT_ONCE = /saving starts blocking at once/
 
@@ -87,7 +87,7 @@ test('a 15-minute schedule added to a manual session does not end it', async () 
 test('editing a window that the key has spent neither warns nor blocks', async () => {
 	await openSchedules(async (app, work) => {
 		await addSchedule(app, work.id, '08:00-10:00')
-		await app.dispatch(unlock(work.id, work.key))
+		await app.dispatch(unlockWithKey(work.id, work.key))
 	})
 	await press(/^Work, .*Every day/)
 	await type('End', '11:00')
@@ -110,7 +110,7 @@ test('each mistake is named, and nothing entered is lost', async () => {
 	expectAlert('Set a start time and an end time.')
 	await type('End', '22:00')
 	await press('Save')
-	expectAlert('The start and the end must be different times.')
+	expectAlert('The start and the end must be different times. For a whole day, turn on All day.')
 	await type('End', '23:00')
 	await press('Save')
 	expect(screen.getByRole('button', { name: /^Sleep, .*Weekends/ })).toBeOnTheScreen()

@@ -4,16 +4,17 @@ import { useSelector } from 'react-redux'
 
 import { now } from '../../device/clock'
 import { useAction } from '../../hooks/useAction'
-import { blocksAtOnce } from '../../rules/schedules/edit'
+import { lockBySchedule } from '../../rules/schedules/forecast'
 import { deleteSchedule, saveSchedule } from '../../store/schedules'
+import { selectLive, selectZone } from '../../store/selectors'
 import { showToast } from '../../ui/toast'
 
-const NEW_SCHEDULE = { blockId: null, weekdays: [], startMin: 9 * 60, endMin: 17 * 60, enabled: true }
+const NEW_SCHEDULE = { blockId: null, kind: 'TIMED', weekdays: [], startMin: 9 * 60, endMin: 17 * 60, enabled: true }
 
 export const useScheduleForm = (scheduleId) => {
 	const navigation = useNavigation()
-	const live = useSelector((state) => state.live)
-	const zone = useSelector((state) => state.phone.zone)
+	const live = useSelector(selectLive)
+	const zone = useSelector(selectZone)
 	const { run, busy, error, clearError } = useAction()
 	const [form, setForm] = useState(
 		() =>
@@ -38,7 +39,7 @@ export const useScheduleForm = (scheduleId) => {
 	return {
 		form,
 		blocks: live.blocks,
-		startsAtOnce: blocksAtOnce(live, form, { now: now(), zone }),
+		startsAtOnce: Boolean(lockBySchedule(live, form, { now: now(), zone })?.starts),
 		busy,
 		error,
 		clearError,

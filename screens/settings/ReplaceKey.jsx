@@ -2,7 +2,8 @@ import { useSelector } from 'react-redux'
 
 import { Route } from '../../routes'
 import { formOf } from '../../rules/blocks/form'
-import { hasApps, isBlocking } from '../../rules/blocks/state'
+import { hasApps, hasKeys, isBlocking, methodOf } from '../../rules/blocks/state'
+import { selectBlocks } from '../../store/selectors'
 import EmptyState from '../../ui/EmptyState'
 import Page from '../../ui/Page'
 import Row from '../../ui/Row'
@@ -17,15 +18,18 @@ const firstStepOf = (block) => {
 	if (!hasApps(block)) {
 		return { caption: 'Choose its apps again first', to: [Route.BLOCK_EDITOR, { blockId }] }
 	}
-	return { caption: METHOD_VIEWS[block.method].keyLine, to: [Route.KEY_SETUP, { form: formOf(block), replace: true }] }
+	return {
+		caption: METHOD_VIEWS[methodOf(block)].keyLine,
+		to: [Route.KEY_SETUP, { form: formOf(block), replace: true }],
+	}
 }
 
 const ReplaceKey = ({ navigation }) => {
-	const blocks = useSelector((state) => state.live.blocks).filter(({ keyHash }) => keyHash !== null)
+	const blocks = useSelector(selectBlocks).filter(hasKeys)
 
 	const renderBlock = (block) => {
 		const { caption, to } = firstStepOf(block)
-		const { icon } = METHOD_VIEWS[block.method]
+		const { icon } = METHOD_VIEWS[methodOf(block)]
 		return (
 			<Row key={block.id} icon={icon} title={block.name} caption={caption} onPress={() => navigation.navigate(...to)} />
 		)

@@ -7,6 +7,7 @@ import { version } from '../../package.json'
 import { Route } from '../../routes'
 import { Entitlements } from '../../rules/entitlements'
 import { setPref } from '../../store/prefs'
+import { selectPrefs } from '../../store/selectors'
 import Field from '../../ui/basics/Field'
 import Stack from '../../ui/basics/Stack'
 import Text from '../../ui/basics/Text'
@@ -41,7 +42,7 @@ const TAMPER_SWITCHES = [
 ]
 
 const Settings = ({ navigation }) => {
-	const prefs = useSelector((state) => state.live.prefs)
+	const prefs = useSelector(selectPrefs)
 	const { run, busy, error, clearError } = useAction()
 	useFocusEffect(useCallback(() => clearError, [clearError]))
 

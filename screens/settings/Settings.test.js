@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native'
 import { StatusBar, StyleSheet } from 'react-native'
 
 import { version } from '../../package.json'
-import { blockNow, unlock } from '../../store/blocks'
+import { blockNow } from '../../store/blocks'
 import { confirm, flip, phone, press, startApp } from '../../testing/startApp'
-import { addBlock, addSchedule, startOnboarded } from '../../testing/storeSteps'
+import { addBlock, addSchedule, startOnboarded, unlockWithKey } from '../../testing/storeSteps'
 import { PALETTES } from '../../theme/palettes'
 
 const openSettings = async (prepare) => {
@@ -87,7 +87,7 @@ test('Delete all data asks first, then leaves nothing of the user’s and return
 		await addSchedule(app, id, '10:00-11:00')
 		await app.dispatch(blockNow(id))
 		await phone.advance(600)
-		await app.dispatch(unlock(id, key))
+		await app.dispatch(unlockWithKey(id, key))
 	})
 	await press('Delete all data')
 	await press('Cancel')

@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux'
 import { NO_GAPS, withGap } from '../../rules/history/weeks'
 import { dayOf } from '../../rules/time/units'
 import { offsetAt } from '../../rules/time/zone'
+import { selectUses24Hour, selectZone } from '../../store/selectors'
 import { SPACE } from '../../theme/metrics'
 import Stack from '../../ui/basics/Stack'
 import Text from '../../ui/basics/Text'
@@ -28,8 +29,8 @@ const typeOf = (item) => item.type
 
 const Stats = () => {
 	const { at, stats, weeks, hasOlder, error, loadOlder, retry } = useStats()
-	const zone = useSelector((state) => state.phone.zone)
-	const uses24Hour = useSelector((state) => state.phone.uses24Hour)
+	const zone = useSelector(selectZone)
+	const uses24Hour = useSelector(selectUses24Hour)
 	const items = useMemo(() => historyItems(weeks ?? []), [weeks])
 
 	const renderItem = ({ item: { type, day, session, first, last } }) =>

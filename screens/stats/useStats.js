@@ -6,6 +6,7 @@ import { useInView } from '../../hooks/useInView'
 import { isBlocking } from '../../rules/blocks/state'
 import { MINUTE } from '../../rules/time/units'
 import { openHistory, readStats } from '../../store/history/readHistory'
+import { selectLive } from '../../store/selectors'
 
 /** Two or three screens of rows. */
 const PAGE = 30
@@ -39,7 +40,7 @@ const readAfresh = (backToWeek) => async (dispatch) => {
 export const useStats = () => {
 	const dispatch = useDispatch()
 	const inView = useInView()
-	const live = useSelector((state) => (inView ? state.live : null))
+	const live = useSelector((state) => (inView ? selectLive(state) : null))
 	const [shown, setShown] = useState(null)
 	const [error, setError] = useState(null)
 	const [reads, readAgain] = useReducer((count) => count + 1, 0)

@@ -1,8 +1,10 @@
 import { useDispatch, useSelector } from 'react-redux'
 
 import { Route } from '../../routes'
-import { findBlock } from '../../rules/blocks/state'
-import { proveKey, unlock } from '../../store/blocks'
+import { methodOf } from '../../rules/blocks/state'
+import { cameraScan, tagScan } from '../../rules/keys/kinds'
+import { selectBlock } from '../../store/selectors'
+import { unlock } from '../../store/unlocking'
 import TextLink from '../../ui/basics/TextLink'
 import Strip from '../../ui/Strip'
 import { useAllowance } from '../emergency/useAllowance'
@@ -19,7 +21,7 @@ const PURPOSES = {
 	},
 	replaceKey: {
 		title: 'Old key first',
-		scan: proveKey,
+		scan: (blockId, scan) => unlock(blockId, scan, 'keys'),
 		note: { message: 'This scan will not end the block.' },
 	},
 }
@@ -27,13 +29,13 @@ const PURPOSES = {
 const Unlock = ({ navigation, route }) => {
 	const { blockId, purpose = 'unlock' } = route.params
 	const dispatch = useDispatch()
-	const block = useSelector((state) => findBlock(state.live, blockId))
+	const block = useSelector((state) => selectBlock(state, blockId))
 	const { left } = useAllowance()
 	useFinishUnlock({ blockId, purpose })
 	if (!block) return null
 
 	const { title, scan, note } = PURPOSES[purpose]
-	const MethodUnlock = METHOD_VIEWS[block.method].getUnlock()
+	const MethodUnlock = METHOD_VIEWS[methodOf(block)].getUnlock()
 	const footer = (
 		<>
 			{note && <Strip {...note} />}
@@ -47,7 +49,14 @@ const Unlock = ({ navigation, route }) => {
 		</>
 	)
 
-	return <MethodUnlock block={block} title={title} onScan={(key) => dispatch(scan(blockId, key))} footer={footer} />
+	return (
+		<MethodUnlock
+			block={block}
+			title={title}
+			onScan={(key) => dispatch(scan(blockId, methodOf(block) === 'NFC' ? tagScan(key) : cameraScan(key)))}
+			footer={footer}
+		/>
+	)
 }
 
 export default Unlock

@@ -5,9 +5,9 @@ import { useSelector, useStore } from 'react-redux'
 import { haptic } from '../../device/haptics'
 import { Route } from '../../routes'
 import { formOf } from '../../rules/blocks/form'
-import { findBlock, isBlocking } from '../../rules/blocks/state'
-import { mayReplaceKey } from '../../rules/keys/kinds'
+import { isBlocking, isLocked } from '../../rules/blocks/state'
 import { deleteBlock } from '../../store/blocks'
+import { selectBlock, selectMayChangeKeys } from '../../store/selectors'
 import { showToast } from '../../ui/toast'
 
 const EARNED = ['KEY', 'RETURNED']
@@ -29,12 +29,13 @@ export const useFinishUnlock = ({ blockId, purpose }) => {
 	const navigation = useNavigation()
 	const store = useStore()
 	const focused = useIsFocused()
-	const done = useSelector(({ live, proof }) =>
-		mayReplaceKey(findBlock(live, blockId), purpose === 'replaceKey' ? proof : null),
-	)
+	const done = useSelector((state) => {
+		const block = selectBlock(state, blockId)
+		return !block || (purpose === 'replaceKey' ? selectMayChangeKeys(state, block) : !isLocked(block))
+	})
 
 	const finish = useEffectEvent(async () => {
-		const block = findBlock(store.getState().live, blockId)
+		const block = selectBlock(store.getState(), blockId)
 		if (!block) return navigation.popToTop()
 		if (isBlocking(block) || EARNED.includes(block.lastEnd?.reason)) haptic('success')
 		if (purpose === 'replaceKey') return goOnToNewKey(navigation, block)

@@ -6,10 +6,11 @@ import { useAction } from '../../hooks/useAction'
 import { Route } from '../../routes'
 import { requestAccess } from '../../store/access'
 import { finishOnboarding } from '../../store/prefs'
+import { selectHasAccess } from '../../store/selectors'
 
 export const useWelcome = () => {
 	const navigation = useNavigation()
-	const granted = useSelector((state) => state.phone.access === 'granted')
+	const granted = useSelector(selectHasAccess)
 	const [declined, setDeclined] = useState(false)
 	const { run, busy, error } = useAction()
 
@@ -17,7 +18,7 @@ export const useWelcome = () => {
 		async (dispatch, getState) => {
 			await dispatch(finishOnboarding())
 			// Without access no apps can be chosen, so the editor would be a dead end.
-			const names = getState().phone.access === 'granted' ? [Route.TABS, Route.BLOCK_EDITOR] : [Route.TABS]
+			const names = selectHasAccess(getState()) ? [Route.TABS, Route.BLOCK_EDITOR] : [Route.TABS]
 			navigation.reset({ index: names.length - 1, routes: names.map((name) => ({ name })) })
 		},
 		[navigation],

@@ -1,10 +1,12 @@
 import { zoneTable } from '../../preview/phone/zoneTable'
-import { NO_HOLDS, release } from '../../rules/enforcer/holds'
+import { termsOf } from '../../rules/blocks/state'
+import { isOn, NO_HOLDS, release } from '../../rules/enforcer/holds'
 import { step } from '../../rules/enforcer/step'
 import { windowsBetween } from '../../rules/enforcer/windows'
 import { newLiveState } from '../../rules/liveState'
 import { planOf } from '../../rules/enforcer/plan'
-import { HOUR } from '../../rules/time/units'
+import { DAY, HOUR, MINUTE } from '../../rules/time/units'
+import { localDay, localTime } from '../../rules/time/zone'
 
 import { diceOf } from './dice'
 import { somePlace, someTown } from './places'
@@ -18,24 +20,42 @@ const someBlock = (dice, id, place) => ({
 	id,
 	name: `Café "${id}" 📵`,
 	appSelection: `{"apps":["${id}"]}`,
-	method: place ? 'LOCATION' : 'QR',
-	placeLat: place?.lat ?? null,
-	placeLng: place?.lng ?? null,
-	radiusM: place?.radius ?? null,
-	holds: { ...NO_HOLDS, manual: dice.chance(0.15), ...(place && dice.chance(0.3) && { checking: true }) },
+	keys: place && dice.chance(0.6) ? [] : [{ kind: 'QR' }],
+	place,
+	holds: { ...NO_HOLDS, manual: dice.chance(0.15), checking: Boolean(place) && dice.chance(0.3) },
 })
 
-/** As the app would after a replay: it takes over the holds, then blocks or unlocks. Some entries stay unread. */
-const revise = (dice, state, memory, moment) => ({
+const someAct = (dice, holds, windows, { now, zone }) =>
+	dice.pick([
+		holds,
+		release(holds, windows, localTime(zone, now)),
+		release(holds, windows, localTime(zone, now)),
+		{ ...holds, manual: dice.chance(0.3), checking: dice.chance(0.3) },
+		{ ...holds, breakEnd: now + dice.pick([5, 15, 30, 60]) * MINUTE },
+		isOn(holds) ? holds : { ...holds, pauseEnd: (localDay(zone, now) + dice.whole(1, 2)) * DAY },
+	])
+
+/** As the app would after a replay: it takes over the holds, then acts on them. Some entries stay unread. */
+const revise = (dice, state, memory, { now, zoneName }) => ({
 	...state,
 	rev: state.rev + 1,
 	ack: dice.chance(0.8) ? memory.seq : dice.whole(state.ack, memory.seq),
-	at: moment.now,
-	zone: moment.zoneName,
+	at: now,
+	zoneName,
 	blocks: state.blocks.map((block) => {
-		const holds = memory.holds[block.id] ?? NO_HOLDS
-		return { ...block, holds: dice.pick([holds, release(holds, moment.now), { ...holds, manual: dice.chance(0.3) }]) }
+		const moment = { now, zone: tableAround(zoneName, now) }
+		return { ...block, holds: someAct(dice, memory.holds[block.id] ?? NO_HOLDS, termsOf(state, block).windows, moment) }
 	}),
+})
+
+/** A plan with only the fields of format 1. */
+const inFirstFormat = (dice, { caveats, ...plan }) => ({
+	...plan,
+	version: 1,
+	blocks: plan.blocks.map(({ starts, stay, holds: { manual, windowEnd, place, side }, ...block }) => ({
+		...block,
+		holds: { manual, windowEnd, away: place, side, spentAt: dice.chance(0.5) && !windowEnd ? plan.at : null },
+	})),
 })
 
 /** One phone's wake-ups. Plans come from the app's own `planOf`, so that Swift is also shown to decode those. */
@@ -57,13 +77,17 @@ const sequence = (dice, odds) => {
 		if (isNewPlan) {
 			state = memory ? revise(dice, state, memory, { now, zoneName }) : state
 			plan = planOf(dice.chance(0.03) ? { ...state, blocks: [] } : state, tableAround(zoneName, now))
+			plan = dice.chance(0.15) ? inFirstFormat(dice, plan) : plan
 		}
 		const edges = plan.blocks
 			.flatMap(({ windows }) => windowsBetween(windows, tableAround(zoneName, now), now, now + 6 * HOUR))
-			.flatMap(({ start, end }) => [start, end])
+			.flatMap(({ start, end }) => [start, start + 10 * MINUTE, end])
+			.concat(plan.blocks.map(({ holds }) => holds.breakEnd).filter((end) => end > now))
 		const before = now
 		now = dice.chance(odds.jump) ? someLaterTime(dice, now, edges) : now + dice.whole(0, 40)
-		uptime = dice.chance(0.02) ? dice.whole(0, HOUR) : uptime + Math.max(0, now - before)
+		uptime = dice.chance(0.02)
+			? dice.whole(0, HOUR)
+			: uptime + (dice.chance(0.1) ? dice.whole(0, HOUR) : Math.max(0, now - before))
 		zoneName = dice.chance(odds.travel) ? dice.pick(ZONES) : zoneName
 
 		const decided = blocks.filter(() => dice.chance(odds.verdict))

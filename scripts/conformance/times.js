@@ -38,7 +38,8 @@ export const someSchedule = (dice, blockId) => {
 	const startMin = someMinute()
 	const endMin = someMinute()
 	const weekdays = [0, 1, 2, 3, 4, 5, 6].filter(() => dice.chance(0.7))
-	return { blockId, weekdays, startMin, endMin, enabled: startMin !== endMin }
+	const kind = dice.pick(['TIMED', 'TIMED', 'TIMED', 'TIMED', 'ALL_DAY', 'UNTIL_KEY'])
+	return { blockId, kind, weekdays, startMin, endMin, enabled: startMin !== endMin }
 }
 
 /** Forward, to within a second of one of `edges`, or back. */

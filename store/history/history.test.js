@@ -3,9 +3,19 @@ import fc from 'fast-check'
 import { phone } from '../../preview/phone/phone'
 import { DAY, HOUR, MINUTE } from '../../rules/time/units'
 import { freshPhone } from '../../testing/freshPhone'
-import { addBlock, addSchedule, relaunch, seconds, sessionsOf, startOnboarded, TAG } from '../../testing/storeSteps'
-import { blockNow, deleteBlock, saveBlock, unlock, unlockInEmergency } from '../blocks'
+import {
+	addBlock,
+	addSchedule,
+	relaunch,
+	seconds,
+	sessionsOf,
+	startOnboarded,
+	TAG,
+	unlockWithKey,
+} from '../../testing/storeSteps'
+import { blockNow, deleteBlock, saveBlock } from '../blocks'
 import { transact } from '../transact'
+import { unlockInEmergency } from '../unlocking'
 import { readDays, readStats } from './readHistory'
 
 let app
@@ -18,7 +28,7 @@ beforeEach(async () => {
 
 const stats = async () => app.dispatch(readStats(await phone.now()))
 
-const focus = async (length, end = unlock(work.id, TAG)) => {
+const focus = async (length, end = unlockWithKey(work.id, TAG)) => {
 	await app.dispatch(blockNow(work.id))
 	await phone.advance(length)
 	await app.dispatch(end)
@@ -137,7 +147,7 @@ describe('streaks', () => {
 		await phone.setTime('2027-03-08T22:00:00-05:00')
 		await app.dispatch(blockNow(other.id))
 		await focus(HOUR)
-		await app.dispatch(unlock(other.id, TAG))
+		await app.dispatch(unlockWithKey(other.id, TAG))
 		await phone.setZone('Asia/Tokyo')
 		expect(await stats()).toMatchObject({ lastQualifiedDay: '2027-03-08', focusSeconds: HOUR })
 	})
@@ -158,7 +168,7 @@ test('the checkpoint gives what a full recount gives, however the clock moves', 
 			for (const { gap, length, togglesOther } of visits) {
 				await phone.advance(gap)
 				if (togglesOther) {
-					await app.dispatch(app.getState().live.blocks[1].session ? unlock(other.id, TAG) : blockNow(other.id))
+					await app.dispatch(app.getState().live.blocks[1].session ? unlockWithKey(other.id, TAG) : blockNow(other.id))
 				}
 				await focus(length)
 			}
@@ -195,12 +205,12 @@ describe('damage and versions', () => {
 			await phone.setFault('storageWrites', true)
 			await focus(HOUR)
 			await focus(2 * HOUR)
-			const spoil = (live) => ({ ...live, outbox: [{ ...live.outbox[0], ...damage }, live.outbox[1]] })
+			const spoil = (live) => ({ ...live, unsaved: [{ ...live.unsaved[0], ...damage }, live.unsaved[1]] })
 			await app.dispatch(transact(spoil))
 			expect(await stats()).toMatchObject({ focusSeconds: 2 * HOUR, incompleteWeeks: [2984] })
 			await phone.setFault('storageWrites', null)
 			await relaunch()
-			expect(app.getState().live.outbox).toEqual([])
+			expect(app.getState().live.unsaved).toEqual([])
 			expect(await stats()).toMatchObject({ focusSeconds: 2 * HOUR, incompleteWeeks: [2984] })
 			expect(await keptTexts()).toEqual([expect.stringContaining('"startedAt":1804514400')])
 		},

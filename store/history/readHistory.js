@@ -1,4 +1,5 @@
 import { mergeSessions } from '../../rules/history/storedWeek'
+import { afterStrikes, strikesOf } from '../../rules/history/strikes'
 import { daysOf, statsOf } from '../../rules/history/tally'
 import { HISTORY_VERSION } from '../../rules/history/version'
 import { weeksFrom, withWeeks } from '../../rules/history/weeks'
@@ -12,7 +13,7 @@ import { readWeeks, storedWeeks } from './weekStorage'
 const TALLY_VERSION = 2
 
 /**
- * All of history as a live state has it: stored weeks, the outbox and open sessions. Every read passes through here.
+ * All of history as a live state has it: stored weeks, unsaved and open sessions. Every read passes through here.
  *
  * @returns {Promise<object>}
  * - `weeks`: the UTC weeks in which sessions start, oldest first.
@@ -24,10 +25,12 @@ const TALLY_VERSION = 2
 export const historyOf = async (live) => {
 	const unfiled = byWeek(live, openSessions(live))
 	const stored = live.erasing ? [] : await storedWeeks()
+	const strikes = strikesOf(live)
 	const complete = ({ week, ...read }) => {
 		const { sessions = [], incomplete, isNewer } = live.erasing ? {} : read
 		const { sessions: added, unsound } = unfiled.contentOf(week)
-		return { week, sessions: mergeSessions(sessions, added), incomplete: incomplete || unsound.length > 0, isNewer }
+		const standing = afterStrikes(mergeSessions(sessions, added), strikes)
+		return { week, sessions: standing, incomplete: incomplete || unsound.length > 0, isNewer }
 	}
 	return {
 		weeks: withWeeks(stored, unfiled.weeks),
@@ -37,7 +40,7 @@ export const historyOf = async (live) => {
 					if ((await visitor(complete(read))) === false) return false
 				}
 			}),
-		stamp: `${HISTORY_VERSION}.${TALLY_VERSION}`,
+		stamp: `${HISTORY_VERSION}.${TALLY_VERSION}.${JSON.stringify(strikes)}`,
 		firstOpenWeek: (now) => Math.min(unfiled.weeks[0] ?? Infinity, weekOf(now)),
 	}
 }

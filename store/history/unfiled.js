@@ -5,10 +5,10 @@ import { isClosedSession } from '../../rules/history/storedWeek'
 export const openSessions = (state) => state.blocks.filter(isBlocking).map((block) => block.session)
 
 /**
- * The outbox, and any `open` sessions, by week: `weeks`, oldest first, and `contentOf(week)`, which gives its `sessions`
+ * Unsaved sessions, and any `open` sessions, by week: `weeks`, oldest first, and `contentOf(week)`, which gives its `sessions`
  * and its `unsound` items. One that has lost its start counts against the present week.
  */
-export const byWeek = ({ outbox, at }, open = []) => {
+export const byWeek = ({ unsaved, at }, open = []) => {
 	const found = new Map()
 	const add = (item, isSound) => {
 		const startedAt = Math.abs(item?.startedAt ?? NaN) < 2 ** 36 ? item.startedAt : at
@@ -18,7 +18,7 @@ export const byWeek = ({ outbox, at }, open = []) => {
 			found.get(week)[isSound ? 'items' : 'unsound'].push(item)
 		}
 	}
-	outbox.forEach((item) => add(item, isClosedSession(item) || isRun(item)))
+	unsaved.forEach((item) => add(item, isClosedSession(item) || isRun(item)))
 	open.forEach((session) => add(session, true))
 	return {
 		weeks: [...found.keys()].sort((a, b) => a - b),

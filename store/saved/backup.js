@@ -1,17 +1,17 @@
 import { createPersistoid, getStoredState, KEY_PREFIX } from 'redux-persist'
 
 import storage from '../../device/storage'
-import { FORMAT_VERSION } from '../../rules/enforcer/plan'
+import { LIVE_VERSION } from '../../rules/liveState'
 import { openCopy } from './format'
 import { keepDamaged } from './keepDamaged'
 
 const KEY = 'live'
 const STORAGE_KEY = KEY_PREFIX + KEY
-const PERSIST = { version: FORMAT_VERSION }
+const PERSIST = { version: LIVE_VERSION }
 
 const parse = async (text) => {
 	const state = await getStoredState({ key: KEY, storage: { getItem: async () => text } })
-	return { version: state._persist.version, read: () => state }
+	return { version: state._persist.version, state }
 }
 
 /**
@@ -21,19 +21,28 @@ const parse = async (text) => {
 export const createBackup = () => {
 	let found = null
 	let isCleared = false
+	let isFindingTaken = false
 	let failure = null
 	const writer = createPersistoid({ key: KEY, storage, writeFailHandler: (error) => (failure = error) })
 
-	/** What this run found at launch, as `openCopy` gives it. Rejects if storage cannot be read. */
-	const read = async () => {
+	/** What was found at launch, as `openCopy` gives it. Rejects if storage cannot be read. Only a
+	 * caller that will start from the copy needs to give `zones`. */
+	const read = async (zones = () => [[0, 0]]) => {
 		if (!found) {
 			const text = await storage.getItem(STORAGE_KEY)
-			found = { text, ...(await openCopy(text, parse)) }
+			found = { text, ...(await openCopy(text, parse, zones)) }
 		}
 		return found
 	}
 
-	/** Writes nothing until what was there has been read, and set aside if this run did not start from it or later. */
+	/** The status of what was found, for one caller only, so that the user is told of damage once. */
+	const takeFinding = async () => {
+		const status = isFindingTaken ? null : (await read()).status
+		isFindingTaken = true
+		return status
+	}
+
+	/** Writes nothing until what was there has been read, and set aside if the launch did not start from it or later. */
 	const write = async (state, openedRev) => {
 		if (!isCleared) {
 			const { status, text, state: stored } = await read()
@@ -58,7 +67,8 @@ export const createBackup = () => {
 	const forget = () => {
 		found = { status: 'missing' }
 		isCleared = true
+		isFindingTaken = true
 	}
 
-	return { read, write, forget }
+	return { read, takeFinding, write, forget }
 }

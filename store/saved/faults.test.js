@@ -1,7 +1,19 @@
 import { phone } from '../../preview/phone/phone'
-import { addBlock, addSchedule, relaunch, rowState, sessionsOf, startOnboarded, TAG } from '../../testing/storeSteps'
-import { blockNow, unlock, unlockInEmergency } from '../blocks'
-import { launch } from '../launch'
+import {
+	addBlock,
+	addSchedule,
+	relaunch,
+	rowState,
+	sessionsOf,
+	startOnboarded,
+	TAG,
+	troublesOf,
+	unlockWithKey,
+} from '../../testing/storeSteps'
+import { blockNow } from '../blocks'
+import { retry } from '../launch'
+import { selectTrouble } from '../selectors'
+import { unlockInEmergency } from '../unlocking'
 
 const LIVE = 'persist:live'
 
@@ -19,7 +31,7 @@ const reopenWith = async (change) => {
 
 const expectKeyToWork = async () => {
 	expect(await phone.shielded()).toEqual(['Clips'])
-	await app.dispatch(unlock(work.id, TAG))
+	await app.dispatch(unlockWithKey(work.id, TAG))
 	expect(await phone.shielded()).toEqual([])
 }
 
@@ -55,7 +67,7 @@ describe('the app’s own storage', () => {
 		await phone.advance(10)
 		await relaunch()
 		expect(await sessionsOf(app)).toHaveLength(2)
-		expect(app.getState().live.alerts).toEqual([])
+		expect(troublesOf(app)).toEqual([])
 	})
 
 	test.each(['storageReads', 'storageWrites'])('fails (%s): it is reported, and caught up later', async (fault) => {
@@ -63,13 +75,13 @@ describe('the app’s own storage', () => {
 		await phone.openApp()
 		await expectKeyToWork()
 		expect((await phone.dump()).asyncStorage).toEqual(saved.asyncStorage)
-		expect(app.getState().failures).toHaveProperty('storage')
+		expect(troublesOf(app)).toContain('storage')
 
 		await phone.setFault(fault, null)
 		await phone.leaveApp()
 		await phone.openApp()
-		expect(app.getState().failures).toEqual({})
-		expect(app.getState().live.outbox).toEqual([])
+		expect(troublesOf(app)).toEqual([])
+		expect(app.getState().live.unsaved).toEqual([])
 		expect((await sessionsOf(app)).map(({ endReason }) => endReason)).toEqual(['EMERGENCY', 'KEY'])
 	})
 
@@ -82,7 +94,7 @@ describe('the app’s own storage', () => {
 		const damaged = damage(saved.asyncStorage[LIVE])
 		await reopenWith((dump) => (dump.asyncStorage[LIVE] = damaged))
 		const { live } = app.getState()
-		expect(live.alerts).toEqual(['recovered'])
+		expect(troublesOf(app)).toEqual(['recovered'])
 		expect([live.blocks.length, live.schedules.length, Object.values(live.emergency.used)]).toEqual([2, 1, [1]])
 		expect(Object.values((await phone.dump()).asyncStorage)).toContain(damaged)
 		await expectKeyToWork()
@@ -90,16 +102,16 @@ describe('the app’s own storage', () => {
 
 	test('is gone: everything comes back from the plan', async () => {
 		await reopenWith((dump) => (dump.asyncStorage = {}))
-		expect(app.getState().live.alerts).toEqual(['recovered'])
+		expect(troublesOf(app)).toEqual(['recovered'])
 		await expectKeyToWork()
 	})
 
 	test('is from a newer version: it is left alone, and the key works', async () => {
-		const newer = JSON.stringify({ ...JSON.parse(saved.asyncStorage[LIVE]), _persist: '{"version":2}' })
+		const newer = JSON.stringify({ ...JSON.parse(saved.asyncStorage[LIVE]), _persist: '{"version":3}' })
 		await reopenWith((dump) => (dump.asyncStorage[LIVE] = newer))
 		await expectKeyToWork()
 		expect((await phone.dump()).asyncStorage).toEqual({ ...saved.asyncStorage, [LIVE]: newer })
-		expect(app.getState().failures.storage).toContain('newer version')
+		expect(selectTrouble(app.getState(), 'storage').message).toContain('newer version')
 	})
 })
 
@@ -107,11 +119,12 @@ describe('the plan', () => {
 	test.each([['{"version":1,"bl'], [null]])('is %s: it is rebuilt from the app’s storage', async (plan) => {
 		await reopenWith((dump) => (dump.appGroup.plan = plan))
 		expect(rowState(app, work.id)).toBe('BLOCKING')
+		expect(troublesOf(app)).toEqual(['outOfDate'])
 		await expectKeyToWork()
 	})
 
 	test('is from a newer version: nothing is touched', async () => {
-		const plan = JSON.stringify({ ...JSON.parse(saved.appGroup.plan), version: 2 })
+		const plan = JSON.stringify({ ...JSON.parse(saved.appGroup.plan), version: 3 })
 		await reopenWith((dump) => (dump.appGroup.plan = plan))
 		expect(app.getState().launch.status).toBe('newer')
 		expect((await phone.dump()).appGroup.plan).toBe(plan)
@@ -121,7 +134,7 @@ describe('the plan', () => {
 	test('cannot be written: the change fails whole, and works once it can', async () => {
 		await phone.setFault('planWrites', true)
 		await phone.openApp()
-		expect(app.getState().failures).toHaveProperty('sync')
+		expect(troublesOf(app)).toContain('sync')
 		await expect(app.dispatch(unlockInEmergency(work.id, 'UNLOCK'))).rejects.toThrow('could not be stored')
 		expect(Object.values(app.getState().live.emergency.used)).toEqual([1])
 		await phone.setFault('planWrites', null)
@@ -135,8 +148,8 @@ test.each(['planReads', 'beforeFirstUnlock'])('a launch that cannot read (%s) ch
 	expect(app.getState().launch.status).toBe('failed')
 	await phone.setFault(fault, null)
 	expect(await phone.shielded()).toEqual(['Clips'])
-	await app.dispatch(launch())
-	expect(app.getState().live.alerts).toEqual([])
+	await app.dispatch(retry())
+	expect(troublesOf(app)).toEqual([])
 	await expectKeyToWork()
 })
 
@@ -155,7 +168,7 @@ test.each([['{'], [undefined]])(
 			dump.asyncStorage[LIVE] = text
 		})
 		expect(await phone.shielded()).toEqual([])
-		expect(app.getState().live).toMatchObject({ alerts: ['reset'], blocks: [] })
+		expect(app.getState().live).toMatchObject({ recovery: 'reset', blocks: [] })
 		expect(await sessionsOf(app)).toHaveLength(1)
 	},
 )

@@ -1,29 +1,30 @@
 import { createMigrate } from 'redux-persist'
 
-import { isLiveState } from '../../rules/liveState'
-import { FORMAT_VERSION } from '../../rules/enforcer/plan'
-
-/** Steps from each earlier format, keyed by the version that they lead to. */
-const migrate = createMigrate({})
+import { LIVE_VERSION } from '../../rules/liveState'
+import { isLiveState } from '../../rules/soundness'
+import { migrationsIn } from './migrations'
 
 /**
  * Opens one copy of the live state.
  *
  * @param {string|null} text - As stored.
- * @param {function} parse - Gives `{ version, read }`, where `read()` gives the state. Either may throw.
+ * @param {function} parse - Gives `{ version, state }`, and may throw.
+ * @param {function} zones - Gives a zone's table by its name.
  * @returns {Promise<object>} `{ status: 'ok' | 'missing' | 'damaged' | 'newer', state }`
  */
-export const openCopy = async (text, parse) => {
+export const openCopy = async (text, parse, zones) => {
 	if (text === null) {
 		return { status: 'missing' }
 	}
 	try {
-		const { version, read } = await parse(text)
-		if (version > FORMAT_VERSION) {
+		const { version, state: stored } = await parse(text)
+		if (version > LIVE_VERSION) {
 			return { status: 'newer' }
 		}
-		const state = await migrate({ ...read(), _persist: { version } }, FORMAT_VERSION)
-		delete state._persist
+		const { _persist, ...state } = await createMigrate(migrationsIn(zones))(
+			{ ...stored, _persist: { version } },
+			LIVE_VERSION,
+		)
 		return version >= 1 && isLiveState(state) ? { status: 'ok', state } : { status: 'damaged' }
 	} catch {
 		return { status: 'damaged' }

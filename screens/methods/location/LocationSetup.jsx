@@ -1,6 +1,5 @@
-import { placeOf } from '../../../rules/blocks/state'
+import { refusalOf } from '../../../rules/blocks/guard'
 import { distanceBetween } from '../../../rules/enforcer/place'
-import { whileBlocking } from '../../../rules/Refusal'
 import Stack from '../../../ui/basics/Stack'
 import ErrorStrip from '../../../ui/ErrorStrip'
 import Page from '../../../ui/Page'
@@ -15,7 +14,7 @@ import SignalStrip from './SignalStrip'
 import { usePlaceChoice } from './usePlaceChoice'
 
 const movingText = (saved, fix) => {
-	const shift = fix ? `, ${distanceText(distanceBetween(fix, placeOf(saved)))} from the old one` : ''
+	const shift = fix ? `, ${distanceText(distanceBetween(fix, saved.place))} from the old one` : ''
 	return `The centre will become where you are now${shift}.`
 }
 
@@ -52,7 +51,7 @@ const LocationSetup = ({ saved, replace, onSave, busy, error }) => {
 			{/* Strips come and go below the slider, so that it never moves under a finger. */}
 			<Stack>
 				{showsPlace && !frozen && <RadiusField radius={place.radius} onChange={choice.setRadius} />}
-				{frozen && <ErrorStrip tone="accent" icon="lock" error={whileBlocking(saved, 'change its place')} />}
+				{frozen && <ErrorStrip tone="accent" icon="lock" error={refusalOf(saved, 'change its place')} />}
 				{keeps && !frozen && <Strip tone="soft" message="The centre stays where it is unless you move it." />}
 				{saved && locating && (
 					<Strip message={movingText(saved, fix)} action={{ title: 'Keep the old place', onPress: choice.revert }} />

@@ -2,8 +2,9 @@ import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { placeOf, waitsForTrip } from '../../../rules/blocks/state'
+import { waitsForTrip } from '../../../rules/blocks/state'
 import { distanceBetween } from '../../../rules/enforcer/place'
+import { selectTrouble } from '../../../store/selectors'
 import { sync } from '../../../store/transact'
 import Card from '../../../ui/basics/Card'
 import Stack from '../../../ui/basics/Stack'
@@ -27,12 +28,12 @@ const TRIP =
 /** Only feeds fixes to the enforcer, which decides whether they are a return. */
 const LocationUnlock = ({ block, footer }) => {
 	const dispatch = useDispatch()
-	const failure = useSelector((state) => state.failures.sync)
+	const failure = useSelector((state) => selectTrouble(state, 'sync')?.message)
 	const [feed] = useState(() => latestOnly((good) => dispatch(sync(good))))
 	const { gap, error: accessError } = useLocationAccess()
 	const canLocate = !gap || gap.canLocate === true
 	const { signal, fix, error } = useFixes(canLocate, feed)
-	const place = placeOf(block)
+	const place = block.place
 
 	return (
 		<Page title="Return to unlock." subtitle={block.name} footer={footer}>

@@ -1,5 +1,5 @@
 import RangeSlider from '../../../device/RangeSlider'
-import { RADIUS_M } from '../../../rules/methods'
+import { RADIUS_M } from '../../../rules/places/edit'
 import { useTheme } from '../../../theme/useTheme'
 import Field from '../../../ui/basics/Field'
 import Text from '../../../ui/basics/Text'

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 
-import { isBlocking, placeOf } from '../../../rules/blocks/state'
-import { RADIUS_M } from '../../../rules/methods'
+import { isBlocking } from '../../../rules/blocks/state'
+import { RADIUS_M } from '../../../rules/places/edit'
 
 import { useFixes } from './useFixes'
 import { useLocationAccess } from './useLocationAccess'
@@ -11,7 +11,7 @@ import { useLocationAccess } from './useLocationAccess'
  * on the latest fix, so that what is saved is never an old position.
  */
 export const usePlaceChoice = (saved, replace) => {
-	const savedPlace = saved && placeOf(saved)
+	const savedPlace = saved && saved.place
 	const firstRadius = savedPlace?.radius ?? RADIUS_M.initial
 	const [radius, setRadius] = useState(firstRadius)
 	const [wantsHere, setWantsHere] = useState(Boolean(replace))

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
+import { selectBlocks } from '../../../store/selectors'
 import { useAnnouncement } from '../../../ui/announce'
 import ProgressBar from '../../../ui/basics/ProgressBar'
 import Text from '../../../ui/basics/Text'
@@ -38,8 +39,8 @@ const sharingText = (owners, blockId) => {
 
 const NewTag = ({ form, onSave, ...saving }) => {
 	const { reads, keyHash, error, restart } = useNewTag()
-	const blocks = useSelector((state) => state.live.blocks)
-	const owners = keyHash ? blocks.filter((block) => block.keyHash === keyHash) : []
+	const blocks = useSelector(selectBlocks)
+	const owners = keyHash ? blocks.filter((block) => block.keys.some(({ hash }) => hash === keyHash)) : []
 	const progress = reads.length === 0 ? `Tap 1 of ${READS}` : `Tap ${READS} of ${READS}. ${AGAIN_PROMPT}`
 	useAnnouncement(keyHash && 'Your tag works')
 

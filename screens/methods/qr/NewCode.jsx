@@ -3,7 +3,7 @@ import { usePreventRemove } from '@react-navigation/native'
 import { useDispatch } from 'react-redux'
 
 import { haptic } from '../../../device/haptics'
-import { checkDraftVisible, makeCode, openDraftCode, requireDraftCode } from '../../../store/codes'
+import { checkNewCodeVisible, makeCode, openNewCode, requireNewCode } from '../../../store/codes'
 import { announce } from '../../../ui/announce'
 import Button from '../../../ui/basics/Button'
 import Page from '../../../ui/Page'
@@ -18,7 +18,7 @@ const CONFIRMED = 'It works. Keep it a walk away.'
 
 const NewCode = ({ form, onSave, ...saving }) => {
 	const dispatch = useDispatch()
-	const opening = openDraftCode(form)
+	const opening = openNewCode({ blockId: form.id, form })
 	const { code, error, reopen } = useCode(opening)
 	const [scanning, setScanning] = useState(false)
 	const [scanned, setScanned] = useState(null)
@@ -27,7 +27,7 @@ const NewCode = ({ form, onSave, ...saving }) => {
 	usePreventRemove(scanning, () => setScanning(false))
 
 	const confirm = (text) => {
-		dispatch(requireDraftCode(text))
+		dispatch(requireNewCode(form.id, text))
 		haptic('success')
 		announce(CONFIRMED)
 		setScanned(text)
@@ -36,7 +36,7 @@ const NewCode = ({ form, onSave, ...saving }) => {
 
 	const renew = () => {
 		setScanned(null)
-		reopen(makeCode(form))
+		reopen(makeCode({ blockId: form.id, form }))
 	}
 
 	if (scanning) {
@@ -69,7 +69,7 @@ const NewCode = ({ form, onSave, ...saving }) => {
 				name={form.name.trim()}
 				code={code}
 				error={error}
-				guard={checkDraftVisible(form.id)}
+				guard={checkNewCodeVisible(form.id)}
 				onRetry={() => reopen(opening)}
 				onRenew={renew}
 			/>

@@ -1,5 +1,5 @@
+import { refusalOf } from '../../../rules/blocks/guard'
 import { isBlocking } from '../../../rules/blocks/state'
-import { whileBlocking } from '../../../rules/Refusal'
 import ErrorStrip from '../../../ui/ErrorStrip'
 import KeptKey from '../KeptKey'
 
@@ -8,7 +8,7 @@ import SavedCode from './SavedCode'
 
 const QrSetup = ({ form, saved, replace, onReplace, ...saving }) => {
 	if (!saved || replace) return <NewCode form={form} {...saving} />
-	if (!isBlocking(saved)) return <SavedCode form={form} onReplace={onReplace} {...saving} />
+	if (!isBlocking(saved)) return <SavedCode form={form} hash={saved.keys[0].hash} onReplace={onReplace} {...saving} />
 	return (
 		<KeptKey
 			name={saved.name}
@@ -18,7 +18,7 @@ const QrSetup = ({ form, saved, replace, onReplace, ...saving }) => {
 			onReplace={onReplace}
 			{...saving}
 		>
-			{!saving.error?.blockId && <ErrorStrip tone="accent" icon="lock" error={whileBlocking(saved, 'see its code')} />}
+			{!saving.error?.blockId && <ErrorStrip tone="accent" icon="lock" error={refusalOf(saved, 'see its code')} />}
 		</KeptKey>
 	)
 }

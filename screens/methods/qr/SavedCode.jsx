@@ -7,8 +7,8 @@ import CodePanel from './CodePanel'
 import { useCode } from './useCode'
 
 /** The code of a block that is not blocking, to print again. */
-const SavedCode = ({ form, onReplace, onSave, ...saving }) => {
-	const opening = openSavedCode(form.id)
+const SavedCode = ({ form, hash, onReplace, onSave, ...saving }) => {
+	const opening = openSavedCode(form.id, hash)
 	const { code, error, reopen } = useCode(opening)
 	return (
 		<Page

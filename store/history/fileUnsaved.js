@@ -22,4 +22,4 @@ export const fileSessions = async (state, added) => {
 	}
 }
 
-export const fileOutbox = (state) => fileSessions({ ...state, outbox: [] }, byWeek(state))
+export const fileUnsaved = (state) => fileSessions({ ...state, unsaved: [] }, byWeek(state))

@@ -1,0 +1,27 @@
+import { serialOf } from '../replay/sessions'
+import { DAY } from '../time/units'
+
+// A strike hides what a wrong clock invented; rules/replay/wrongClock.js makes them. Stored rows are never changed.
+
+/** Those for good, and one for whatever lies ahead of the clock just now. */
+export const strikesOf = ({ strikes, trip }) =>
+	trip ? [...strikes, { serials: [0, trip.serial], from: trip.from, to: trip.to, resumed: trip.resumed }] : strikes
+
+const strike = (session, { serials, from, to, resumed }) => {
+	const { startedAt, endedAt } = session
+	const serial = endedAt > from && endedAt <= to ? serialOf(session) : NaN
+	if (!(serial > serials[0] && serial <= serials[1])) {
+		return session
+	}
+	const isInferred = session.source === 'SCHEDULE' && session.endReason === 'SCHEDULE_END'
+	if (isInferred && (startedAt >= from || resumed.includes(session.blockId))) {
+		return null
+	}
+	// A session that a person ended is real, but not the days by which the clock had run ahead.
+	const isStretched = startedAt < from && (isInferred || endedAt - from > DAY)
+	return isStretched ? { ...session, endedAt: from, endOffset: session.startOffset } : session
+}
+
+/** The sessions as they would have been with a clock that was always right. */
+export const afterStrikes = (sessions, strikes) =>
+	strikes.reduce((left, each) => left.map((session) => strike(session, each)).filter(Boolean), sessions)

@@ -1,0 +1,125 @@
+import { findBlock, isBlocking, termsOf, withBlock } from '../blocks/state'
+import { stretchAt } from '../enforcer/windows'
+import { strikesOf } from '../history/strikes'
+import { enabledFor } from '../schedules/weeklyWindows'
+import { DAY, MINUTE, WEEK } from '../time/units'
+import { instantOf, localTime } from '../time/zone'
+import { advanceBlock, closeSession, serialOf, startingAt } from './sessions'
+
+/*
+ * When the clock goes back, nobody can tell whether it was wrong before or is wrong now. So nothing is deleted. The
+ * scheduled sessions that now lie ahead are hidden, and a `trip` waits to see what the clock does next:
+ * - If time passes that way again, the earlier clock was wrong, and those sessions are struck for good.
+ * - If the clock leaps back to where it was, this one was wrong. They return, and those made meanwhile are struck.
+ * rules/history/strikes.js applies the strikes whenever history is read.
+ */
+
+/** A smaller step back is a correction, and too small to invent anything. */
+const CORRECTION = 2 * MINUTE
+
+/** Takes the present clock for the right one. */
+export const endTrip = (state) => ({ ...state, trip: null, strikes: strikesOf(state) })
+
+/** For anything but the passing of time. If only inferred sessions lie ahead, the user is living by this clock. */
+export const noteAct = (state, blockId, now) =>
+	withBlock(state.trip?.wasIdle ? endTrip(state) : state, blockId, { actedAt: now })
+
+/** A session cannot have begun in the future, so it goes on from now. A short one that a person began keeps its length. */
+const carry = (state, { id, session, holds }, { now, zone }) => {
+	const length = state.at - session.startedAt
+	const kept = session.source !== 'SCHEDULE' && length <= DAY ? length : 0
+	const isWindowAlone = session.source === 'SCHEDULE' && !holds.manual && !holds.untilKey && !holds.place
+	const carried = { ...startingAt(session, now - kept, zone), ...(isWindowAlone && { isCarried: true }) }
+	return withBlock(state, id, { session: carried })
+}
+
+/** A window that the later clock had finished runs again, from the start that it really had. */
+const resume = (before, blockId, { now, zone }) => {
+	// An empty list makes the window that covers the present count as beginning.
+	const { holds, session: earlier } = findBlock(before, blockId)
+	const cleared = earlier?.isCarried ? withBlock(before, blockId, { holds: { ...holds, running: [] } }) : before
+	const state = advanceBlock(cleared, findBlock(cleared, blockId), { now, zone })
+	const block = findBlock(state, blockId)
+	const local = localTime(zone, now)
+	const stretch = stretchAt(termsOf(state, block).windows, local)
+	if (!stretch || block.session?.source !== 'SCHEDULE' || serialOf(block.session) <= before.serial) {
+		return state
+	}
+	const releaseEnds = block.holds.released.map(([, end]) => end).filter((end) => end <= local)
+	const actedAt = block.actedAt < instantOf(zone, stretch[1]) ? block.actedAt : -Infinity
+	const start = Math.min(now, Math.max(actedAt, instantOf(zone, Math.max(stretch[0], ...releaseEnds))))
+	return {
+		...withBlock(state, blockId, { session: startingAt(block.session, start, zone) }),
+		trip: { ...state.trip, resumed: [...state.trip.resumed, blockId] },
+	}
+}
+
+/** The clock has gone from `state.at` back to `now`. */
+export const beginTrip = (state, moment) => {
+	const { now } = moment
+	const { at, serial, trip: outer } = state
+	if (at - now <= CORRECTION) {
+		return state
+	}
+	const ahead = state.blocks.filter((block) => isBlocking(block) && block.session.startedAt > now)
+	const trip = outer ?? { serial, from: now, to: at, origin: at, wasIdle: true, sessions: [], resumed: [] }
+	const realSessions = ahead.map(({ session }) => session).filter((session) => serialOf(session) <= trip.serial)
+	const begun = {
+		...state,
+		// A second step back puts the first one's own sessions ahead of the clock too.
+		strikes: outer
+			? [...state.strikes, { serials: [outer.serial, serial], from: now, to: at, resumed: [] }]
+			: state.strikes,
+		trip: {
+			...trip,
+			from: Math.min(trip.from, now),
+			origin: trip.origin - (at - now),
+			wasIdle: trip.wasIdle && state.blocks.every(({ actedAt }) => actedAt <= now),
+			sessions: [...trip.sessions, ...realSessions.filter(({ id }) => !trip.sessions.some((kept) => kept.id === id))],
+		},
+	}
+	const carried = ahead.reduce((next, block) => carry(next, block, moment), begun)
+	return state.blocks.reduce((next, { id }) => resume(next, id, moment), carried)
+}
+
+/** A stride that was no time passing does not count as lived. */
+export const skip = (state, seconds) =>
+	state.trip && seconds > 0 ? { ...state, trip: { ...state.trip, origin: state.trip.origin + seconds } } : state
+
+/** Whether going on to `now` puts the clock right: it reaches the trip's end with less than half of the way lived. */
+export const isPutRight = ({ at, trip }, now) =>
+	trip !== null && now >= trip.to && at - trip.origin < (trip.to - trip.from) / 2
+
+/** Puts back the session that was open when the trip began. If the block has gone on without it, it ended then. */
+const restore = (state, original, serialBefore, moment) => {
+	const { session } = findBlock(state, original.blockId)
+	const restored = withBlock(state, original.blockId, { session: original })
+	if (session && (session.id === original.id || serialOf(session) > serialBefore)) {
+		return restored
+	}
+	return withBlock(closeSession(restored, original.blockId, 'SCHEDULE_END', moment), original.blockId, { session })
+}
+
+/** Takes every block to where the clock stood before the trip, with no time passing. */
+export const putRight = (before, zone) => {
+	const { trip, serial, at } = before
+	const moment = { now: trip.to, zone }
+	let state = before
+	for (const block of before.blocks) {
+		state = advanceBlock(state, block, moment)
+		const { session } = findBlock(state, block.id)
+		if (session && serialOf(session) > trip.serial && serialOf(session) <= serial) {
+			state = withBlock(state, block.id, { session: startingAt(session, session.startedAt + trip.to - at, zone) })
+		}
+	}
+	const originals = state.trip.sessions.filter(({ blockId }) => findBlock(state, blockId))
+	state = originals.reduce((next, original) => restore(next, original, serial, moment), state)
+	const strikes = serial > trip.serial ? [{ serials: [trip.serial, serial], from: 0, to: trip.to, resumed: [] }] : []
+	return { ...state, at: trip.to, trip: null, strikes: [...state.strikes, ...strikes] }
+}
+
+/** Where a stride during a trip starts to infer sessions: a long one infers none from before the schedules were saved. */
+export const inferFrom = (state, blockId, from, to) =>
+	state.trip && to - from > WEEK
+		? Math.min(to, Math.max(from, ...enabledFor(state.schedules, blockId).map(({ savedAt }) => savedAt)))
+		: from

@@ -1,0 +1,62 @@
+import { findBlock, termsOf } from '../blocks/state'
+import { advance, nextEdge } from '../enforcer/advance'
+import { isOn } from '../enforcer/holds'
+import { Refusal } from '../Refusal'
+import { DAY, WEEK } from '../time/units'
+import { withSchedule } from './edit'
+
+// What the screens say will happen, worked out by the same account that makes it happen.
+
+/**
+ * What a block will do if the user does nothing and stays put: `{ isOn, startsAt, endsAt, againAt }`.
+ * - `startsAt`: when it next starts, if it is off. Null if it is on, or never starts by itself.
+ * - `endsAt`: when the present or next spell ends. Null if only a key, a crossing or an emergency unblock ends it.
+ * - `againAt`: when it starts after that, or null.
+ *
+ * Windows that touch are one spell, since the apps are never free between them.
+ *
+ * @param {object} [changes] - Holds to assume, such as those after a release or Resume.
+ */
+export const forecastOf = (state, block, { now, zone }, changes) => {
+	const terms = termsOf(state, block)
+	let holds = advance({ ...block.holds, ...changes }, terms, { now, zone })
+	const wasOn = isOn(holds)
+	const turns = wasOn ? [null] : []
+	// All that schedules do repeats within a week of a pause's end or a release's.
+	const horizon = Math.max(now, holds.pauseEnd ?? now) + 2 * WEEK + DAY
+	let at = now
+	while (turns.length < 3 && !isOn({ ...holds, windowEnd: null })) {
+		at = nextEdge(holds, terms, { now: at, zone })
+		if (at > horizon) {
+			break
+		}
+		holds = advance(holds, terms, { now: at, zone })
+		if (isOn(holds) === (turns.length % 2 === 0)) {
+			turns.push(at)
+		}
+	}
+	const [startsAt = null, endsAt = null, againAt = null] = turns
+	return { isOn: wasOn, startsAt, endsAt, againAt }
+}
+
+/**
+ * What saving a schedule would do to the present: `{ starts, endsAt }` if it starts a session (`starts` is true) or
+ * lengthens one, and otherwise null. A form that would be refused for what it holds does neither.
+ */
+export const lockBySchedule = (before, form, moment) => {
+	let state
+	try {
+		state = withSchedule(before, form, moment.now)
+	} catch (error) {
+		if (error instanceof Refusal) {
+			return null
+		}
+		throw error
+	}
+	// A break is part of the session that it interrupts.
+	const [was, will] = [before, state].map((each) =>
+		forecastOf(each, findBlock(each, form.blockId), moment, { breakEnd: null }),
+	)
+	const isLonger = was.isOn && was.endsAt !== null && (will.endsAt ?? Infinity) > was.endsAt
+	return will.isOn && (!was.isOn || isLonger) ? { starts: !was.isOn, endsAt: will.endsAt } : null
+}
