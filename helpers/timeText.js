@@ -1,4 +1,5 @@
 import { DAY, dayOf, HOUR, MINUTE } from '../rules/time/units'
+import { localDay, offsetAt } from '../rules/time/zone'
 
 // Built by hand from a UTC offset: `Date` knows only the present zone, and Intl is slow to start on Hermes.
 
@@ -24,6 +25,19 @@ export const dayText = (day) => {
 }
 
 export const weekdayText = (day) => WEEKDAYS[new Date(day * DAY * 1000).getUTCDay()]
+
+/** A coming instant, to follow "until": "5:00 PM", "tomorrow at 6:00 AM", "Mon at 9:00 AM" or with its date. */
+export const whenText = (at, { now, zone, uses24Hour }) => {
+	const day = localDay(zone, at)
+	const daysAhead = day - localDay(zone, now)
+	const time = timeText(at, offsetAt(zone, at), uses24Hour)
+	if (daysAhead === 0) return time
+	return `${daysAhead === 1 ? 'tomorrow' : daysAhead > 0 && daysAhead < 7 ? weekdayText(day) : dayText(day)} at ${time}`
+}
+
+/** The same, to follow a verb such as "Ends": today's time gains its "at". */
+export const atText = (at, moment) =>
+	(localDay(moment.zone, at) === localDay(moment.zone, moment.now) ? 'at ' : '') + whenText(at, moment)
 
 /** Whole minutes, rounded down: "57 min" or "2 h 5 min". */
 export const lengthText = (seconds) => {

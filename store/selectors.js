@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit'
 
-import { mayChange, mayChangeKeys } from '../rules/blocks/guard'
+import { isLetThrough, mayChange, mayChangeKeys } from '../rules/blocks/guard'
 import { findBlock, hasApps, isLocked, stateOf } from '../rules/blocks/state'
 import { allowanceAt } from '../rules/emergency'
 import { findSetup } from '../rules/keys/setups'
@@ -29,8 +29,12 @@ export const selectNow = (state) => state.live.at
 export const selectZone = (state) => state.phone.zone
 export const selectToday = (state) => localDay(selectZone(state), selectNow(state))
 export const selectUses24Hour = (state) => state.phone.uses24Hour
-/** `{ now, zone }`, as the rules take them. */
-export const selectMoment = createSelector([selectNow, selectZone], (now, zone) => ({ now, zone }))
+/** The present, as the rules and `whenText` take it. */
+export const selectMoment = createSelector([selectNow, selectZone, selectUses24Hour], (now, zone, uses24Hour) => ({
+	now,
+	zone,
+	uses24Hour,
+}))
 
 export const selectHasAccess = (state) => state.phone.access === 'granted'
 /** Not the opposite: for a moment after launch, iOS may not have said. */
@@ -47,6 +51,12 @@ export const selectForecast = createSelector([selectLive, (_, block) => block, s
 export const selectProofs = (state) => state.proofs
 export const selectMayChange = (state, block) => mayChange(block, state.proofs)
 export const selectMayChangeKeys = (state, block) => mayChangeKeys(block, state.proofs)
+
+/** Whether a change that was refused, given as `{ blockId, purpose }`, would now get past that block. */
+export const selectIsLetThrough = (state, { blockId, purpose }) => {
+	const block = selectBlock(state, blockId)
+	return !block || isLetThrough(block, purpose, state.proofs)
+}
 
 export const selectAllowance = (state) => allowanceAt(state.live.emergency, state.live.at)
 

@@ -23,7 +23,7 @@ const ErrorStrip = ({ error, purpose, onUnlock, action, ...rest }) => {
 		<Strip
 			tone="danger"
 			message={error.message}
-			action={error.blockId ? { title: 'Unlock', icon: 'lock-open', onPress: unlock } : action}
+			action={error.blockId && !action ? { title: 'Unlock', icon: 'lock-open', onPress: unlock } : action}
 			{...rest}
 		/>
 	)

@@ -5,7 +5,7 @@ import { Refusal } from '../Refusal'
 import { closeSession, openSession, setHolds } from '../replay/sessions'
 import { noteAct } from '../replay/wrongClock'
 import { localTime } from '../time/zone'
-import { mayChange, mayChangeKeys } from './guard'
+import { isLetThrough } from './guard'
 import { hasApps, isBlocking, isLocked, requireBlock, termsOf, withBlock } from './state'
 
 export const EMERGENCY_WORD = 'UNLOCK'
@@ -47,7 +47,7 @@ export const endWithKey = (before, { blockId, scan }, moment) => {
 
 /** Whether an emergency unblock would end anything or, given the `purpose` of a refusal, let that change through. */
 export const needsEmergency = (block, purpose, proofs) =>
-	isLocked(block) || (Boolean(purpose) && !(purpose === 'keys' ? mayChangeKeys : mayChange)(block, proofs))
+	isLocked(block) || (Boolean(purpose) && !isLetThrough(block, purpose, proofs))
 
 export const endInEmergency = (before, { blockId, typed, purpose }, moment) => {
 	const block = requireBlock(before, blockId)

@@ -16,6 +16,8 @@ export const mayChange = (block, proofs) =>
 /** Whether keys may be added, replaced or removed, and a new code shown. The session goes on meanwhile. */
 export const mayChangeKeys = (block, proofs) => mayChange(block, proofs) || purposeProved(block, proofs) !== null
 
+export const isLetThrough = (block, purpose, proofs) => (purpose === 'keys' ? mayChangeKeys : mayChange)(block, proofs)
+
 /** `action` finishes "Unlock it to…". */
 export const refusalOf = (block, action, purpose = 'change') => {
 	const details = { blockId: block.id, purpose }

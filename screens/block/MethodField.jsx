@@ -1,7 +1,7 @@
 import Field from '../../ui/basics/Field'
 import OptionCard from '../../ui/OptionCard'
 import RadioGroup from '../../ui/RadioGroup'
-import { METHOD_VIEWS } from '../methods/methodViews'
+import { METHOD_VIEWS } from '../keys/methodViews'
 
 import { offeredMethods } from './useBlockForm'
 

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux'
 import { formOf } from '../../rules/blocks/form'
 import { newBlockForm } from '../../store/blocks'
 import { selectBlock, selectSetups } from '../../store/selectors'
-import { METHOD_VIEWS } from '../methods/methodViews'
+import { METHOD_VIEWS } from '../keys/methodViews'
 
 const EDITED = ['name', 'method', 'appSelection']
 

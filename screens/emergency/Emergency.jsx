@@ -49,7 +49,8 @@ const Emergency = ({ route }) => {
 		)
 	}
 
-	const confirm = () => run(unlockInEmergency(blockId, typed))
+	const confirm = () =>
+		run(unlockInEmergency(blockId, typed, ['change', 'keys'].includes(purpose) ? purpose : undefined))
 	const edit = (text) => {
 		setTyped(text)
 		clearError()

@@ -10,7 +10,7 @@ import Stack from '../../ui/basics/Stack'
 import Text from '../../ui/basics/Text'
 import { OPEN_SETTINGS } from '../../ui/settingsAction'
 import Strip from '../../ui/Strip'
-import { METHOD_VIEWS } from '../methods/methodViews'
+import { METHOD_VIEWS } from '../keys/methodViews'
 
 import { useTimeBlocked } from './useTimeBlocked'
 

@@ -13,7 +13,7 @@ import Text from '../../ui/basics/Text'
 import ConfirmDialog from '../../ui/ConfirmDialog'
 import ErrorStrip from '../../ui/ErrorStrip'
 import Strip from '../../ui/Strip'
-import { METHOD_VIEWS } from '../methods/methodViews'
+import { METHOD_VIEWS } from '../keys/methodViews'
 
 import BlockFacts from './BlockFacts'
 import StateBadge from './StateBadge'

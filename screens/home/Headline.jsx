@@ -9,7 +9,7 @@ import Badge from '../../ui/basics/Badge'
 import Stack from '../../ui/basics/Stack'
 import Text from '../../ui/basics/Text'
 import BigFigure from '../../ui/BigFigure'
-import { METHOD_VIEWS } from '../methods/methodViews'
+import { METHOD_VIEWS } from '../keys/methodViews'
 
 import { useTimeBlocked } from './useTimeBlocked'
 

@@ -7,7 +7,7 @@ import { hasApps, isBlocking, methodOf } from '../../rules/blocks/state'
 import { blockNow } from '../../store/blocks'
 import { selectHasAccess } from '../../store/selectors'
 import { useAllowance } from '../emergency/useAllowance'
-import { METHOD_VIEWS } from '../methods/methodViews'
+import { METHOD_VIEWS } from '../keys/methodViews'
 
 /** A row's Block Now: the props of its `button`, and of the one `dialog` that gives every reason to think twice. */
 export const useBlockNow = (block) => {

@@ -8,7 +8,7 @@ import { discardSetup } from '../../store/codes'
 import { selectBlock, selectMayChangeKeys, selectSetup } from '../../store/selectors'
 import { dropProofs } from '../../store/unlocking'
 import { showToast } from '../../ui/toast'
-import { METHOD_VIEWS } from '../methods/methodViews'
+import { METHOD_VIEWS } from './methodViews'
 
 import KeyLocked from './KeyLocked'
 

@@ -8,12 +8,14 @@ import { unlock } from '../../store/unlocking'
 import TextLink from '../../ui/basics/TextLink'
 import Strip from '../../ui/Strip'
 import { useAllowance } from '../emergency/useAllowance'
-import { METHOD_VIEWS } from '../methods/methodViews'
+import { METHOD_VIEWS } from '../keys/methodViews'
 
 import { useFinishUnlock } from './useFinishUnlock'
 
 const PURPOSES = {
 	unlock: { title: 'Unlock', scan: unlock },
+	change: { title: 'Use your key', scan: (blockId, scan) => unlock(blockId, scan, 'change') },
+	keys: { title: 'Use your key', scan: (blockId, scan) => unlock(blockId, scan, 'keys') },
 	delete: {
 		title: 'Unlock to delete',
 		scan: unlock,

@@ -7,9 +7,10 @@ import { Route } from '../../routes'
 import { formOf } from '../../rules/blocks/form'
 import { isBlocking, isLocked } from '../../rules/blocks/state'
 import { deleteBlock } from '../../store/blocks'
-import { selectBlock, selectMayChangeKeys } from '../../store/selectors'
+import { selectBlock, selectIsLetThrough, selectMayChangeKeys } from '../../store/selectors'
 import { showToast } from '../../ui/toast'
 
+const FOR_REFUSAL = ['change', 'keys']
 const EARNED = ['KEY', 'RETURNED']
 
 /** Swaps Unlock and Emergency for key set-up, or returns to the one that sent the user here. */
@@ -31,6 +32,7 @@ export const useFinishUnlock = ({ blockId, purpose }) => {
 	const focused = useIsFocused()
 	const done = useSelector((state) => {
 		const block = selectBlock(state, blockId)
+		if (FOR_REFUSAL.includes(purpose)) return selectIsLetThrough(state, { blockId, purpose })
 		return !block || (purpose === 'replaceKey' ? selectMayChangeKeys(state, block) : !isLocked(block))
 	})
 
@@ -38,6 +40,10 @@ export const useFinishUnlock = ({ blockId, purpose }) => {
 		const block = selectBlock(store.getState(), blockId)
 		if (!block) return navigation.popToTop()
 		if (isBlocking(block) || EARNED.includes(block.lastEnd?.reason)) haptic('success')
+		if (FOR_REFUSAL.includes(purpose)) {
+			const { routes } = navigation.getState()
+			return navigation.pop(routes.length - routes.findLastIndex(({ name }) => name === Route.UNLOCK))
+		}
 		if (purpose === 'replaceKey') return goOnToNewKey(navigation, block)
 
 		navigation.popToTop()

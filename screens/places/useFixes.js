@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useReducer, useState } from 'react'
 
-import { now, setTimer } from '../../../device/clock'
-import { watchFixes } from '../../../device/location'
-import { useInView } from '../../../hooks/useInView'
-import { isGoodFix } from '../../../rules/enforcer/place'
+import { now, setTimer } from '../../device/clock'
+import { watchFixes } from '../../device/location'
+import { useInView } from '../../hooks/useInView'
+import { isGoodFix } from '../../rules/enforcer/place'
 
 /** A phone lying still indoors can fall silent. A new watch makes it answer before the last fix is too old to use. */
 const SILENCE_S = 20

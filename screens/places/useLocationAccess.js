@@ -1,9 +1,9 @@
 import { useCallback, useEffect } from 'react'
 import { useSelector } from 'react-redux'
 
-import { useAction } from '../../../hooks/useAction'
-import { requestLocation } from '../../../store/access'
-import { selectLocationAccess } from '../../../store/selectors'
+import { useAction } from '../../hooks/useAction'
+import { requestLocation } from '../../store/access'
+import { selectLocationAccess } from '../../store/selectors'
 
 import { ACCESS_GAPS } from './accessGaps'
 

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 
-import { isBlocking } from '../../../rules/blocks/state'
-import { RADIUS_M } from '../../../rules/places/edit'
+import { isBlocking } from '../../rules/blocks/state'
+import { RADIUS_M } from '../../rules/places/edit'
 
 import { useFixes } from './useFixes'
 import { useLocationAccess } from './useLocationAccess'

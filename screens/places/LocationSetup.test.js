@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
-import { blockRow, phone, pickApps, press, setValue, startApp, type } from '../../../testing/startApp'
-import { addBlock, HOME, metresFrom, startOnboarded } from '../../../testing/storeSteps'
+import { blockRow, phone, pickApps, press, setValue, startApp, type } from '../../testing/startApp'
+import { addBlock, HOME, metresFrom, startOnboarded } from '../../testing/storeSteps'
 
 const save = () => screen.getByRole('button', { name: 'Save' })
 const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen()

@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 
-import { distanceBetween } from '../../../rules/enforcer/place'
-import { HOME, metresFrom } from '../../../testing/storeSteps'
+import { distanceBetween } from '../../rules/enforcer/place'
+import { HOME, metresFrom } from '../../testing/storeSteps'
 
 import { placeLayout, REACH } from './placeLayout'
 

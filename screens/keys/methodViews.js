@@ -1,4 +1,4 @@
-import { locationView } from './location/locationView'
+import { locationView } from '../places/locationView'
 import { nfcView } from './nfc/nfcView'
 import { qrView } from './qr/qrView'
 

@@ -1,9 +1,9 @@
-import RangeSlider from '../../../device/RangeSlider'
-import { RADIUS_M } from '../../../rules/places/edit'
-import { useTheme } from '../../../theme/useTheme'
-import Field from '../../../ui/basics/Field'
-import Text from '../../../ui/basics/Text'
-import Strip from '../../../ui/Strip'
+import RangeSlider from '../../device/RangeSlider'
+import { RADIUS_M } from '../../rules/places/edit'
+import { useTheme } from '../../theme/useTheme'
+import Field from '../../ui/basics/Field'
+import Text from '../../ui/basics/Text'
+import Strip from '../../ui/Strip'
 
 import { distanceText } from './distanceText'
 

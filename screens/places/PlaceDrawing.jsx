@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native'
 import Svg, { Circle, Line, Path } from 'react-native-svg'
 
-import { CORNER, SPACE } from '../../../theme/metrics'
-import { useTheme } from '../../../theme/useTheme'
-import Text from '../../../ui/basics/Text'
+import { CORNER, SPACE } from '../../theme/metrics'
+import { useTheme } from '../../theme/useTheme'
+import Text from '../../ui/basics/Text'
 
 import { distanceText } from './distanceText'
 import { placeLayout, REACH } from './placeLayout'

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native'
 
-import Card from '../../../ui/basics/Card'
-import Stack from '../../../ui/basics/Stack'
-import Text from '../../../ui/basics/Text'
+import Card from '../../ui/basics/Card'
+import Stack from '../../ui/basics/Stack'
+import Text from '../../ui/basics/Text'
 
 import { accuracyText } from './distanceText'
 import PlaceDrawing from './PlaceDrawing'

@@ -1,6 +1,6 @@
 import { getGreatCircleBearing } from 'geolib'
 
-import { distanceBetween, WORST_ACCURACY_M } from '../../../rules/enforcer/place'
+import { distanceBetween, WORST_ACCURACY_M } from '../../rules/enforcer/place'
 
 /** The drawing runs this far from its middle, in its own units. */
 export const REACH = 100

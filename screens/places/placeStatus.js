@@ -1,5 +1,5 @@
-import { hasApps, isBlocking, needsTrip } from '../../../rules/blocks/state'
-import { selectLocationAccess, selectTrouble } from '../../../store/selectors'
+import { hasApps, isBlocking, needsTrip } from '../../rules/blocks/state'
+import { selectLocationAccess, selectTrouble } from '../../store/selectors'
 
 import { ACCESS_GAPS } from './accessGaps'
 

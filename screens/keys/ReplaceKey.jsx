@@ -8,7 +8,7 @@ import EmptyState from '../../ui/EmptyState'
 import Page from '../../ui/Page'
 import Row from '../../ui/Row'
 import RowGroup from '../../ui/RowGroup'
-import { METHOD_VIEWS } from '../methods/methodViews'
+import { METHOD_VIEWS } from './methodViews'
 
 const firstStepOf = (block) => {
 	const blockId = block.id

@@ -1,6 +1,6 @@
-import { WORST_ACCURACY_M } from '../../../rules/enforcer/place'
-import { useAnnouncement } from '../../../ui/announce'
-import Strip from '../../../ui/Strip'
+import { WORST_ACCURACY_M } from '../../rules/enforcer/place'
+import { useAnnouncement } from '../../ui/announce'
+import Strip from '../../ui/Strip'
 
 import { accuracyText } from './distanceText'
 

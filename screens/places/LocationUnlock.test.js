@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
-import { blockRow, confirm, phone, press, startApp } from '../../../testing/startApp'
-import { addBlock, HOME, metresFrom, startOnboarded } from '../../../testing/storeSteps'
+import { blockRow, confirm, phone, press, startApp } from '../../testing/startApp'
+import { addBlock, HOME, metresFrom, startOnboarded } from '../../testing/storeSteps'
 
 const goTo = (metres, accuracy) => phone.moveTo(metresFrom(HOME, metres, accuracy))
 const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen()
