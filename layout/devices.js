@@ -11,3 +11,11 @@ export const PHONE = device(390, 844, 47, 34, 336)
 export const TABLET = device(820, 1180, 24, 20, 337)
 
 export const DEVICES = [SMALL, PHONE, TABLET]
+
+/** Every device at normal and doubled text. */
+export const VIEWS = DEVICES.flatMap((each) => [1, 2].map((fontScale) => ({ ...each, fontScale })))
+
+export const withKeyboard = (view) => ({ ...view, keyboard: view.keyboardHeight })
+
+export const viewText = ({ width, fontScale, keyboard }) =>
+	[`${width} wide`, fontScale > 1 && 'doubled text', keyboard && 'keyboard up'].filter(Boolean).join(', ')

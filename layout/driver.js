@@ -61,6 +61,7 @@ export const driver = {
 		await find(words)
 		const isOfToast = screen.queryAllByTestId('toast').some((shown) => within(shown).queryByText(words, PART))
 		if (!isOfToast) await act(async () => toast.dismiss())
-		await look()
+		// iOS lays out its own picker.
+		if (!(await phone.running()).picker) await look()
 	},
 }

@@ -1,3 +1,8 @@
+import { PHONE } from './devices'
+import { resizeWindow } from './show'
+
+beforeEach(() => resizeWindow(PHONE))
+
 // Where Jest's usual stand-ins would be laid out unlike the real thing.
 
 jest.mock('react-native-safe-area-context', () => ({

@@ -7,6 +7,7 @@ const TypedField = ({ label, text, parse, onChange, onClear, renderField }) => (
 		<TextInput
 			aria-label={label}
 			value={text}
+			style={{ position: 'absolute', opacity: 0 }}
 			onChangeText={(typed) => (parse(typed) === null ? onClear?.() : onChange(parse(typed)))}
 		/>
 	</>

@@ -1,3 +1,3 @@
 const config = require('../playwright.config')
 
-module.exports = { ...config, testMatch: 'tour/pictures.js' }
+module.exports = { ...config, testMatch: process.env.PICTURES ? 'tour/stops.pictures.js' : 'tour/readme.pictures.js' }

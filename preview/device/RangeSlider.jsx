@@ -7,6 +7,7 @@ const RangeSlider = ({ label, value, valueText, min, max, onChange }) => (
 		aria-label={label}
 		accessibilityValue={{ min, max, now: value, text: valueText }}
 		onValueChange={onChange}
+		style={{ height: 44 }}
 	/>
 )
 

@@ -1,0 +1,64 @@
+/** @jest-environment ./layout/environment.js */
+import './setup'
+
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { Button, View } from 'react-native'
+
+import WheelField from '../device/parts/WheelField'
+import { NOW } from '../e2e/tour/scenery'
+
+import { PHONE, VIEWS, viewText, withKeyboard } from './devices'
+import { driver } from './driver'
+import { boxesIn } from './engine/layOut'
+import { faultsOf } from './faults'
+import SafeArea from './SafeArea'
+import { resizeWindow, showOn } from './show'
+
+const boxNamed = (layers, name) =>
+	layers.flatMap(boxesIn).find(({ props }) => (props['aria-label'] ?? props.accessibilityLabel) === name)
+
+const openEditor = async () => {
+	await driver.open({ history: 0, now: NOW })
+	await driver.press('Edit', { row: 'Work' })
+}
+
+test('a dialog’s buttons are equal halves of one row', async () => {
+	await openEditor()
+	await driver.press('Delete block')
+	const layers = await showOn({ ...PHONE, fontScale: 1 })
+	const [no, yes] = [boxNamed(layers, 'Cancel'), boxNamed(layers, 'Delete')]
+	expect(no).toMatchObject({ width: 141, height: 56 })
+	expect(yes).toMatchObject({ width: 141, height: 56, y: no.y })
+})
+
+test('a pinned button sits just above the keyboard', async () => {
+	await driver.open({ history: 0, now: NOW })
+	await driver.press('Create')
+	const view = withKeyboard({ ...PHONE, fontScale: 1 })
+	const { y, height } = boxNamed(await showOn(view), 'Next')
+	expect(view.height - view.keyboard - (y + height)).toBe(8)
+})
+
+describe('the wheel, which only iOS shows', () => {
+	beforeEach(() => jest.useFakeTimers())
+	afterEach(() => jest.useRealTimers())
+
+	test.each(VIEWS.map((view) => [viewText(view), view]))('is centred, over sound buttons, at %s', async (_, view) => {
+		resizeWindow(view)
+		const field = ({ onPress }) => <Button title="Open" onPress={onPress} />
+		await render(
+			<SafeArea>
+				<View>
+					<WheelField label="Start" mode="time" seconds={60} renderField={field} />
+				</View>
+			</SafeArea>,
+		)
+		await fireEvent.press(screen.getByText('Open'))
+		await act(() => jest.advanceTimersByTime(1000))
+
+		const sheet = (await showOn(view)).slice(1)
+		const { x, width } = boxNamed(sheet, 'Start')
+		expect(x + width / 2).toBe(view.width / 2)
+		expect(faultsOf(sheet, view)).toEqual([])
+	})
+})
