@@ -45,6 +45,8 @@ const Tabs = () => {
 		headerShown: false,
 		tabBarInactiveTintColor: colors.text.soft,
 		tabBarLabelPosition: 'below-icon',
+		// As in iOS's own bar, where a long press shows the label large.
+		tabBarAllowFontScaling: false,
 		tabBarLabelStyle: TYPE.small,
 		tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: 2, borderTopWidth: 1 },
 	}

@@ -13,5 +13,3 @@ export const TARGET = 44
 
 /** Keeps a page's content at a readable width on a tablet. */
 export const COLUMN = { width: '100%', maxWidth: 600, alignSelf: 'center', paddingHorizontal: SPACE.lg }
-
-export const BACK_BAR_HEIGHT = 60

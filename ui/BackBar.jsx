@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { BACK_BAR_HEIGHT, COLUMN } from '../theme/metrics'
+import { COLUMN } from '../theme/metrics'
 import { useTheme } from '../theme/useTheme'
 
 import IconButton from './basics/IconButton'
@@ -20,7 +20,7 @@ const BackBar = ({ onBack }) => {
 }
 
 const styles = StyleSheet.create({
-	bar: { ...COLUMN, height: BACK_BAR_HEIGHT, flexDirection: 'row', alignItems: 'center', paddingTop: 8 },
+	bar: { ...COLUMN, height: 60, flexDirection: 'row', alignItems: 'center', paddingTop: 8 },
 })
 
 export default BackBar

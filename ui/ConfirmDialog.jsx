@@ -55,7 +55,8 @@ const styles = StyleSheet.create({
 	card: { ...CORNER.button, width: '100%', maxWidth: 342, maxHeight: '88%', zIndex: 1 },
 	content: { padding: SPACE.xl, paddingBottom: SPACE.md, gap: SPACE.xl },
 	buttons: { padding: SPACE.xl, paddingTop: SPACE.md },
-	button: { flexGrow: 1, minWidth: '45%' },
+	// Equal halves, until a label needs a line of its own. iOS would take a percentage of the card, padding and all.
+	button: { flexGrow: 1, minWidth: 112 },
 	outside: { zIndex: 0 },
 })
 

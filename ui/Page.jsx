@@ -1,7 +1,7 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { BACK_BAR_HEIGHT, COLUMN, SPACE, TARGET } from '../theme/metrics'
+import { COLUMN, SPACE, TARGET } from '../theme/metrics'
 import { useTheme } from '../theme/useTheme'
 
 import Stack from './basics/Stack'
@@ -22,7 +22,7 @@ const Page = ({ kind = 'stack', title, subtitle, action, footer, centered, scrol
 	const underBar = kind === 'stack'
 	const bottom = kind === 'tab' ? SPACE.lg : Math.max(insets.bottom, SPACE.lg) + SPACE.xs
 	// The keyboard covers the home bar, so the footer's room for that bar goes behind it.
-	const keyboardOffset = (underBar ? insets.top + BACK_BAR_HEIGHT : 0) - (footer ? bottom - SPACE.sm : 0)
+	const keyboardOffset = footer ? SPACE.sm - bottom : 0
 
 	const heading = title ? (
 		<Stack gap="xs">

@@ -32,6 +32,8 @@ const ToastHost = () => {
 	return (
 		<Toaster
 			theme={scheme}
+			// The overlay is modal, and would shut VoiceOver out of the screen.
+			fullWindowOverlay={false}
 			duration={3000}
 			visibleToasts={1}
 			icons={ICONS}

@@ -1,9 +1,18 @@
 import DateTimePicker from '@react-native-community/datetimepicker'
 import { useState } from 'react'
-import DateTimePickerModal from 'react-native-modal-datetime-picker'
+import { StyleSheet } from 'react-native'
+import DateTimePickerModal, { CancelButton, cancelButtonStyles } from 'react-native-modal-datetime-picker'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+const MARGIN = 10
 
 /** The modal still passes `onChange`, which the picker has deprecated. */
 const Wheel = ({ onChange, ...props }) => <DateTimePicker {...props} onValueChange={onChange} />
+
+/** Its own padding leaves no room for large text. */
+const Cancel = (props) => (
+	<CancelButton {...props} style={{ ...cancelButtonStyles, text: [cancelButtonStyles.text, styles.unpadded] }} />
+)
 
 /**
  * A field that opens iOS's wheel on a wall-clock reading, given as seconds since 1970. The wheel runs in UTC, which
@@ -11,6 +20,7 @@ const Wheel = ({ onChange, ...props }) => <DateTimePicker {...props} onValueChan
  */
 const WheelField = ({ label, mode, seconds, onChange, renderField }) => {
 	const [open, setOpen] = useState(false)
+	const { bottom } = useSafeAreaInsets()
 
 	const confirm = (date) => {
 		setOpen(false)
@@ -27,11 +37,22 @@ const WheelField = ({ label, mode, seconds, onChange, renderField }) => {
 				timeZoneName="UTC"
 				accessibilityLabel={label}
 				customPickerIOS={Wheel}
+				customCancelButtonIOS={Cancel}
+				pickerStyleIOS={styles.centred}
+				// The library knows the home bar only of the iPhones that it lists.
+				modalStyleIOS={[styles.sheet, { marginBottom: Math.max(bottom, MARGIN) }]}
 				onConfirm={confirm}
 				onCancel={() => setOpen(false)}
 			/>
 		</>
 	)
 }
+
+const styles = StyleSheet.create({
+	// The native wheel sets its own width.
+	centred: { alignItems: 'center' },
+	unpadded: { padding: 0 },
+	sheet: { alignSelf: 'center', width: '100%', maxWidth: 420, marginHorizontal: 0, paddingHorizontal: MARGIN },
+})
 
 export default WheelField

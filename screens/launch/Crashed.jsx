@@ -4,10 +4,10 @@ import { useSelector } from 'react-redux'
 import { Route } from '../../routes'
 import { selectLockedBlocks } from '../../store/selectors'
 import Button from '../../ui/basics/Button'
+import Card from '../../ui/basics/Card'
+import Text from '../../ui/basics/Text'
 import Notice from '../../ui/Notice'
 import Page from '../../ui/Page'
-import Row from '../../ui/Row'
-import RowGroup from '../../ui/RowGroup'
 import Strip from '../../ui/Strip'
 
 /** Replaces a screen that threw. A fault must not lock anyone out, so every blocking block can be ended from here. */
@@ -29,20 +29,16 @@ const Crashed = ({ error, retry }) => {
 				<Strip tone="soft" icon="bug" message={error.message} />
 			</Notice>
 			{blocking.map(({ id, name }) => (
-				<RowGroup key={id}>
-					<Row
-						title={name}
-						trailing={
-							<Button
-								compact
-								variant="tinted"
-								title={title}
-								accessibilityHint={name}
-								onPress={() => navigation.navigate(target, { blockId: id })}
-							/>
-						}
+				<Card key={id}>
+					<Text variant="label">{name}</Text>
+					<Button
+						compact
+						variant="tinted"
+						title={title}
+						accessibilityHint={name}
+						onPress={() => navigation.navigate(target, { blockId: id })}
 					/>
-				</RowGroup>
+				</Card>
 			))}
 		</Page>
 	)

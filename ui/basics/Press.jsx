@@ -39,7 +39,8 @@ const Press = ({ role = 'button', scaleTo = 0.95, overlay, style, surfaceStyle, 
 const styles = StyleSheet.create({
 	target: { minWidth: TARGET, minHeight: TARGET, maxWidth: '100%' },
 	overlay: { position: 'absolute', inset: 0, zIndex: 1 },
-	surface: { flexGrow: 1, justifyContent: 'center' },
+	// Never `flexGrow`: on iOS that stretches the control over all the height that its ancestors could offer.
+	surface: { minHeight: TARGET, justifyContent: 'center' },
 })
 
 export default Press

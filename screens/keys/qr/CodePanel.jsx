@@ -68,6 +68,6 @@ const CodePanel = ({ name, code, error, guard, onRetry, onRenew, children }) => 
 	)
 }
 
-const styles = StyleSheet.create({ sender: { flexGrow: 1, minWidth: '45%' } })
+const styles = StyleSheet.create({ sender: { flexGrow: 1, minWidth: 136 } })
 
 export default CodePanel
