@@ -2,6 +2,7 @@
 import fs from 'react-native-blob-util/fs'
 
 import { failure, failWith } from './parts/failure'
+import { fileName } from './parts/fileName'
 
 const BYTE_ORDER_MARK = '\uFEFF'
 const BYTE_ORDER_MARK_BASE64 = '77u/'
@@ -23,7 +24,7 @@ const writeFailure = (cause) =>
 /** Each file has a folder of its own, so that two may have the same name. It exists from the first append. */
 export const createTempFile = async (name) => {
 	const folder = `${tempFolder()}/${Date.now()}-${++made}`
-	const path = `${folder}/${name.replaceAll('/', '-')}`
+	const path = `${folder}/${fileName(name)}`
 	let size = 0
 
 	const write = async (data, encoding) => {

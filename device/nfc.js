@@ -1,15 +1,7 @@
 import NfcManager, { NfcError, NfcTech } from 'react-native-nfc-manager'
 
 import { setTimer } from './clock'
-import { failure } from './parts/failure'
-
-const MESSAGES = {
-	cancelled: 'The scan was cancelled.',
-	timeout: 'No tag was found in time. Hold it near the top of the phone.',
-	busy: 'The NFC reader is busy. Try again in a moment, and restart the phone if it stays busy.',
-	lost: 'The tag moved away too soon. Hold it still near the top of the phone.',
-	failed: 'The tag could not be read.',
-}
+import { readFailure } from './parts/readFailure'
 
 // While its sheet closes, iOS refuses a new session as busy, or accepts it and never answers.
 const SETTLE_SECONDS = 1
@@ -29,8 +21,6 @@ const codeOf = (error) => {
 	if (error instanceof NfcError.TagConnectionLost || error instanceof NfcError.TagNotConnected) return 'lost'
 	return 'failed'
 }
-
-const readFailure = (code, cause) => failure(MESSAGES[code], { code, cause })
 
 const scan = async (prompt, isWanted, tries = TRIES) => {
 	if (!isWanted()) throw readFailure('cancelled')

@@ -1,2 +1,6 @@
 // Unlike a store from `createAsyncStorage`, the default one keeps itself out of iCloud backups.
-export { default } from '@react-native-async-storage/async-storage'
+import AsyncStorage from '@react-native-async-storage/async-storage'
+
+import { guardStorage } from './parts/guardStorage'
+
+export default guardStorage(AsyncStorage)

@@ -193,7 +193,7 @@ test('tags that would lock their owner out are refused, and a cancelled set-up s
 		await press(page, 'Retry')
 	}
 	await phone.advance(65)
-	await expect(page.getByRole('alert')).toContainText('did not answer')
+	await expect(page.getByRole('alert')).toContainText('No tag was found in time')
 
 	await press(page, 'Back')
 	await press(page, 'Back')

@@ -1,7 +1,8 @@
 import { log, state } from '../phone/state'
 
+/** An iPad has nothing to play them on, and iOS plays none for an app in the background. Neither is reported. */
 export const haptic = (kind) => {
-	if (state.live.app !== null) {
+	if (state.live.app?.foreground && state.live.device !== 'tablet') {
 		log(state.live.haptics, kind)
 	}
 }

@@ -1,7 +1,17 @@
 import { post } from '../phone/notifications'
 import { prompt } from '../phone/permissions'
-import { call } from '../phone/process'
+import { call, callLibrary } from '../phone/process'
+import { failure, state } from '../phone/state'
 
 export const requestNotifications = () => call(async () => (await prompt('notifications')) === 'granted')
 
-export const notify = (notice) => call(() => post(notice, 'app'))
+/** Notifee wants an id, and takes only text. */
+const isValid = ({ id, title = '', body = '' }) => id && [id, title, body].every((part) => typeof part === 'string')
+
+export const notify = (notice) =>
+	callLibrary(() => {
+		if (state.disk.permissions.notifications === 'granted' && !isValid(notice)) {
+			throw failure('A notification could not be shown.')
+		}
+		post(notice, 'app')
+	})

@@ -1,4 +1,5 @@
 import { offsetNow } from '../phone/clock'
+import { openReader } from '../phone/nfc'
 import { phone } from '../phone/phone'
 import { usePhone } from '../usePhone'
 import { useSheetScheme } from '../useSheetScheme'
@@ -11,7 +12,7 @@ import { useNow } from './useNow'
 const Frame = ({ children }) => {
 	const scheme = useSheetScheme()
 	const isInFront = usePhone(({ live }) => Boolean(live.app?.foreground))
-	const reader = usePhone(({ live }) => live.app?.reader)
+	const reader = usePhone(openReader)
 	const hourCycle = usePhone(({ disk }) => (disk.settings.uses24Hour ? 'h23' : 'h12'))
 	const wall = (useNow() + usePhone(offsetNow)) * 1000
 	const time = new Date(wall).toLocaleTimeString('en-US', { timeZone: 'UTC', timeStyle: 'short', hourCycle })

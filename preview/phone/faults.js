@@ -8,6 +8,7 @@ const FAULTS = {
 	storageDelay: 'seconds',
 	accessDelay: 'seconds',
 	storageReads: [true],
+	storageFileReads: [true],
 	storageWrites: [true],
 	planReads: [true],
 	planWrites: [true],
@@ -19,6 +20,7 @@ const FAULTS = {
 	beforeFirstUnlock: [true],
 	camera: [true],
 	readerBusy: [true],
+	readerSilent: [true],
 	noFixes: [true],
 	shareDismissed: [true],
 }

@@ -1,60 +1,85 @@
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils'
 import { fromByteArray, toByteArray } from 'base64-js'
 
+import { fileName } from '../../device/parts/fileName'
+
 import { prompt } from './permissions'
-import { call } from './process'
-import { failure, state } from './state'
+import { call, callLibrary } from './process'
+import { soon } from './settle'
+import { changed, failure, state } from './state'
+
+const LONGEST_NAME = 255
+const UNWRITTEN = 'The file could not be written. Check that there is free storage, then try again.'
 
 let made = 0
 
-const requireSpace = () => {
-	if (state.live.faults.diskFull) {
-		throw failure('There is not enough space on this device. Free some up and try again.', 'diskFull')
-	}
-}
+const nameOf = (path) => path.split('/').at(-1)
 
-/** A file is the list of what was appended to it, and is joined only when it is shared. */
-const piecesOf = (path) => {
-	if (!(path in state.disk.tempFiles)) {
-		throw failure(`There is no file at ${path}.`)
-	}
-	return state.disk.tempFiles[path]
-}
+const isBase64 = (text) => text.length % 4 === 0 && !/[^A-Za-z0-9+/]/.test(text.replace(/==?$/, ''))
 
+/** A file is the list of what was appended to it, and exists from the first append. It is joined only when shared. */
 export const createTempFile = (name) =>
 	call(() => {
-		requireSpace()
 		made += 1
-		const path = `/outgoing/${made}/${name.replaceAll('/', '-')}`
+		const path = `/outgoing/${made}/${fileName(name)}`
+		let appends = 0
 		const add = (piece) =>
-			call(() => {
-				requireSpace()
-				piecesOf(path).push(piece)
+			callLibrary(() => {
+				if (state.live.faults.diskFull) {
+					throw failure('There is not enough space on this device. Free some up and try again.', 'diskFull')
+				}
+				if (utf8ToBytes(nameOf(path)).length > LONGEST_NAME || !isBase64(piece.base64 ?? '')) {
+					throw failure(UNWRITTEN)
+				}
+				// The library starts a file that has gone afresh, and the adapter then finds it short.
+				state.disk.tempFiles[path] ??= []
+				appends += 1
+				if (state.disk.tempFiles[path].push(piece) !== appends) {
+					throw failure(UNWRITTEN)
+				}
 			})
-		state.disk.tempFiles[path] = []
 		return {
 			path,
 			append: (text) => add({ text }),
 			appendBase64: (base64) => add({ base64 }),
 			remove: () =>
-				call(() => {
+				callLibrary(() => {
 					delete state.disk.tempFiles[path]
 				}),
 		}
 	})
 
 export const clearTempFiles = () =>
-	call(() => {
+	callLibrary(() => {
 		state.disk.tempFiles = {}
 	})
 
 const copyOf = (path, type) => {
-	const pieces = piecesOf(path).map(({ text, base64 }) => (base64 ? toByteArray(base64) : utf8ToBytes(text ?? '')))
-	return { name: path.split('/').at(-1), type, base64: fromByteArray(concatBytes(...pieces)) }
+	if (!(path in state.disk.tempFiles)) {
+		throw failure('The file could not be shared. Try again.')
+	}
+	const bytesOf = ({ text, base64 }) => (base64 ? toByteArray(base64) : utf8ToBytes(text ?? ''))
+	return { name: nameOf(path), type, base64: fromByteArray(concatBytes(...state.disk.tempFiles[path].map(bytesOf))) }
 }
 
+export const openShareSheet = () => state.live.app?.shareSheet ?? null
+
+export const closeShareSheet = () => {
+	const { resolve } = openShareSheet()
+	state.live.app.shareSheet = null
+	resolve()
+	changed()
+}
+
+/** The sheet reads its file only once a destination is chosen. UIKit drops a second sheet, and nothing answers it. */
 export const shareFile = ({ path, type }) =>
-	call(() => {
+	call(async (app) => {
+		await new Promise((resolve) => {
+			if (app.shareSheet === null) {
+				app.shareSheet = { resolve }
+				soon(() => state.live.app === app && !state.live.holdsShareSheet && closeShareSheet())
+			}
+		})
 		state.world.sharedFiles.push(copyOf(path, type))
 		return !state.live.faults.shareDismissed
 	})

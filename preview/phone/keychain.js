@@ -1,18 +1,29 @@
-import { call, write } from './process'
+import { callLibrary, write } from './process'
 import { failure, state } from './state'
 
-const request = (work) =>
-	call((app) => {
-		if (state.live.faults.keychain || state.live.faults.beforeFirstUnlock) {
-			throw failure('The keychain is not available.')
+/** Our items are open only while the phone is unlocked, and an app in the background cannot count on that. */
+const request = (message, work) =>
+	callLibrary((app) => {
+		if (state.live.faults.keychain || state.live.faults.beforeFirstUnlock || !app.foreground) {
+			throw failure(message)
 		}
 		return work(state.disk.keychain, app)
 	})
 
-export const writeSecret = (name, text) => request((items, app) => write(app, () => (items[name] = text)))
+const UNREADABLE = 'The keychain could not be read.'
 
-export const readSecret = (name) => request((items) => items[name] ?? null)
+/** The library deletes an item before it adds the new one, so a kill can leave neither. */
+export const writeSecret = (name, text) =>
+	request('The key could not be saved in the keychain.', (items, app) => {
+		if (name in items) {
+			write(app, () => delete items[name])
+		}
+		write(app, () => (items[name] = text))
+	})
 
-export const removeSecret = (name) => request((items, app) => write(app, () => delete items[name]))
+export const readSecret = (name) => request(UNREADABLE, (items) => items[name] ?? null)
 
-export const listSecrets = () => request((items) => Object.keys(items))
+export const removeSecret = (name) =>
+	request('The key could not be removed.', (items, app) => write(app, () => delete items[name]))
+
+export const listSecrets = () => request(UNREADABLE, (items) => Object.keys(items))

@@ -1,7 +1,11 @@
 import { bytesToHex, randomBytes } from '@noble/hashes/utils'
 
+import { readFailure } from '../../device/parts/readFailure'
+
+import { after } from './clock'
 import { call } from './process'
-import { failure, state } from './state'
+import { soon } from './settle'
+import { changed, state } from './state'
 
 const randomId = (bytes) => bytesToHex(randomBytes(bytes)).toUpperCase()
 
@@ -13,35 +17,17 @@ export const TAGS = [
 	{ label: 'Bank card', note: 'random id', read: () => `08${randomId(3)}` },
 ]
 
-const MESSAGES = {
-	cancelled: 'The scan was cancelled.',
-	timeout: 'No tag was found in time.',
-	busy: 'The tag reader is busy.',
-	lost: 'The tag moved away too soon.',
-	failed: 'The tag could not be read.',
-}
+const TIMEOUT_SECONDS = 60
 
 export const canReadTags = () => state.live.device === 'phone'
 
-export const openReader = () => state.live.app?.reader ?? null
-
-/** The reader stays open until it is answered, so leaving it alone is a reader that never answers. */
-export const readTag = (prompt) =>
-	call((app) => {
-		if (!canReadTags()) {
-			throw failure(MESSAGES.failed, 'failed')
-		}
-		if (app.reader !== null || state.live.faults.readerBusy) {
-			throw failure(MESSAGES.busy, 'busy')
-		}
-		return new Promise((resolve, reject) => {
-			app.reader = { prompt, resolve, reject }
-		})
-	})
+/** A read that is still waiting for the last sheet to close has no sheet of its own, and no tag reaches it. */
+export const openReader = () => (state.live.app?.reader?.isOpen ? state.live.app.reader : null)
 
 const closeReader = () => {
-	const reader = openReader()
+	const reader = state.live.app?.reader ?? null
 	if (reader !== null) {
+		reader.cancelTimeout?.()
 		state.live.app.reader = null
 	}
 	return reader
@@ -49,6 +35,35 @@ const closeReader = () => {
 
 export const answerReader = (id) => closeReader()?.resolve(id)
 
-export const failReader = (code) => closeReader()?.reject(failure(MESSAGES[code], code))
+export const failReader = (code) => closeReader()?.reject(readFailure(code))
+
+const beginSession = (reader) => {
+	const { app, faults } = state.live
+	if (app?.reader !== reader) {
+		return
+	}
+	if (!canReadTags() || !app.foreground) {
+		failReader('failed')
+	} else if (faults.readerBusy) {
+		failReader('busy')
+	} else if (!faults.readerSilent) {
+		reader.isOpen = true
+		reader.cancelTimeout = after(TIMEOUT_SECONDS, () => openReader() === reader && failReader('timeout'))
+	}
+	changed()
+}
+
+/** On a phone the sheet can take seconds to open. Here it takes a turn, so that it opens with the clock stopped. */
+export const readTag = (prompt) =>
+	call((app) => {
+		if (app.reader !== null) {
+			throw readFailure('busy')
+		}
+		return new Promise((resolve, reject) => {
+			const reader = { prompt, resolve, reject, isOpen: false }
+			app.reader = reader
+			soon(() => beginSession(reader))
+		})
+	})
 
 export const stopReading = () => call(() => failReader('cancelled'))

@@ -1,4 +1,5 @@
 import { now, uptime } from './clock'
+import { openReader } from './nfc'
 import { openPrompt } from './permissions'
 import { listenersOf } from './process'
 import { shielded } from './screenTime'
@@ -25,7 +26,7 @@ export const peek = {
 	/** What the app has left on. */
 	running: () => ({
 		watches: listenersOf('fixes').length,
-		reader: Boolean(state.live.app?.reader),
+		reader: openReader() !== null,
 		camera: listenersOf('camera').length > 0,
 		torch: listenersOf('camera').some((scanner) => scanner.isTorchOn()),
 		picker: Boolean(state.live.app?.picker),

@@ -2,6 +2,7 @@ import { openScanner, showFrames } from './camera'
 import { moveClock, now } from './clock'
 import { setFault } from './faults'
 import { closeFilePicker, openFilePicker } from './filePicker'
+import { closeShareSheet, openShareSheet } from './files'
 import { launchApp, pickUp, raiseRegionEvent, setForeground } from './lifecycle'
 import { feedWatches } from './location'
 import { answerReader, failReader, openReader } from './nfc'
@@ -116,6 +117,10 @@ const actions = {
 	failTag: (code) => onceOpen(openReader, () => failReader(code)),
 	cancelTag: () => actions.failTag('cancelled'),
 	showCode: (text, frames = 3) => onceOpen(openScanner, (scanner) => showFrames(scanner, text, frames)),
+	holdShareSheet: (hold = true) => {
+		state.live.holdsShareSheet = hold
+	},
+	answerShareSheet: () => onceOpen(openShareSheet, closeShareSheet),
 	/** Answers the open file picker with `{ name, base64 }`; null cancels it. */
 	offerFile: (file) => onceOpen(openFilePicker, () => closeFilePicker(file)),
 	/** Answers the open picker with exactly these names; null cancels it. */

@@ -1,3 +1,4 @@
+import { soon } from './settle'
 import { changed, state } from './state'
 
 let lastId = 0
@@ -15,6 +16,9 @@ export const startProcess = () => {
 		filePicker: null,
 		prompts: [],
 		inSwitcher: false,
+		shareSheet: null,
+		/** What AsyncStorage believes and the disk lacks: keys by their unsaved value or null, and cached long values. */
+		storage: { unsaved: new Map(), cache: new Map(), hasRoom: false },
 		listeners: { enforcer: new Set(), foreground: new Set(), fixes: new Set(), camera: new Set() },
 	}
 	return state.live.app
@@ -47,6 +51,10 @@ export const call = (work) =>
 		state.live.busyMs += performance.now() - began
 		changed()
 	})
+
+/** A library works on a queue of its own, so its answer comes on a later turn and the screen may draw first. */
+export const callLibrary = (work) =>
+	call((app) => new Promise((resolve) => resolve(work(app))).finally(() => soon(() => {})))
 
 /** Adds one of the app's listeners, and returns the function that removes it. */
 export const listen = (kind, listener) => {

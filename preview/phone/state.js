@@ -54,6 +54,7 @@ const emptyLive = (device, zone, locale) => ({
 	killAt: null,
 	usesWebcam: false,
 	holdsPrompts: false,
+	holdsShareSheet: false,
 	faults: {},
 	problems: {},
 	timers: new Set(),

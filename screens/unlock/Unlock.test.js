@@ -106,9 +106,8 @@ test('the key’s text opened as a link does nothing', async () => {
 })
 
 test.each([
-	['times out', () => phone.failTag('timeout')],
+	['times out', () => phone.advance(60)],
 	['gives no id', () => phone.tapTag('')],
-	['never answers', () => phone.advance(65)],
 ])('a reader that %s stops, with Retry and the emergency link', async (_, fail) => {
 	await startWithBlocks({ blocking: true })
 	await press('Unlock')
@@ -116,6 +115,19 @@ test.each([
 	expect(screen.getByRole('alert')).toBeOnTheScreen()
 	expect(await phone.running()).toMatchObject({ reader: false })
 	expect(button(EMERGENCY)).toBeOnTheScreen()
+	await press('Retry')
+	await phone.tapTag(TAG)
+	expectState('Work', 'Unlocked')
+})
+
+test('a reader that never answers stops, with Retry and the emergency link', async () => {
+	await startWithBlocks({ blocking: true })
+	await phone.setFault('readerSilent', true)
+	await press('Unlock')
+	await phone.advance(65)
+	expect(screen.getByRole('alert')).toHaveTextContent(/did not answer/)
+	expect(button(EMERGENCY)).toBeOnTheScreen()
+	await phone.setFault('readerSilent', null)
 	await press('Retry')
 	await phone.tapTag(TAG)
 	expectState('Work', 'Unlocked')

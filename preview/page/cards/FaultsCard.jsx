@@ -7,6 +7,7 @@ import Toggle from './Toggle'
 const LABELS = {
 	camera: 'The camera fails',
 	readerBusy: 'The tag reader is busy',
+	readerSilent: 'The tag reader never answers',
 	noFixes: 'No GPS signal',
 	keychain: 'The keychain is unreadable',
 	diskFull: 'The disk is full',

@@ -63,8 +63,10 @@ test.each([
 })
 
 test('a reader that never answers ends in an error', async () => {
+	await phone.setFault('readerSilent', true)
 	await openSetup()
 	await phone.advance(65)
+	await phone.setFault('readerSilent', null)
 	await expectRefusalThenRecovery(/did not answer/)
 })
 
