@@ -3,8 +3,8 @@ import { findBlock, withBlock } from '../blocks/state'
 import { lastCame } from '../enforcer/windows'
 import { Refusal } from '../Refusal'
 import { noteAct } from '../replay/wrongClock'
-import { DAY_MINUTES, WEEK_MINUTES } from '../time/units'
-import { isEndless, ownStarts, ownWindows, weekOfBlock } from './weeklyWindows'
+import { DAY_MINUTES } from '../time/units'
+import { isEndless, isWithin, ownStarts, ownWindows, weekOfBlock } from './weeklyWindows'
 
 export const MAX_SCHEDULES = 50
 
@@ -49,9 +49,6 @@ const givenTo = (blockId, schedule) => {
 	}
 }
 
-const isWithin = ([start, end], [outerStart, outerEnd]) =>
-	((start - outerStart + WEEK_MINUTES) % WEEK_MINUTES) + end - start <= outerEnd - outerStart
-
 /** Whether a window is part of the running one. One that a clock set back has left running could be any of them. */
 const isRunning = ([start], { windowEnd, running }) =>
 	windowEnd !== null && (running.length === 0 || running.some(([from, to]) => lastCame(start, to - 1) >= from))
@@ -60,17 +57,21 @@ const isRunning = ([start], { windowEnd, running }) =>
 export const isPartOfRunning = (schedule, { id, holds }) =>
 	givenTo(id, schedule).windows.some((window) => isRunning(window, holds))
 
-/** Refuses to take anything from a running window, or anything at all if changes need the key. */
-const requireNoWeakening = (state, saved, next, { proofs }) => {
-	const block = saved && findBlock(state, saved.blockId)
-	if (!block || mayChange(block, proofs)) {
-		return
+/** Whether putting `next`, or nothing, in a schedule's place needs the key: nothing leaves a running window without it. */
+export const needsKeyToReplace = (block, saved, next, proofs) => {
+	if (mayChange(block, proofs)) {
+		return false
 	}
 	const had = givenTo(block.id, saved)
 	const kept = givenTo(block.id, next)
 	const lost = had.windows.filter((window) => !kept.windows.some((other) => isWithin(window, other)))
 	const isWeaker = lost.length > 0 || had.starts.some((start) => !kept.starts.includes(start))
-	if (block.needsKey ? isWeaker : lost.some((window) => isRunning(window, block.holds))) {
+	return block.needsKey ? isWeaker : lost.some((window) => isRunning(window, block.holds))
+}
+
+const requireNoWeakening = (state, saved, next, { proofs }) => {
+	const block = saved && findBlock(state, saved.blockId)
+	if (block && needsKeyToReplace(block, saved, next, proofs)) {
 		throw refusalOf(block, next ? 'shorten, move or turn off this schedule' : 'delete this schedule')
 	}
 }

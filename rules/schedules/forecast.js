@@ -39,19 +39,26 @@ export const forecastOf = (state, block, { now, zone }, changes) => {
 	return { isOn: wasOn, startsAt, endsAt, againAt }
 }
 
-/**
- * What saving a schedule would do to the present: `{ starts, endsAt }` if it starts a session (`starts` is true) or
- * lengthens one, and otherwise null. A form that would be refused for what it holds does neither.
- */
-export const lockBySchedule = (before, form, moment) => {
-	let state
+/** The state with a form saved, or null if the form would be refused for what it holds. */
+export const trySchedule = (state, form, now) => {
 	try {
-		state = withSchedule(before, form, moment.now)
+		return withSchedule(state, form, now)
 	} catch (error) {
 		if (error instanceof Refusal) {
 			return null
 		}
 		throw error
+	}
+}
+
+/**
+ * What saving a schedule would do to the present: `{ starts, endsAt }` if it starts a session (`starts` is true) or
+ * lengthens one, and otherwise null. A form that would be refused for what it holds does neither.
+ */
+export const lockBySchedule = (before, form, moment) => {
+	const state = trySchedule(before, form, moment.now)
+	if (!state) {
+		return null
 	}
 	// A break is part of the session that it interrupts.
 	const [was, will] = [before, state].map((each) =>

@@ -10,6 +10,10 @@ export const ownStarts = ({ weekdays, startMin }) => weekdays.map((day) => day *
 export const ownWindows = (schedule) =>
 	schedule.kind === 'UNTIL_KEY' ? [] : ownStarts(schedule).map((start) => [start, start + lengthOf(schedule)])
 
+/** Whether one window lies wholly inside another, round the end of the week too. */
+export const isWithin = ([start, end], [outerStart, outerEnd]) =>
+	((start - outerStart + WEEK_MINUTES) % WEEK_MINUTES) + end - start <= outerEnd - outerStart
+
 /** Merges overlapping windows, round the end of the week too. Windows that only touch stay apart. */
 const merge = (windows) => {
 	const merged = []
