@@ -4,19 +4,25 @@ export const WORST_ACCURACY_M = 100
 const OLDEST_FIX_S = 30
 /** A fix is stamped a moment after the clock is read; anything further ahead was cached under a later clock. */
 const NEWEST_FIX_S = 5
+/** A fast train, in metres a second. */
+const FASTEST = 85
 
 /** Metres between two `{ lat, lng }` points, to the centimetre. */
 export const distanceBetween = (from, to) => getDistance(from, to, 0.01)
 
-/** Whether a fix `{ lat, lng, accuracy, at }` may change anything. */
-export const isGoodFix = (fix, now) =>
+/** Whether a fix `{ lat, lng, accuracy, at }` is valid and fresh, however rough. */
+export const isCurrentFix = (fix, now) =>
 	[fix?.lat, fix?.lng, fix?.accuracy, fix?.at].every(Number.isFinite) &&
 	Math.abs(fix.lat) <= 90 &&
 	Math.abs(fix.lng) <= 180 &&
 	fix.accuracy >= 0 &&
-	fix.accuracy <= WORST_ACCURACY_M &&
 	fix.at >= now - OLDEST_FIX_S &&
 	fix.at <= now + NEWEST_FIX_S
+
+export const isRough = (fix) => fix.accuracy > WORST_ACCURACY_M
+
+/** Whether a fix may change anything. */
+export const isGoodFix = (fix, now) => isCurrentFix(fix, now) && !isRough(fix)
 
 /** `inside`, `outside`, or `far` when the fix is outside by more than its own error. */
 export const sideOf = (fix, place) => {
@@ -26,3 +32,15 @@ export const sideOf = (fix, place) => {
 	}
 	return distance - fix.accuracy > place.radius ? 'far' : 'outside'
 }
+
+/** The side that holds whatever the fix's error: `inside`, `far`, or null if the edge is within that error. */
+export const certainSideOf = (fix, place) => {
+	if (distanceBetween(fix, place) + fix.accuracy <= place.radius) {
+		return 'inside'
+	}
+	return sideOf(fix, place) === 'far' ? 'far' : null
+}
+
+/** Whether one phone could have given both fixes. Times are whole seconds, so equal ones may be a second apart. */
+export const fixesAgree = (one, other) =>
+	distanceBetween(one, other) <= one.accuracy + other.accuracy + FASTEST * Math.max(1, Math.abs(one.at - other.at))
