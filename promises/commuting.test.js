@@ -1,23 +1,19 @@
-import fc from 'fast-check'
-
+import { diceOf } from '../preview/phone/dice'
 import { peek } from '../preview/phone/peek'
 import { phone } from '../preview/phone/phone'
-import { addBlock, HOME, metresFrom, seconds } from '../testing/storeSteps'
-import { saveBlock } from './testing/model/acts'
-import { DAY } from './testing/model/calendar'
-import { metresBetween } from './testing/model/world'
+import { freshPhone } from '../testing/freshPhone'
+import { addBlock, HOME, metresFrom, seconds, sessionsOf, startOnboarded } from '../testing/storeSteps'
 import { report } from './testing/report'
-import { Trial } from './testing/Trial'
 
-// Everything lies along one road, and is given in metres from home.
+// Everything lies along one road, and is given in metres from home. Each place has an app of its own, and its name.
 const PLACES = [
-	{ name: 'Home', along: 0, radius: 150, apps: ['Clips', 'Arcade'] },
-	{ name: 'Street', along: 200, radius: 400, apps: ['Chatter', 'Clips'] },
-	{ name: 'Gym', along: 620, radius: 100, apps: ['Radio'] },
-	{ name: 'Campus', along: 2700, radius: 600, apps: ['News', 'Pictures'] },
-	{ name: 'Desk', along: 3000, radius: 50, apps: ['Bazaar', 'News'] },
+	{ name: 'Clips', along: 0, radius: 150 },
+	{ name: 'Chatter', along: 200, radius: 400 },
+	{ name: 'Radio', along: 620, radius: 100 },
+	{ name: 'News', along: 2700, radius: 600 },
+	{ name: 'Bazaar', along: 3000, radius: 50 },
 ]
-/** Each day's stops, as `[hour of leaving, where to]`. */
+/** Each day's stops, as `[hour of leaving, where to]`. The one at 600 m is on the very edge of a place. */
 const DAY_PLAN = [
 	[8, 3000],
 	[12, 2440],
@@ -26,94 +22,119 @@ const DAY_PLAN = [
 	[19, 0],
 ]
 const STRIDE_M = 40
+const STRIDE_S = 30
+/** iOS reports a crossing from one to five minutes late. */
+const LATE_STRIDES = [2, 10]
 /** iOS reports a significant change of position about this often, which repairs a lost region event. */
 const SIGNIFICANT_M = 500
 const FIRST_DAY = '2027-03-01T00:00:00-05:00'
 
-const noise = (accuracy) => fc.record({ accuracy, error: fc.nat(100), bearing: fc.nat(359) })
+/** Negative inside the place. */
+const metresBeyond = (place, along) => Math.abs(along - place.along) - place.radius
 
-const luck = fc.record({
-	isLost: fc.nat(9).map((number) => number === 0),
-	/** A receiver may first give a cached fix from home, and then some coarse ones. */
-	isCached: fc.boolean(),
-	coarse: fc.array(noise(fc.integer({ min: 101, max: 1500 })), { maxLength: 2 }),
-	settled: noise(fc.integer({ min: 5, max: 110 })),
-})
-
-const isOnAnEdge = (fix, place) =>
-	[0, fix.accuracy].some((margin) => Math.abs(metresBetween(place, fix) - place.radius - margin) < 2)
-
-/** The true position, off by up to the accuracy. One too near an edge for the model's geometry is moved on a little. */
-const fixAt = (along, given, places) => {
-	const fix = metresFrom(metresFrom(HOME, along), (given.accuracy * given.error) / 100, given.accuracy, given.bearing)
-	return places.some((place) => isOnAnEdge(fix, place)) ? fixAt(along + 1, given, places) : fix
-}
-
-const crossingsBetween = (from, to) =>
-	PLACES.filter(({ along, radius }) => Math.abs(from - along) <= radius !== Math.abs(to - along) <= radius).length
-
-const setUpPlaces = async (trial) => {
-	for (const { along, radius, ...form } of PLACES) {
-		const centre = metresFrom(HOME, along)
-		trial.position = centre
-		await trial.happen(() => phone.moveTo(centre))
-		const { id } = await addBlock(trial.app, { ...form, method: 'LOCATION', place: centre, radius })
-		saveBlock(trial.model, { ...form, id, method: 'LOCATION', place: { ...centre, radius } }).apply()
-	}
-	trial.position = metresFrom(HOME, 0)
-	await trial.happen(() => phone.moveTo(trial.position))
-}
-
-/** Every stride of the month, as `{ at, from, to }`. */
+/** Every stride of the month as `{ at, along }`, with some minutes of standing at each stop. */
 const strides = () => {
 	const all = []
-	let from = 0
+	let along = 0
 	for (let day = 0; day < 30; day += 1) {
 		for (const [hour, stop] of DAY_PLAN) {
-			for (let at = seconds(FIRST_DAY) + day * DAY + hour * 3600; from !== stop; at += 30) {
-				const to = from + Math.sign(stop - from) * STRIDE_M
-				all.push({ at, from, to })
-				from = to
+			const count = Math.abs(stop - along) / STRIDE_M + LATE_STRIDES[1]
+			for (let stride = 0; stride < count; stride += 1) {
+				along += Math.sign(stop - along) * STRIDE_M
+				all.push({ at: seconds(FIRST_DAY) + (day * 24 + hour) * 3600 + stride * STRIDE_S, along })
 			}
 		}
 	}
 	return all
 }
 
-test('a month of commuting with the app closed: shields are right after every fix, and so is history', async () => {
-	const trial = await Trial.start({ now: FIRST_DAY, zone: 'America/New_York' })
-	await setUpPlaces(trial)
-	await trial.leave(phone.quitApp)
-	const places = trial.model.blocks.map(({ place }) => place)
-	const month = strides()
-	const draws = fc.sample(luck, { seed: 4, numRuns: month.length, unbiased: true })
-	const seen = { crossings: 0, regionEvents: 0, lost: 0, significantChanges: 0, fixes: 0 }
+/** Marks the strides that have a region event, which one time in ten is lost, or a significant change. */
+const withCues = (month, dice, seen) => {
 	let lastSignificant = 0
+	month.forEach((stride, index) => {
+		const from = month[index - 1]?.along ?? 0
+		for (const place of PLACES) {
+			if (metresBeyond(place, from) > 0 !== metresBeyond(place, stride.along) > 0) {
+				const isLost = dice.chance(0.1)
+				month[index + dice.whole(...LATE_STRIDES)].hasRegionEvent ||= !isLost
+				seen.crossings += 1
+				seen.lostEvents += isLost
+			}
+		}
+		stride.isSignificant = Math.abs(stride.along - lastSignificant) >= SIGNIFICANT_M
+		lastSignificant = stride.isSignificant ? stride.along : lastSignificant
+	})
+	return month
+}
 
-	for (const [index, { at, from, to }] of month.entries()) {
-		const { isLost, isCached, coarse, settled } = draws[index]
-		const crossings = crossingsBetween(from, to)
-		const isSignificant = Math.abs(to - lastSignificant) >= SIGNIFICANT_M
-		lastSignificant = isSignificant ? to : lastSignificant
-		seen.crossings += crossings
-		seen.regionEvents += crossings > 0
-		seen.lost += crossings > 0 && isLost
-		seen.significantChanges += isSignificant
+/** Off by up to its accuracy. */
+const readingAt = (along, accuracy, dice) =>
+	metresFrom(metresFrom(HOME, along), dice.real(0, accuracy), accuracy, dice.real(0, 360))
 
-		await phone.sleepUntil(at)
-		await phone.setFault('regionEvents', isSignificant || (crossings > 0 && !isLost) ? null : 'lost')
-		const cached = isCached ? [{ ...HOME, accuracy: 10, age: 600, at: at - 600 }] : []
-		const readings = [...cached, ...coarse.map((given) => fixAt(to, given, places))]
-		const { fixes } = peek.counts()
-		trial.position = fixAt(to, settled, places)
-		await trial.happen(() => phone.moveTo(trial.position, readings), readings)
-		seen.fixes += peek.counts().fixes - fixes
+/** The receiver may begin with a fix cached at home and some coarse ones. One time in ten it never gets a clear sky. */
+const receptionAt = ({ at, along }, dice) => ({
+	warmUp: [
+		...dice.some(0, 1, () => ({ ...HOME, accuracy: 10, at: at - 600 })),
+		...dice.some(0, 2, () => readingAt(along, dice.whole(101, 1500), dice)),
+	],
+	position: readingAt(along, dice.chance(0.1) ? dice.whole(30, 110) : dice.whole(5, 30), dice),
+})
+
+const median = (numbers) => [...numbers].sort((a, b) => a - b)[Math.floor(numbers.length / 2)]
+
+test('a month of commuting with lost events and wild strays: no false unlock, no false session, little GPS', async () => {
+	freshPhone({ now: FIRST_DAY })
+	const app = await startOnboarded()
+	for (const { name, along, radius } of PLACES) {
+		await addBlock(app, { name, apps: [name], method: 'LOCATION', place: metresFrom(HOME, along), radius })
 	}
-	await trial.finish()
+	await phone.moveTo(HOME)
+	await phone.quitApp()
+	await phone.setFault('strayFixes', 1 / 20)
 
-	const fixesPerCrossing = seen.fixes / seen.crossings
-	report('Commuting', { ...seen, fixesPerCrossing, sessions: trial.model.sessions.length })
-	expect(seen.lost).toBeGreaterThan(seen.regionEvents / 15)
-	expect(trial.tally['ended RETURNED']).toBeGreaterThan(150)
-	expect(fixesPerCrossing).toBeLessThan(5)
+	const dice = diceOf(Number(process.env.PROMISE_SEED ?? 1))
+	const seen = { crossings: 0, lostEvents: 0, wrong: [], gpsWithoutCue: 0, gpsSeconds: 0 }
+	const burstsOfCrossings = []
+	const changes = []
+
+	for (const stride of withCues(strides(), dice, seen)) {
+		const isCued = stride.hasRegionEvent || stride.isSignificant
+		const { warmUp, position } = receptionAt(stride, dice)
+		const before = { shielded: peek.shielded(), ...peek.counts() }
+		await phone.sleepUntil(stride.at)
+		await phone.setFault('regionEvents', isCued ? null : 'lost')
+		await phone.moveTo(position, warmUp)
+
+		const gpsSeconds = peek.counts().gpsSeconds - before.gpsSeconds
+		seen[isCued ? 'gpsSeconds' : 'gpsWithoutCue'] += gpsSeconds
+		burstsOfCrossings.push(...(stride.hasRegionEvent ? [gpsSeconds] : []))
+		for (const place of PLACES) {
+			const isOn = peek.shielded().includes(place.name)
+			const hasChanged = isOn !== before.shielded.includes(place.name)
+			const beyond = metresBeyond(place, stride.along)
+			// Within the receiver's error of the edge, either side is true.
+			const isWrong = isOn !== beyond > 0 && Math.abs(beyond) > position.accuracy + 1
+			if (isWrong && (hasChanged || (isCued && position.accuracy <= 100))) {
+				seen.wrong.push({ ...stride, place: place.name, isOn, hasChanged })
+			}
+			changes.push(...(hasChanged ? [`${stride.at} ${place.name} ${isOn ? 'LOCATION' : 'RETURNED'}`] : []))
+		}
+	}
+	await phone.setFault('strayFixes', null)
+	await phone.openApp()
+
+	const sessions = await sessionsOf(app)
+	const history = sessions.flatMap(({ blockName, source, startedAt, endedAt, endReason }) => [
+		...(startedAt > seconds(FIRST_DAY) ? [`${startedAt} ${blockName} ${source}`] : []),
+		...(endedAt > seconds(FIRST_DAY) ? [`${endedAt} ${blockName} ${endReason}`] : []),
+	])
+	const { strayFixes } = peek.counts()
+	report('Commuting', { ...seen, strayFixes, medianGpsSeconds: median(burstsOfCrossings), sessions: sessions.length })
+	expect(seen.wrong).toEqual([])
+	expect(history.sort()).toEqual(changes.sort())
+	expect(median(burstsOfCrossings)).toBeLessThan(5)
+	expect(seen.gpsWithoutCue).toBe(0)
+	// The month really had what it set out to have.
+	expect(seen.lostEvents).toBeGreaterThan(seen.crossings / 15)
+	expect(Math.min(strayFixes, sessions.length)).toBeGreaterThan(150)
 })

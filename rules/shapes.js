@@ -175,6 +175,7 @@
  * @property {{ name: string, repeats: 'daily'|'hourly', start: number, end: number, required?: true }[]} wakeUps
  *   The activities to register, with seconds into the day or hour.
  * @property {{ denyAppRemoval: boolean, automaticClock: boolean }} switches
+ * @property {boolean} [erasing] Delete all data is under way, so a damaged plan that was set aside goes too.
  * @property {object} app The rest of the live state, with its own `version`. The enforcer does not read it.
  */
 
@@ -187,6 +188,7 @@
  * @property {number} [uptime]
  * @property {string} zone
  * @property {number} [stoodAt] When access was last known to stand.
+ * @property {number} [stoodSeq] The last journal entry by then. The step does not use it.
  * @property {number} seq
  * @property {JournalEntry[]} journal
  */

@@ -1,8 +1,5 @@
-import { readPlanText } from '../phone/appGroup'
-import { call, listen } from '../phone/process'
+import { listen } from '../phone/process'
 
-export { wake, writePlan } from '../phone/enforcer'
-
-export const readPlan = () => call(readPlanText)
+export { readPlan, wake, writePlan } from '../phone/enforcer/calls'
 
 export const onEnforcerChange = (listener) => listen('enforcer', () => listener())

@@ -1,5 +1,6 @@
+import { locationAccessChanged } from '../phone/lifecycle'
 import { prompt } from '../phone/permissions'
-import { call, emit } from '../phone/process'
+import { call } from '../phone/process'
 import { soon } from '../phone/settle'
 import { state } from '../phone/state'
 
@@ -10,7 +11,7 @@ export const requestLocationAccess = () =>
 		const before = state.disk.permissions.location
 		const answer = await prompt('location')
 		if (answer !== before) {
-			soon(() => emit('enforcer'))
+			soon(locationAccessChanged)
 		}
 		return answer
 	})

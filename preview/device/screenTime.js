@@ -1,1 +1,2 @@
-export { countSelections, presentPicker, requestAuthorization } from '../phone/screenTime'
+export { requestAuthorization } from '../phone/enforcer/calls'
+export { countSelections, presentPicker } from '../phone/screenTime'

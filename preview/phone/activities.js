@@ -1,24 +1,32 @@
 import { DAY, HOUR, MINUTE } from '../../rules/time/units'
 
 import { now, offsetNow } from './clock'
-import { state } from './state'
+import { strikesOnce } from './faults'
+import { isGranted } from './screenTime'
+import { failure, state } from './state'
 
-const MOST_ACTIVITIES = 20
+export const MOST_ACTIVITIES = 20
 const SHORTEST = 15 * MINUTE
 
 const periodOf = ({ repeats }) => (repeats === 'hourly' ? HOUR : DAY)
 const within = (seconds, period) => ((seconds % period) + period) % period
 const lengthOf = (activity) => within(activity.end - activity.start, periodOf(activity))
 
+/** The interval `{ start, end }` that is under way at an instant, or null. */
+export const intervalAt = (activity, at, offset) => {
+	const start = at - within(at + offset - activity.start, periodOf(activity))
+	const end = start + lengthOf(activity)
+	return at < end ? { start, end } : null
+}
+
 /** Names the intervals under way. An hourly one is known by its instant, so that it also runs in a repeated hour. */
-const runningIntervals = () => {
-	const at = now()
-	const wall = at + offsetNow()
+const runningIntervals = (activities) => {
+	const offset = offsetNow()
 	let running = ''
-	for (const activity of state.disk.activities) {
-		const elapsed = within(wall - activity.start, periodOf(activity))
-		if (elapsed < lengthOf(activity)) {
-			running += `${activity.name}@${(activity.repeats === 'hourly' ? at : wall) - elapsed} `
+	for (const activity of activities) {
+		const interval = intervalAt(activity, now(), offset)
+		if (interval !== null) {
+			running += `${activity.name}@${interval.start + (activity.repeats === 'hourly' ? 0 : offset)} `
 		}
 	}
 	return running
@@ -27,37 +35,33 @@ const runningIntervals = () => {
 /** Notes a use of the phone. iOS calls back only then, and only if an interval began or ended since the last use. */
 export const isCallbackDue = () => {
 	const before = state.disk.intervalsAtLastUse
-	state.disk.intervalsAtLastUse = runningIntervals()
+	state.disk.intervalsAtLastUse = runningIntervals(state.disk.activities)
 	return state.disk.activities.length > 0 && state.disk.intervalsAtLastUse !== before
 }
 
-const refusalOf = (activity, registered) => {
-	if (state.live.faults.wakeUps) {
-		return 'iOS refused to register a wake-up.'
+export const activityNames = () =>
+	strikesOnce('activityList', 'unreadOnce') ? [] : state.disk.activities.map(({ name }) => name)
+
+export const stopActivities = (names) => {
+	const { disk } = state
+	for (const name of names) {
+		disk.activities = disk.activities.filter((activity) => activity.name !== name)
+		const intervals = disk.intervalsAtLastUse.split(' ')
+		disk.intervalsAtLastUse = intervals.filter((interval) => !interval.startsWith(`${name}@`)).join(' ')
 	}
-	if (registered.length >= MOST_ACTIVITIES) {
-		return `iOS allows only ${MOST_ACTIVITIES} wake-ups.`
-	}
-	return lengthOf(activity) < SHORTEST ? 'A wake-up is shorter than 15 minutes.' : null
 }
 
-/** Registers the difference. Returns why something was refused, or null. */
-export const followWakeUps = (wakeUps) => {
-	const { activities } = state.disk
-	if (wakeUps.length === activities.length && wakeUps.every(({ name }, index) => name === activities[index].name)) {
-		return null
+/** One of the same name is replaced. */
+export const startActivity = ({ name, repeats, start, end }) => {
+	const activity = { name, repeats, start, end }
+	if (strikesOnce('wakeUps', 'unauthorizedOnce') || !isGranted()) {
+		throw failure('Unauthorized', 'unauthorized')
 	}
-	const has = (list, { name }) => list.some((other) => other.name === name)
-	const registered = activities.filter((activity) => has(wakeUps, activity))
-	let problem = null
-	for (const wakeUp of wakeUps.filter((activity) => !has(activities, activity))) {
-		const refusal = refusalOf(wakeUp, registered)
-		problem ??= refusal
-		if (refusal === null) {
-			registered.push(wakeUp)
-		}
+	const others = state.disk.activities.filter((other) => other.name !== name)
+	if (state.live.faults.wakeUps || others.length >= MOST_ACTIVITIES || lengthOf(activity) < SHORTEST) {
+		throw failure('The activity was refused', 'refused')
 	}
-	state.disk.activities = wakeUps.filter((activity) => registered.some(({ name }) => name === activity.name))
-	state.disk.intervalsAtLastUse = runningIntervals()
-	return problem
+	stopActivities([name])
+	state.disk.activities.push(activity)
+	state.disk.intervalsAtLastUse += runningIntervals([activity])
 }

@@ -13,7 +13,15 @@ const FAULTS = {
 	planReads: [true],
 	planWrites: [true],
 	memoryReads: [true],
-	wakeUps: [true],
+	memoryWrites: [true],
+	journalReads: [true],
+	journalWrites: [true],
+	accessStatus: ['notDetermined', 'approved'],
+	canary: ['unreadOnce', 'unread'],
+	stores: ['unreadOnce'],
+	activityList: ['unreadOnce'],
+	wakeUps: [true, 'unauthorizedOnce'],
+	strayFixes: 'share',
 	regions: [true],
 	keychain: [true],
 	diskFull: [true],
@@ -25,12 +33,23 @@ const FAULTS = {
 	shareDismissed: [true],
 }
 
+const RANGES = { seconds: (value) => value > 0, share: (value) => value > 0 && value <= 1 }
+
 export const setFault = (name, value) => {
 	const allowed = FAULTS[name]
-	if (!allowed || (value && !(allowed === 'seconds' ? value > 0 : allowed.includes(value)))) {
+	if (!allowed || (value && !(Array.isArray(allowed) ? allowed.includes(value) : RANGES[allowed](value)))) {
 		throw new Error(`The phone has no fault ${name} = ${value}.`)
 	}
 	state.live.faults[name] = value || null
+}
+
+/** Whether the fault has this value, in which case it is used up. */
+export const strikesOnce = (name, value) => {
+	const strikes = state.live.faults[name] === value
+	if (strikes) {
+		state.live.faults[name] = null
+	}
+	return strikes
 }
 
 /** Hands an event of iOS's to its receiver as the fault dictates. */

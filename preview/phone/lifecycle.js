@@ -2,44 +2,48 @@ import { MINUTE } from '../../rules/time/units'
 
 import { isCallbackDue } from './activities'
 import { after, fireDueTimers } from './clock'
-import { wakeUnasked } from './enforcer'
+import { enforcerOf, inBackgroundLaunch } from './enforcer/appEnforcer'
+import { wakeInMonitor } from './enforcer/engine'
 import { deliver } from './faults'
-import { burst, feedWatches, hasPlaces, isWatchingPlaces } from './location'
+import { feedWatches, isWatchingPlaces } from './location'
 import { failReader } from './nfc'
 import { emit, isAlive, startProcess } from './process'
-import { access } from './screenTime'
 import { soon } from './settle'
 import { changed, state } from './state'
 
 const LATE_CALLBACK = MINUTE
 const LATE_REGION_EVENT = 4 * MINUTE
 
-/** The phone is in use at this moment. The monitor extension that iOS wakes has no location. */
+/** The monitor is a process of its own, and tells a running app that it woke. */
+export const wakeMonitor = () => {
+	state.live.counts.callbacks += 1
+	wakeInMonitor()
+	emit('enforcer')
+	changed()
+}
+
+/** The phone is in use at this moment. */
 export const pickUp = () => {
 	if (isCallbackDue()) {
-		deliver(state.live.faults.callbacks, LATE_CALLBACK, () => {
-			state.live.counts.callbacks += 1
-			wakeUnasked()
-			changed()
-		})
+		deliver(state.live.faults.callbacks, LATE_CALLBACK, () => state.disk.activities.length > 0 && wakeMonitor())
 	}
 	fireDueTimers()
 }
 
 export const raiseRegionEvent = (warmUp) => {
+	const handle = (enforcer) => enforcer.wakeAndLocate(warmUp)
+	const receive = () => (state.live.app ? handle(enforcerOf(state.live.app)) : inBackgroundLaunch(handle))
 	if (isWatchingPlaces()) {
-		deliver(state.live.faults.regionEvents, LATE_REGION_EVENT, () => isWatchingPlaces() && wakeUnasked(burst(warmUp)))
+		deliver(state.live.faults.regionEvents, LATE_REGION_EVENT, () => isWatchingPlaces() && receive())
 	}
 }
 
-/** Coming to the front checks the places, which repairs a lost region event. */
-const checkPlacesSoon = (app) =>
-	soon(() => {
-		if (isAlive(app) && hasPlaces()) {
-			wakeUnasked(burst())
-			changed()
-		}
-	})
+/** A suspended app hears of such things only when it is back. */
+const tellActiveApp = (handle) => state.live.app?.foreground && handle(enforcerOf(state.live.app))
+
+export const locationAccessChanged = () => tellActiveApp((enforcer) => enforcer.wakeAndLocate())
+
+export const wakeActiveApp = () => tellActiveApp((enforcer) => enforcer.wakeUnasked())
 
 export const setForeground = (foreground) => {
 	const { app } = state.live
@@ -47,35 +51,34 @@ export const setForeground = (foreground) => {
 		return
 	}
 	app.foreground = foreground
-	if (!foreground) {
-		failReader('cancelled')
-	}
-	emit('foreground', foreground)
+	const enforcer = enforcerOf(app)
+	enforcer.accessCheck.noteActiveChange()
 	if (foreground) {
 		pickUp()
-		feedWatches()
-		checkPlacesSoon(app)
+		enforcer.wakeAndLocate()
 	} else {
-		wakeUnasked()
+		failReader('cancelled')
+		enforcer.wakeUnasked()
 	}
+	emit('foreground', foreground)
+	feedWatches()
 }
 
 export const launchApp = () => {
 	pickUp()
 	const app = startProcess()
-	const learnAccess = () => {
-		const wasUnknown = isAlive(app) && access() === 'unknown'
+	const learnStatus = () => {
 		app.accessKnown = true
-		if (wasUnknown) {
-			emit('enforcer')
+		if (isAlive(app) && enforcerOf(app).accessCheck.access() !== 'granted') {
+			wakeActiveApp()
 			changed()
 		}
 	}
 	if (state.live.faults.accessDelay) {
-		after(state.live.faults.accessDelay, learnAccess)
+		after(state.live.faults.accessDelay, learnStatus)
 	} else {
-		soon(learnAccess)
+		soon(learnStatus)
 	}
-	checkPlacesSoon(app)
+	wakeActiveApp()
 	state.live.onLaunch?.()
 }

@@ -1,68 +1,80 @@
-import { isGoodFix } from '../../rules/enforcer/place'
-
 import { now } from './clock'
 import { isListening, listen, listenersOf } from './process'
 import { soon } from './settle'
 import { failure, state } from './state'
+import { strayOrTrue } from './strays'
 
-const MOST_REGIONS = 20
-const BURST_LENGTH = 5
+export const MOST_REGIONS = 20
 /** With Precise Location off, iOS gives only the neighbourhood. */
 const APPROXIMATE_M = 3000
 
-const canLocate = () => ['always', 'whenInUse', 'approximate'].includes(state.disk.permissions.location)
+const permission = () => state.disk.permissions.location
 
-export const hasPlaces = () => state.disk.regions.length > 0
+export const canRunGps = () => ['always', 'whenInUse'].includes(permission())
 
 /** Only Always with Precise Location lets iOS wake a closed app. */
-export const isWatchingPlaces = () => hasPlaces() && state.disk.permissions.location === 'always'
+export const canWatchRegions = () => permission() === 'always'
 
-/** One region for each place. Returns why some are not watched, or null. */
-export const followPlaces = (blocks) => {
-	const regions = blocks.filter((block) => block.place).map(({ id, place }) => ({ id, ...place }))
-	if (regions.length > 0 && state.live.faults.regions) {
-		state.disk.regions = []
-		return 'iOS refused to watch a place.'
-	}
-	state.disk.regions = regions.slice(0, MOST_REGIONS)
-	return regions.length > MOST_REGIONS ? `iOS watches only ${MOST_REGIONS} places.` : null
+export const isWatchingPlaces = () => state.disk.regions.length > 0 && canWatchRegions()
+
+/** Gives false if iOS refuses. Without Always it keeps only the regions that it had. */
+export const setRegions = (regions) => {
+	const { disk } = state
+	const isRefused = regions.length > 0 && state.live.faults.regions
+	const accepted = canWatchRegions() ? regions : disk.regions.filter((old) => regions.some(({ id }) => id === old.id))
+	disk.regions = isRefused ? [] : accepted
+	return !isRefused
 }
 
-const takeFix = ({ lat, lng, accuracy, at = now() }) => {
+const fixOf = ({ lat, lng, accuracy, at }, time) => {
 	state.live.counts.fixes += 1
-	const approximate = state.disk.permissions.location === 'approximate'
-	return { lat, lng, accuracy: approximate ? Math.max(accuracy, APPROXIMATE_M) : accuracy, at }
+	const least = permission() === 'approximate' ? APPROXIMATE_M : -Infinity
+	return { lat, lng, accuracy: Math.max(accuracy, least), at: at ?? time }
 }
 
-const hasSignal = () => canLocate() && !state.live.faults.noFixes
-
-/** The first good fix of a short burst, or null. The receiver gives the `warmUp` readings before the true position. */
-export const burst = (warmUp = []) => {
-	for (let taken = 0; taken < BURST_LENGTH && hasSignal(); taken += 1) {
-		const fix = takeFix(warmUp[taken] ?? state.world.position)
-		if (isGoodFix(fix, now())) {
-			return fix
+/**
+ * One run of the receiver, as `{ fix, at }`: its cached fix, then one reading a second, the `warmUp` ones first. `at`
+ * counts on from the clock, which stands still. The receiver is on for as long as it is read.
+ */
+export function* gpsReadings(warmUp, seconds) {
+	const { live } = state
+	const began = now()
+	const hasSignal = !live.faults.noFixes && (canWatchRegions() || live.app?.foreground)
+	if (hasSignal && live.cachedFix) {
+		yield { fix: fixOf({ ...live.cachedFix, at: began - 1 }), at: began }
+	}
+	for (let second = 1; second <= seconds; second += 1) {
+		live.counts.gpsSeconds += 1
+		if (hasSignal) {
+			live.cachedFix = warmUp[second - 1] ?? strayOrTrue()
+			yield { fix: fixOf(live.cachedFix, began + second), at: began + second }
 		}
 	}
-	return null
 }
 
 const feed = (watch, reading) => {
 	if (!isListening('fixes', watch) || !state.live.app.foreground) {
 		return
 	}
-	if (!canLocate()) {
+	if (!canRunGps() && permission() !== 'approximate') {
 		watch.onError?.(failure('Location access is off. Turn it on in Settings.', 'denied'))
-	} else if (hasSignal()) {
-		watch.onFix(takeFix(reading))
+	} else if (!state.live.faults.noFixes) {
+		watch.onFix(fixOf(reading ?? strayOrTrue(), now()))
 	}
 }
 
-export const feedWatches = (reading = state.world.position) =>
-	listenersOf('fixes').forEach((watch) => feed(watch, reading))
+/** A receiver keeps giving the position. Twice is enough for a screen that waits for two fixes to agree. */
+const feedPosition = (watch) => {
+	feed(watch)
+	feed(watch)
+}
+
+/** Gives the app's watches one reading, or else the phone's position. */
+export const feedWatches = (reading) =>
+	listenersOf('fixes').forEach((watch) => (reading ? feed(watch, reading) : feedPosition(watch)))
 
 export const watchFixes = (onFix, onError) => {
 	const watch = { onFix, onError }
-	soon(() => feed(watch, state.world.position))
+	soon(() => feedPosition(watch))
 	return listen('fixes', watch)
 }

@@ -1,9 +1,10 @@
+import { appGroupFrom } from './appGroup'
 import { openScanner, showFrames } from './camera'
 import { moveClock, now } from './clock'
 import { setFault } from './faults'
 import { closeFilePicker, openFilePicker } from './filePicker'
 import { closeShareSheet, openShareSheet } from './files'
-import { launchApp, pickUp, raiseRegionEvent, setForeground } from './lifecycle'
+import { launchApp, pickUp, raiseRegionEvent, setForeground, wakeActiveApp } from './lifecycle'
 import { feedWatches } from './location'
 import { answerReader, failReader, openReader } from './nfc'
 import { peek } from './peek'
@@ -95,7 +96,6 @@ const actions = {
 			revoke()
 		}
 		setForeground(wasInFront)
-		emit('enforcer')
 	},
 	holdPrompts: (hold = true) => {
 		state.live.holdsPrompts = hold
@@ -137,9 +137,9 @@ const actions = {
 		warmUp.forEach((reading) => feedWatches(reading))
 		feedWatches()
 	},
-	/** One stray reading reaches the enforcer and the app, though the phone has not moved. */
+	/** One stray reading raises a region event and reaches the app. The true position answers the burst. */
 	sendFix: (reading) => {
-		raiseRegionEvent([reading])
+		raiseRegionEvent()
 		feedWatches(reading)
 	},
 
@@ -171,7 +171,7 @@ const actions = {
 	setFault: (name, value) => {
 		setFault(name, value)
 		if (name === 'beforeFirstUnlock' && !value) {
-			emit('enforcer')
+			wakeActiveApp()
 		}
 	},
 
@@ -181,7 +181,7 @@ const actions = {
 			throw new Error('Quit the app before restoring the phone.')
 		}
 		const { stoppedAt = null, bootedAt, ...disk } = JSON.parse(JSON.stringify(dump))
-		state.disk = { ...emptyDisk(), ...disk }
+		state.disk = { ...emptyDisk(), ...disk, ...(disk.appGroup && { appGroup: appGroupFrom(disk.appGroup) }) }
 		moveClock(state.world.stoppedAt ?? stoppedAt, { isSetByHand: true })
 		if (bootedAt !== undefined) {
 			// From the dump's clock to this one is as a `setTime`.

@@ -1,43 +1,44 @@
 import { CATALOGUE } from './catalogue'
-import { call, emit } from './process'
+import { strikesOnce } from './faults'
+import { call } from './process'
 import { countTokens, itemsOf, selectionOf, tokensOf } from './selection'
-import { soon } from './settle'
 import { emptyDisk, failure, state } from './state'
 
-const MOST_TOKENS = 50
+export const MOST_TOKENS = 50
 
-const isGranted = () => state.disk.permissions.screenTime === 'granted'
+export const isGranted = () => state.disk.permissions.screenTime === 'granted'
 
 /** iOS deletes the app's settings and activities, and voids its tokens. */
 export const revoke = () => {
 	state.disk.screenTime = { ...emptyDisk().screenTime, grant: state.disk.screenTime.grant + 1 }
 	state.disk.activities = []
+	state.disk.intervalsAtLastUse = ''
 }
 
-/** The status reads "not determined" for a moment after each launch; only the canary can vouch for access then. */
-export const access = () => {
-	const { app } = state.live
-	return app === null || app.accessKnown || state.disk.screenTime.canary ? state.disk.permissions.screenTime : 'unknown'
+const STATUSES = { granted: 'approved', denied: 'denied', notAsked: 'notDetermined' }
+
+/** It reads "not determined" for a moment after each launch, and for good after one in the background. */
+export const readStatus = (app) =>
+	app?.accessKnown ? (state.live.faults.accessStatus ?? STATUSES[state.disk.permissions.screenTime]) : 'notDetermined'
+
+export const hasCanary = () => {
+	const { canary, stores } = state.live.faults
+	return !strikesOnce('canary', 'unreadOnce') && !canary && !stores && state.disk.screenTime.canary
 }
 
-/** A canary that was written and is gone shows a revocation, even if access has since been given back. */
-export const isAccessLost = () =>
-	(state.disk.appGroup.canaryWritten && !state.disk.screenTime.canary) || ['denied', 'notAsked'].includes(access())
-
-export const renewCanary = () => {
-	const granted = access() === 'granted'
-	state.disk.screenTime.canary = granted
-	state.disk.appGroup.canaryWritten = granted
+/** Even without access, iOS gives back what was written. */
+export const plantCanary = () => {
+	state.disk.screenTime.canary = true
 }
+
+export const isShielding = () => !state.live.faults.stores && state.disk.screenTime.tokens.length > 0
 
 /** Without access a write seems to succeed and does nothing. */
-export const writeShields = (selections, switches) => {
+export const writeShields = (selections, { denyAppRemoval = false, automaticClock = false }) => {
+	strikesOnce('stores', 'unreadOnce')
 	if (isGranted()) {
 		state.disk.screenTime.tokens = tokensOf(selections)
-		state.disk.screenTime.switches = {
-			denyAppRemoval: Boolean(switches.denyAppRemoval),
-			automaticClock: Boolean(switches.automaticClock),
-		}
+		state.disk.screenTime.switches = { denyAppRemoval, automaticClock }
 	}
 }
 
@@ -52,15 +53,13 @@ export const shielded = (kind = 'apps') => {
 }
 
 /** Unlike other permissions, this one asks again after a refusal. */
-export const requestAuthorization = () =>
-	call((app) => {
-		app.accessKnown = true
-		if (!isGranted()) {
-			state.disk.permissions.screenTime = state.disk.answers.screenTime
-			soon(() => emit('enforcer'))
-		}
-		return state.disk.permissions.screenTime
-	})
+export const answerAccessPrompt = (app) => {
+	app.accessKnown = true
+	if (!isGranted()) {
+		state.disk.permissions.screenTime = state.disk.answers.screenTime
+	}
+	return state.disk.permissions.screenTime
+}
 
 export const presentPicker = (selection) =>
 	call((app) => {

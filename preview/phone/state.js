@@ -4,7 +4,7 @@ import { DAY } from '../../rules/time/units'
 export const emptyDisk = () => ({
 	asyncStorage: {},
 	keychain: {},
-	appGroup: { plan: null, memory: null, canaryWritten: false },
+	appGroup: { plan: null, memory: null, reserve: 0 },
 	tempFiles: {},
 	photos: [],
 	/** What each permission reads now, and what its prompt will be answered with. */
@@ -56,12 +56,23 @@ const emptyLive = (device, zone, locale) => ({
 	holdsPrompts: false,
 	holdsShareSheet: false,
 	faults: {},
-	problems: {},
+	/** The receiver's last reading. */
+	cachedFix: null,
 	timers: new Set(),
 	haptics: [],
 	/** Real time spent on the phone's own work. */
 	busyMs: 0,
-	counts: { bytesRead: 0, bytesWritten: 0, writes: 0, fixes: 0, callbacks: 0, wakeUps: 0, settingsOpened: 0 },
+	counts: {
+		bytesRead: 0,
+		bytesWritten: 0,
+		writes: 0,
+		fixes: 0,
+		strayFixes: 0,
+		gpsSeconds: 0,
+		callbacks: 0,
+		wakeUps: 0,
+		settingsOpened: 0,
+	},
 })
 
 export const state = {}

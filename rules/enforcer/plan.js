@@ -53,6 +53,7 @@ export const planOf = (state, zone) => {
 		caveats: CAVEATS,
 		wakeUps: blocks.length > 0 ? activitiesOf(blocks, zone) : [],
 		switches: { denyAppRemoval: state.prefs.denyAppRemoval, automaticClock: state.prefs.automaticClock },
+		erasing: state.erasing,
 		// It comes last, because the enforcer stops reading here.
 		app: { version: LIVE_VERSION, ...rest, blocks: state.blocks.map(remainder) },
 	}

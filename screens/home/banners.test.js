@@ -6,7 +6,7 @@ import { blockNow, newBlockForm } from '../../store/blocks'
 import { makeCode } from '../../store/codes'
 import { freshPhone } from '../../testing/freshPhone'
 import { blockRow, confirm, phone, pickApps, press, startApp } from '../../testing/startApp'
-import { addBlock, appsOf, HOME, metresFrom, startOnboarded } from '../../testing/storeSteps'
+import { addBlock, addSchedule, appsOf, startOnboarded } from '../../testing/storeSteps'
 
 // The simulated phone has no fault for these two.
 jest.mock('../../device/files', () => {
@@ -117,6 +117,20 @@ test.each([
 	logged.mockRestore()
 })
 
+test('a monitor that iOS has stopped waking is reported until it wakes', async () => {
+	const SILENT = 'Blocks are not running in the background'
+	await startWork()
+	await startApp()
+	await phone.setFault('callbacks', 'lost')
+	await phone.advance(3600)
+	expect(screen.queryByText(SILENT)).toBeNull()
+	await phone.advance(300)
+	expectText(SILENT)
+	await phone.setFault('callbacks', null)
+	await phone.advance(3600)
+	expect(screen.queryByText(SILENT)).toBeNull()
+})
+
 test('Retry clears temporary files that could not be cleared at launch', async () => {
 	await startWork()
 	clearTempFiles.mockRejectedValueOnce(new Error('The folder is busy.'))
@@ -127,13 +141,11 @@ test('Retry clears temporary files that could not be cleared at launch', async (
 })
 
 test('a notification that failed is reported until dismissed', async () => {
-	await startWork((app) => addBlock(app, { name: 'Flat', method: 'LOCATION' }))
+	await startWork(async (app) => addSchedule(app, (await addBlock(app, { name: 'Morning' })).id, '08:00-09:05'))
 	await startApp()
-	await phone.moveTo(metresFrom(HOME, 400))
-	await phone.setFault('regionEvents', 'lost')
-	await phone.moveTo(HOME)
+	await phone.setFault('callbacks', 'lost')
 	notify.mockRejectedValueOnce(new Error('A notification could not be shown.'))
-	await press('Unlock', blockRow('Flat'))
+	await phone.advance(300)
 	expectText('A notification could not be shown.')
 	await press('Dismiss')
 	expect(screen.queryByText('A notification could not be shown.')).toBeNull()

@@ -33,12 +33,13 @@ const FAULTS = [
 	{ at: null },
 ]
 
-/** Often within a centimetre of the edge, or of being clearly outside; sometimes stale, early or invalid. */
+/** Often within a centimetre of the edge, or of being wholly on one side; sometimes stale, early or invalid. */
 export const someFix = (dice, place, now) => {
-	const accuracy = dice.pick([0, 5, 100, dice.real(0, 100)])
+	const accuracy = dice.pick([0, 5, 100, dice.real(0, 100), dice.real(0, 300)])
 	const hair = dice.pick([0, -0.01, 0.01, dice.real(-0.02, 0.02)])
 	const { radius } = place
-	const metres = dice.pick([0, dice.real(0, radius), radius + hair, radius + accuracy + hair, dice.real(radius, 5000)])
+	const edges = [radius - accuracy, radius, radius + accuracy].map((edge) => edge + hair)
+	const metres = dice.pick([0, dice.real(0, radius), ...edges, dice.real(radius, 5000)])
 	const point = dice.chance(0.02)
 		? { lat: -place.lat, lng: place.lng - Math.sign(place.lng || 1) * 180 }
 		: travel(dice, place, metres)
@@ -49,4 +50,12 @@ export const someFix = (dice, place, now) => {
 		at: now + (dice.chance(0.6) ? 0 : dice.pick([-31, -30, 5, 6, -0.5, -3600, dice.whole(-30, 5)])),
 		...(dice.chance(0.1) && dice.pick(FAULTS)),
 	}
+}
+
+/** Close to another fix, or within a centimetre of being too far from it for a train. */
+export const nearFix = (dice, other, now) => {
+	const accuracy = dice.pick([other.accuracy, dice.real(0, 100), dice.real(0, 300)])
+	const reach = accuracy + other.accuracy + 85 * Math.max(1, Math.abs(now - other.at))
+	const metres = dice.pick([0, dice.real(0, 30), reach + dice.real(-0.02, 0.02)])
+	return { ...travel(dice, other, metres), accuracy, at: now }
 }

@@ -1,3 +1,4 @@
+import { diceOf } from '../../preview/phone/dice'
 import { zoneTable } from '../../preview/phone/zoneTable'
 import { termsOf } from '../../rules/blocks/state'
 import { isOn, NO_HOLDS, release } from '../../rules/enforcer/holds'
@@ -8,7 +9,6 @@ import { planOf } from '../../rules/enforcer/plan'
 import { DAY, HOUR, MINUTE } from '../../rules/time/units'
 import { localDay, localTime } from '../../rules/time/zone'
 
-import { diceOf } from './dice'
 import { somePlace, someTown } from './places'
 import { FIRST, LAST, ZONES, someLaterTime, someSchedule, someStart, tableAround } from './times'
 

@@ -12,6 +12,7 @@ import {
 } from '../../testing/storeSteps'
 import { blockNow } from '../blocks'
 import { retry } from '../launch'
+import { eraseAll } from '../prefs'
 import { selectTrouble } from '../selectors'
 import { unlockInEmergency } from '../unlocking'
 
@@ -116,6 +117,15 @@ describe('the app’s own storage', () => {
 })
 
 describe('the plan', () => {
+	test('is cut short: its text is kept until all data is deleted', async () => {
+		const damaged = saved.appGroup.plan.slice(0, -50)
+		await reopenWith((dump) => (dump.appGroup.plan = damaged))
+		await expectKeyToWork()
+		expect(Object.values((await phone.dump()).appGroup)).toContain(damaged)
+		await app.dispatch(eraseAll())
+		expect(JSON.stringify((await phone.dump()).appGroup)).not.toContain('Work')
+	})
+
 	test.each([['{"version":1,"bl'], [null]])('is %s: it is rebuilt from the app’s storage', async (plan) => {
 		await reopenWith((dump) => (dump.appGroup.plan = plan))
 		expect(rowState(app, work.id)).toBe('BLOCKING')
@@ -135,7 +145,7 @@ describe('the plan', () => {
 		await phone.setFault('planWrites', true)
 		await phone.openApp()
 		expect(troublesOf(app)).toContain('sync')
-		await expect(app.dispatch(unlockInEmergency(work.id, 'UNLOCK'))).rejects.toThrow('could not be stored')
+		await expect(app.dispatch(unlockInEmergency(work.id, 'UNLOCK'))).rejects.toThrow('could not be saved')
 		expect(Object.values(app.getState().live.emergency.used)).toEqual([1])
 		await phone.setFault('planWrites', null)
 		await expectKeyToWork()

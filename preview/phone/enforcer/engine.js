@@ -1,0 +1,94 @@
+import { step } from '../../../rules/enforcer/step'
+import { DAY } from '../../../rules/time/units'
+import { now, uptime } from '../clock'
+import { post } from '../notifications'
+import { isAlive, write } from '../process'
+import { MOST_TOKENS, writeShields } from '../screenTime'
+import { countTokens, tokensOf } from '../selection'
+import { state } from '../state'
+import { zoneTable } from '../zoneTable'
+
+import { locked, read } from './files'
+import { loadJournal, loadMemory, storeMemory } from './memoryFile'
+import { attempt, problemOf } from './messages'
+import { noteMonitorWoke } from './monitorWatch'
+import { parsePlan, storePlan } from './planFile'
+
+// The wake-up of docs/enforcer.md. Each file in this folder follows the Swift file of its name, which gives the reasons.
+
+export const tableAround = (name, times) =>
+	zoneTable(name, times.reduce((a, b) => Math.min(a, b)) - 16 * DAY, times.reduce((a, b) => Math.max(a, b)) + 32 * DAY)
+
+const nothingDone = (memory = null) => ({ plan: null, memory, isStored: false, notices: [], problems: [] })
+
+const shield = (selections, switches) => {
+	const readable = selections.filter((selection) => selection.startsWith('tokens.'))
+	writeShields(readable, switches)
+	if (readable.length < selections.length) {
+		return [problemOf('shields', 'badSelection')]
+	}
+	const most = Math.max(...Object.values(countTokens(tokensOf(readable))))
+	return most > MOST_TOKENS ? [problemOf('shields', 'tooManyApps')] : []
+}
+
+/** What was seen between the last sign of access and a loss blocked nothing, so the app is not to replay it. */
+const settleDoubt = (memory, last, { stands, accessLost }) => {
+	const stoodSeq = stands ? memory.seq : (last?.stoodSeq ?? last?.seq ?? 0)
+	const journal = memory.journal.filter(({ seq, type }) => !accessLost || seq <= stoodSeq || type === 'accessLost')
+	return { ...memory, stoodSeq, journal }
+}
+
+const enforce = (plan, stored, findings) => {
+	const { zone, counts } = state.live
+	counts.wakeUps += 1
+	const time = { now: now(), uptime: uptime(), zoneName: zone, zone: tableAround(zone, [now()]) }
+	const { memory: stepped, on, guarding, notices } = step(plan, stored?.memory ?? null, { ...time, ...findings })
+	const memory = settleDoubt(stepped, stored?.memory, findings)
+	const selections = plan.blocks.filter((block) => on.includes(block.id)).map((block) => block.selection)
+	const problems = shield(selections, guarding ? plan.switches : {})
+	const error = attempt(() => storeMemory(memory, stored, plan.ack))
+	return error
+		? { ...nothingDone(memory), plan, problems: [...problems, { code: 'memory', message: error.message }] }
+		: { plan, memory, isStored: true, notices, problems }
+}
+
+/** Gives `{ plan, memory, isStored, notices, problems, journal, unread }`. `unread` is why a file could not be read. */
+export const wakeEngine = (findings, { withJournal = false } = {}) => {
+	let outcome = nothingDone()
+	let journal = []
+	let planError = null
+	const error = attempt(() =>
+		locked(() => {
+			const stored = loadMemory()
+			outcome = nothingDone(stored?.memory)
+			planError = attempt(() => {
+				const plan = parsePlan(read('plan'))
+				outcome = plan ? enforce(plan, stored, findings) : outcome
+			})
+			journal = withJournal ? loadJournal(outcome.plan?.ack ?? 0, stored, outcome.memory?.journal ?? []) : []
+		}),
+	)
+	const unread = error ?? planError
+	const problems = unread && unread.code !== 'beforeFirstUnlock' ? [{ code: 'memory', message: unread.message }] : []
+	return { ...outcome, problems: [...outcome.problems, ...problems], journal, unread }
+}
+
+export const postNotices = ({ notices }) => notices.forEach((notice) => post(notice, 'enforcer'))
+
+export const wakeInMonitor = () => {
+	const outcome = wakeEngine({ stands: true })
+	attempt(() => locked(noteMonitorWoke))
+	postNotices(outcome)
+}
+
+/** Null if the journal has entries that the plan has not taken into account, or if the app is killed at the write. */
+export const writeAndWake = (app, plan, text, findings) =>
+	locked(() => {
+		const stored = loadMemory()
+		if (stored?.memory.journal.some((entry) => entry.seq > plan.ack)) {
+			return null
+		}
+		write(app, () => storePlan(text, plan))
+		const forgetful = stored && { ...stored, memory: { ...stored.memory, rev: null } }
+		return isAlive(app) ? enforce(plan, forgetful, findings) : null
+	})
