@@ -1,3 +1,4 @@
+/* global TextEncoder */
 const MOST_BYTES = 255
 
 const bytesOf = (text) => new TextEncoder().encode(text).length

@@ -15,7 +15,7 @@ let made = 0
 
 const nameOf = (path) => path.split('/').at(-1)
 
-const isBase64 = (text) => text.length % 4 === 0 && !/[^A-Za-z0-9+/]/.test(text.replace(/==?$/, ''))
+const isBase64 = (text) => text.length % 4 === 0 && !/[^A-Za-z0-9+/]/.test(text.replace(/[=]{1,2}$/, ''))
 
 /** A file is the list of what was appended to it, and exists from the first append. It is joined only when shared. */
 export const createTempFile = (name) =>
