@@ -8,6 +8,7 @@ import LaunchGate from './screens/launch/LaunchGate'
 import RootStack from './screens/RootStack'
 import { createAppStore } from './store/createAppStore'
 import { launch } from './store/launch'
+import TapCover from './ui/TapCover'
 
 const App = () => {
 	const [store] = useState(createAppStore)
@@ -25,6 +26,7 @@ const App = () => {
 					</LaunchGate>
 				</SafeAreaProvider>
 			</Provider>
+			<TapCover />
 		</GestureHandlerRootView>
 	)
 }

@@ -1,6 +1,8 @@
 import { useState } from 'react'
 import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native'
 
+import TapCover from '../ui/TapCover'
+
 import { phone } from './phone/phone'
 import { useSheetScheme } from './useSheetScheme'
 
@@ -65,6 +67,8 @@ const PickerSheet = ({ picker }) => {
 					))}
 				</ScrollView>
 			</View>
+			{/* iOS's sheet ignores taps while it slides in. */}
+			<TapCover />
 		</View>
 	)
 }

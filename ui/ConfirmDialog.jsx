@@ -1,23 +1,26 @@
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 
+import { useSingleTap } from '../hooks/useSingleTap'
 import { CORNER, SPACE } from '../theme/metrics'
 import { useTheme } from '../theme/useTheme'
 
 import Button from './basics/Button'
 import Stack from './basics/Stack'
 import Message from './Message'
+import TapCover from './TapCover'
 
 /**
  * Asks before something that cannot be taken back. The question and any children scroll, and the buttons stay in sight.
- * It goes at once when closed, so it cannot be tapped twice. While `busy` it cannot be closed.
+ * While `busy` it cannot be closed.
  *
  * @param {string} props.verb The label of the yes button, which says what it does: "Delete", never "Confirm".
  */
 const ConfirmDialog = ({ visible, verb, danger, busy, onConfirm, onCancel, children, ...message }) => {
 	const { colors } = useTheme()
+	const close = () => busy || onCancel()
+	const tapOutside = useSingleTap(close)
 	if (!verb) throw new Error(`The dialog “${message.title}” needs a verb for its yes button.`)
 	if (!visible) return null
-	const close = () => busy || onCancel()
 	return (
 		<Modal
 			transparent
@@ -44,7 +47,8 @@ const ConfirmDialog = ({ visible, verb, danger, busy, onConfirm, onCancel, child
 						/>
 					</Stack>
 				</View>
-				<Pressable aria-hidden tabIndex={-1} onPress={close} style={[StyleSheet.absoluteFill, styles.outside]} />
+				<Pressable aria-hidden tabIndex={-1} onPress={tapOutside} style={[StyleSheet.absoluteFill, styles.outside]} />
+				<TapCover />
 			</View>
 		</Modal>
 	)

@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native'
 import DateTimePickerModal, { CancelButton, cancelButtonStyles } from 'react-native-modal-datetime-picker'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { isSecondTap } from '../../helpers/lastTap'
+
 const MARGIN = 10
 
 /** The modal still passes `onChange`, which the picker has deprecated. */
@@ -41,6 +43,7 @@ const WheelField = ({ label, mode, seconds, onChange, renderField }) => {
 				pickerStyleIOS={styles.centred}
 				// The library knows the home bar only of the iPhones that it lists.
 				modalStyleIOS={[styles.sheet, { marginBottom: Math.max(bottom, MARGIN) }]}
+				modalPropsIOS={{ onBackdropPress: (event) => isSecondTap(event) || setOpen(false) }}
 				onConfirm={confirm}
 				onCancel={() => setOpen(false)}
 			/>

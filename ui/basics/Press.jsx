@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated'
 
+import { useSingleTap } from '../../hooks/useSingleTap'
 import { TARGET } from '../../theme/metrics'
 
 const SQUEEZE = { mass: 0.6, damping: 14, stiffness: 220 }
@@ -13,11 +14,12 @@ const SQUEEZE = { mass: 0.6, damping: 14, stiffness: 220 }
  * @param {boolean} [props.overlay] Lays the control over its children instead of round them. Voice control expects a
  *   control's name to hold all the words inside it, so this is for children that say more than the name.
  */
-const Press = ({ role = 'button', scaleTo = 0.95, overlay, style, surfaceStyle, children, ...rest }) => {
+const Press = ({ role = 'button', scaleTo = 0.95, overlay, onPress, style, surfaceStyle, children, ...rest }) => {
 	const scale = useSharedValue(1)
 	const squeezed = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }))
 	const control = {
 		role,
+		onPress: useSingleTap(onPress, role),
 		onPressIn: () => scale.set(withSpring(scaleTo, SQUEEZE)),
 		onPressOut: () => scale.set(withSpring(1, SQUEEZE)),
 		...rest,

@@ -1,15 +1,17 @@
 import { Pressable, StyleSheet } from 'react-native'
 
+import { useSingleTap } from '../../hooks/useSingleTap'
 import { SPACE, TARGET } from '../../theme/metrics'
 
 import Icon from './Icon'
 import Text from './Text'
 
 /** A quiet action. It is a button to a screen reader, since it never leaves the app for a web page. */
-const TextLink = ({ title, icon, tone = 'accent', center, style, ...rest }) => (
+const TextLink = ({ title, icon, tone = 'accent', center, onPress, style, ...rest }) => (
 	<Pressable
 		role="button"
 		aria-label={title}
+		onPress={useSingleTap(onPress)}
 		style={({ pressed }) => [styles.link, center && styles.center, pressed && styles.pressed, style]}
 		{...rest}
 	>
