@@ -6,6 +6,11 @@ import { Button, View } from 'react-native'
 
 import WheelField from '../device/parts/WheelField'
 import { NOW } from '../e2e/tour/scenery'
+import OptionCard from '../ui/OptionCard'
+import Page from '../ui/Page'
+import Row from '../ui/Row'
+import RowGroup from '../ui/RowGroup'
+import SwitchRow from '../ui/SwitchRow'
 
 import { PHONE, VIEWS, viewText, withKeyboard } from './devices'
 import { driver } from './driver'
@@ -13,6 +18,8 @@ import { boxesIn } from './engine/layOut'
 import { faultsOf } from './faults'
 import SafeArea from './SafeArea'
 import { resizeWindow, showOn } from './show'
+
+const EACH_VIEW = VIEWS.map((view) => [viewText(view), view])
 
 const boxNamed = (layers, name) =>
 	layers.flatMap(boxesIn).find(({ props }) => (props['aria-label'] ?? props.accessibilityLabel) === name)
@@ -39,11 +46,27 @@ test('a pinned button sits just above the keyboard', async () => {
 	expect(view.height - view.keyboard - (y + height)).toBe(8)
 })
 
+test.each(EACH_VIEW)('locked rows have room for their lock at %s', async (_, view) => {
+	const row = { locked: true, icon: 'key', caption: 'Blocking, so the key comes first', onPress: () => {} }
+	await render(
+		<SafeArea>
+			<Page kind="alone">
+				<OptionCard {...row} title="Location" checked />
+				<RowGroup>
+					<Row {...row} title="Choose apps" />
+					<SwitchRow {...row} title="Keep the clock automatic" value />
+				</RowGroup>
+			</Page>
+		</SafeArea>,
+	)
+	expect(faultsOf(await showOn(view), view)).toEqual([])
+})
+
 describe('the wheel, which only iOS shows', () => {
 	beforeEach(() => jest.useFakeTimers())
 	afterEach(() => jest.useRealTimers())
 
-	test.each(VIEWS.map((view) => [viewText(view), view]))('is centred, over sound buttons, at %s', async (_, view) => {
+	test.each(EACH_VIEW)('is centred, over sound buttons, at %s', async (_, view) => {
 		resizeWindow(view)
 		const field = ({ onPress }) => <Button title="Open" onPress={onPress} />
 		await render(

@@ -45,6 +45,10 @@ describe.each(Object.entries(THEMES))('the %s theme', (_, { colors, tint }) => {
 		expect(contrast(colors.onFill, [colors.fill[tone]])).toBeGreaterThanOrEqual(4.5)
 	})
 
+	test('the tick or thumb of a locked control stands out from its grey', () => {
+		expect(contrast(colors.onFill, [colors.fill.soft])).toBeGreaterThanOrEqual(3)
+	})
+
 	test('an empty radio or check box stands out from its card', () => {
 		expect(contrast(colors.fill.soft, [colors.card])).toBeGreaterThanOrEqual(3)
 	})

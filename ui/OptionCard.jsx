@@ -8,8 +8,9 @@ import CheckRow from './CheckRow'
 /** A radio with room to explain itself. Its name is its title alone. */
 const OptionCard = ({ checked, ...rest }) => {
 	const { colors, tint } = useTheme()
+	const tone = rest.locked ? 'soft' : 'accent'
 	const surface = checked
-		? { backgroundColor: tint('accent', 'option'), borderColor: colors.fill.accent }
+		? { backgroundColor: tint(tone, 'option'), borderColor: colors.fill[tone] }
 		: { backgroundColor: colors.card, borderColor: colors.card }
 	return (
 		<CheckRow

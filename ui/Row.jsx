@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
+import { useLargeText } from '../hooks/useLargeText'
 import { SPACE } from '../theme/metrics'
 
 import Icon from './basics/Icon'
@@ -13,14 +14,17 @@ import Text from './basics/Text'
  *
  * @param {string} [props.tone] Colours the icon; `danger` colours the title too.
  * @param {import('react').ReactNode} [props.trailing] Replaces the chevron.
+ * @param {boolean} [props.locked] Dims it and shows a lock. It still calls `onPress`, which should say why it is locked.
  */
-const Row = ({ title, caption, icon, tone = 'accent', trailing, onPress, style, ...rest }) => {
+const Row = ({ title, caption, icon, tone = 'accent', trailing, locked, onPress, style, ...rest }) => {
 	const overlay = Boolean(onPress && caption)
+	const hasRoom = !useLargeText()
+	const titleTone = tone === 'danger' ? 'danger' : 'main'
 	const content = (
 		<>
-			{icon && <IconCircle name={icon} tone={tone} />}
+			{icon && hasRoom && <IconCircle name={icon} tone={locked ? 'soft' : tone} />}
 			<View style={styles.words}>
-				<Text aria-hidden={overlay} variant="label" tone={tone === 'danger' ? 'danger' : 'main'}>
+				<Text aria-hidden={overlay} variant="label" tone={locked ? 'soft' : titleTone}>
 					{title}
 				</Text>
 				{caption ? (
@@ -29,7 +33,8 @@ const Row = ({ title, caption, icon, tone = 'accent', trailing, onPress, style, 
 					</Text>
 				) : null}
 			</View>
-			{trailing ?? (onPress && <Icon name="chevron-right" size={14} tone="soft" />)}
+			{locked && <Icon name="lock" size={14} tone="soft" />}
+			{trailing ?? (onPress && !locked && <Icon name="chevron-right" size={14} tone="soft" />)}
 		</>
 	)
 
@@ -43,7 +48,7 @@ const Row = ({ title, caption, icon, tone = 'accent', trailing, onPress, style, 
 	return (
 		<Press
 			aria-label={title}
-			accessibilityHint={caption}
+			accessibilityHint={locked ? `Locked. ${caption ?? ''}`.trim() : caption}
 			overlay={overlay}
 			scaleTo={0.98}
 			onPress={onPress}

@@ -12,20 +12,19 @@ import Field from '../../ui/basics/Field'
 import Stack from '../../ui/basics/Stack'
 import Text from '../../ui/basics/Text'
 import ErrorStrip from '../../ui/ErrorStrip'
-import OptionCard from '../../ui/OptionCard'
 import Page from '../../ui/Page'
-import RadioGroup from '../../ui/RadioGroup'
 import Row from '../../ui/Row'
 import RowGroup from '../../ui/RowGroup'
 import Section from '../../ui/Section'
+import Segments from '../../ui/Segments'
 import SwitchRow from '../../ui/SwitchRow'
 
 import DeleteAllRow from './DeleteAllRow'
 
 const THEME_CHOICES = [
-	{ theme: 'LIGHT', title: 'Light', icon: 'sun' },
-	{ theme: 'DARK', title: 'Dark', icon: 'moon' },
-	{ theme: 'SYSTEM', title: 'System', icon: 'circle-half-stroke' },
+	{ value: 'LIGHT', title: 'Light', icon: 'sun' },
+	{ value: 'DARK', title: 'Dark', icon: 'moon' },
+	{ value: 'SYSTEM', title: 'System', icon: 'circle-half-stroke' },
 ]
 
 const TAMPER_SWITCHES = [
@@ -49,16 +48,12 @@ const Settings = ({ navigation }) => {
 	return (
 		<Page kind="tab" title="Settings" footer={error && <ErrorStrip error={error} />}>
 			<Section title="Theme">
-				<RadioGroup label="Theme">
-					{THEME_CHOICES.map(({ theme, ...choice }) => (
-						<OptionCard
-							key={theme}
-							checked={prefs.theme === theme}
-							onPress={() => run(setPref('theme', theme))}
-							{...choice}
-						/>
-					))}
-				</RadioGroup>
+				<Segments
+					label="Theme"
+					options={THEME_CHOICES}
+					value={prefs.theme}
+					onChange={(theme) => run(setPref('theme', theme))}
+				/>
 			</Section>
 
 			<Section title="Tamper protection">

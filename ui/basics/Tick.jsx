@@ -6,11 +6,10 @@ import { useTheme } from '../../theme/useTheme'
 import Icon from './Icon'
 
 /** The mark of a radio (`round`) or a check box, so that colour is not the only sign of a choice. */
-const Tick = ({ checked, round }) => {
+const Tick = ({ checked, round, dimmed }) => {
 	const { colors } = useTheme()
-	const surface = checked
-		? { backgroundColor: colors.fill.accent, borderColor: colors.fill.accent }
-		: { borderColor: colors.fill.soft }
+	const fill = colors.fill[dimmed ? 'soft' : 'accent']
+	const surface = checked ? { backgroundColor: fill, borderColor: fill } : { borderColor: colors.fill.soft }
 	return (
 		<View style={[styles.tick, round && CORNER.round, surface]}>
 			{checked && <Icon name="check" size={12} tone="onFill" />}

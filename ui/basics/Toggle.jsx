@@ -7,11 +7,13 @@ import { useTheme } from '../../theme/useTheme'
 const TRAVEL = 20
 
 /** The picture of a switch. The row round it is the control: a native switch is too small a target, and would nest. */
-const Toggle = ({ on }) => {
+const Toggle = ({ on, dimmed }) => {
 	const { colors } = useTheme()
 	const transitionDuration = useReducedMotion() ? 0 : 180
 	return (
-		<Animated.View style={[styles.track, { transitionDuration, backgroundColor: colors.fill[on ? 'accent' : 'soft'] }]}>
+		<Animated.View
+			style={[styles.track, { transitionDuration, backgroundColor: colors.fill[on && !dimmed ? 'accent' : 'soft'] }]}
+		>
 			<Animated.View
 				style={[
 					styles.thumb,
