@@ -9,7 +9,7 @@ export const Route = {
 	BLOCK_EDITOR: 'BlockEditor',
 	/** Params: `{ form }`, the editor's values; with `replace: true`, a new key is set up for a saved block. */
 	KEY_SETUP: 'KeySetup',
-	/** Params: `{ blockId, purpose }`. The purpose is `unlock` (the default), `delete` or `replaceKey`. */
+	/** Params: `{ blockId, purpose }`. A purpose, `change` or `keys`, comes from a refusal. */
 	UNLOCK: 'Unlock',
 	/** Params: as Unlock. */
 	EMERGENCY: 'Emergency',

@@ -1,4 +1,5 @@
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { useIsFocused } from '@react-navigation/native'
 
 import { useSingleTap } from '../hooks/useSingleTap'
 import { CORNER, SPACE } from '../theme/metrics'
@@ -17,10 +18,12 @@ import TapCover from './TapCover'
  */
 const ConfirmDialog = ({ visible, verb, danger, busy, onConfirm, onCancel, children, ...message }) => {
 	const { colors } = useTheme()
+	// A modal would cover a screen that it opens, so it waits out of sight until the user is back.
+	const focused = useIsFocused()
 	const close = () => busy || onCancel()
 	const tapOutside = useSingleTap(close)
 	if (!verb) throw new Error(`The dialog “${message.title}” needs a verb for its yes button.`)
-	if (!visible) return null
+	if (!visible || !focused) return null
 	return (
 		<Modal
 			transparent

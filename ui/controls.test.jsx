@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native'
 import { fireEvent, render, screen } from '@testing-library/react-native'
 
 import { coveredTap } from '../helpers/lastTap'
@@ -75,7 +76,9 @@ test('segments are radios, of which one is checked', async () => {
 })
 
 test('a dialog’s yes is labelled with its verb, which it must have', async () => {
-	await render(<ConfirmDialog visible title="Delete it?" verb="Delete" />)
+	await render(<ConfirmDialog visible title="Delete it?" verb="Delete" />, { wrapper: NavigationContainer })
 	expect(screen.getByTestId('confirm')).toHaveAccessibleName('Delete')
-	await expect(render(<ConfirmDialog title="Delete it?" />)).rejects.toThrow('needs a verb')
+	await expect(render(<ConfirmDialog title="Delete it?" />, { wrapper: NavigationContainer })).rejects.toThrow(
+		'needs a verb',
+	)
 })

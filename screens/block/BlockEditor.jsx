@@ -2,7 +2,6 @@ import { useEffect, useRef } from 'react'
 import { Keyboard } from 'react-native'
 import { useIsFocused } from '@react-navigation/native'
 
-import { useAction } from '../../hooks/useAction'
 import { Route } from '../../routes'
 import { hasApps, isBlocking, methodOf } from '../../rules/blocks/state'
 import { MAX_NAME, nameLength } from '../../rules/names'
@@ -12,6 +11,7 @@ import Input from '../../ui/basics/Input'
 import ErrorStrip from '../../ui/ErrorStrip'
 import Page from '../../ui/Page'
 import Strip from '../../ui/Strip'
+import { useChange } from '../refusals/useChange'
 
 import AppsField from './AppsField'
 import DeleteBlock from './DeleteBlock'
@@ -22,7 +22,7 @@ import { useBlockForm } from './useBlockForm'
 const BlockEditor = ({ navigation, route }) => {
 	const blockId = route.params?.blockId
 	const { block, form, hasDraft, unsaved, change } = useBlockForm(blockId)
-	const { run, error, clearError } = useAction()
+	const { run, error, clearError, offer } = useChange()
 	const scroll = useRef(null)
 	const focused = useIsFocused()
 	const deleted = Boolean(blockId) && !block
@@ -52,13 +52,16 @@ const BlockEditor = ({ navigation, route }) => {
 	}
 	const next = async () => {
 		Keyboard.dismiss()
-		if (await run(checkBlockForm(form))) navigation.navigate(Route.KEY_SETUP, { form })
+		await run(async (dispatch) => {
+			await dispatch(checkBlockForm(form))
+			navigation.navigate(Route.KEY_SETUP, { form })
+		})
 	}
 	const errorAt = (field) => (error?.field === field ? error.message : undefined)
 
 	const footer = (
 		<>
-			{!error?.field && <ErrorStrip error={error} onUnlock={clearError} />}
+			{!error?.field && <ErrorStrip error={error} action={offer} />}
 			<Button title="Next" onPress={next} />
 		</>
 	)
@@ -88,7 +91,7 @@ const BlockEditor = ({ navigation, route }) => {
 				savedMethod={block && methodOf(block)}
 				onChange={(method) => edit({ method })}
 			/>
-			{block && <DeleteBlock block={block} />}
+			{block && <DeleteBlock block={block} locked={isBlocking(block)} />}
 			<LeaveQuestion blockId={form.id} unsaved={unsaved} hasDraft={hasDraft} />
 		</Page>
 	)

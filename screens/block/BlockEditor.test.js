@@ -146,8 +146,9 @@ test('a schedule that starts under the open editor refuses fewer apps at Next', 
 	expectText('“Work” is blocking. Unlock it to remove apps from it.')
 	expect(await phone.shielded()).toEqual(['Clips', 'News'])
 
-	await press('Unlock')
+	await press('Use key')
 	await phone.tapTag(TAG)
+	await press('Save')
 	expectState('Work', 'Unlocked')
 })
 
@@ -192,6 +193,7 @@ test('a blocking block is deleted only once its key has ended it', async () => {
 	await press('Delete block')
 	expect(await phone.running()).toMatchObject({ reader: false })
 	await confirm()
+	await press('Use key')
 	await phone.tapTag(OTHER_TAG)
 	expect(await phone.shielded()).toEqual(['Clips'])
 	await phone.tapTag(TAG)
@@ -205,6 +207,7 @@ test('an emergency unblock finishes a deletion too', async () => {
 	await edit()
 	await press('Delete block')
 	await confirm()
+	await press('Use key')
 	await press('Emergency unblock (3 left)')
 	await type('Type UNLOCK', 'UNLOCK')
 	await confirm()

@@ -1,51 +1,46 @@
 import { useState } from 'react'
-import { useNavigation } from '@react-navigation/native'
 
-import { useAction } from '../../hooks/useAction'
-import { Route } from '../../routes'
-import { isBlocking } from '../../rules/blocks/state'
 import { deleteBlock } from '../../store/blocks'
 import Button from '../../ui/basics/Button'
 import ConfirmDialog from '../../ui/ConfirmDialog'
 import ErrorStrip from '../../ui/ErrorStrip'
 import { showToast } from '../../ui/toast'
+import { useChange } from '../refusals/useChange'
 
-const WHAT_GOES = 'Its schedules go with it. Its past sessions stay in your history.'
-
-const DeleteBlock = ({ block }) => {
-	const navigation = useNavigation()
+const DeleteBlock = ({ block, locked }) => {
 	const [asking, setAsking] = useState(false)
-	const { run, busy, error, clearError } = useAction()
+	const { run, busy, error, offer, cancel } = useChange()
 
+	const remove = () =>
+		run(async (dispatch) => {
+			await dispatch(deleteBlock(block.id))
+			showToast('Block deleted')
+		})
 	const close = () => {
 		setAsking(false)
-		clearError()
-	}
-
-	const confirm = async () => {
-		if (isBlocking(block)) {
-			close()
-			navigation.navigate(Route.UNLOCK, { blockId: block.id, purpose: 'delete' })
-		} else if (await run(deleteBlock(block.id))) {
-			showToast('Block deleted')
-		}
+		cancel()
 	}
 
 	return (
 		<>
-			<Button title="Delete block" icon="trash-can" variant="dangerOutline" onPress={() => setAsking(true)} />
+			<Button
+				title="Delete block"
+				icon={locked ? 'lock' : 'trash-can'}
+				variant={locked ? 'outline' : 'dangerOutline'}
+				onPress={() => setAsking(true)}
+			/>
 			<ConfirmDialog
 				visible={asking}
 				danger
 				icon="trash-can"
 				title={`Delete “${block.name}”?`}
-				message={isBlocking(block) ? `It is blocking, so you unlock it first. ${WHAT_GOES}` : WHAT_GOES}
+				message="Its keys and schedules go with it. Its past sessions stay in your history."
 				busy={busy}
 				verb="Delete"
-				onConfirm={confirm}
+				onConfirm={remove}
 				onCancel={close}
 			>
-				<ErrorStrip error={error} purpose="delete" onUnlock={close} />
+				<ErrorStrip error={error} action={offer} />
 			</ConfirmDialog>
 		</>
 	)

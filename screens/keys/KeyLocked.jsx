@@ -9,13 +9,14 @@ const forNewMethod = (block) => ({
 	title: 'Unlock it first',
 	message: refusalOf(block, 'change its unlock method').message,
 	button: 'Unlock',
+	purpose: 'change',
 })
 
 const forNewKey = (block) => ({
 	title: 'Old key first',
 	message: `“${block.name}” is blocking, so a new key needs the old one. Leaving the app asks for it again.`,
 	button: 'Scan the old key',
-	purpose: 'replaceKey',
+	purpose: 'keys',
 })
 
 /** Takes the place of key set-up while a new key would be a way round the block. */

@@ -13,7 +13,10 @@ import { METHOD_VIEWS } from './methodViews'
 const firstStepOf = (block) => {
 	const blockId = block.id
 	if (isBlocking(block)) {
-		return { caption: 'Blocking, so the old key comes first', to: [Route.UNLOCK, { blockId, purpose: 'replaceKey' }] }
+		return {
+			caption: 'Blocking, so the old key comes first',
+			to: [Route.KEY_SETUP, { form: formOf(block), replace: true }],
+		}
 	}
 	if (!hasApps(block)) {
 		return { caption: 'Choose its apps again first', to: [Route.BLOCK_EDITOR, { blockId }] }

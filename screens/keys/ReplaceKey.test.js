@@ -22,6 +22,7 @@ const startReplacing = async (block) => {
 	const [{ key }] = await startWithBlocks(block)
 	await openList()
 	await press('Work')
+	if (block.blocking) await press('Scan the old key')
 	return key
 }
 

@@ -9,16 +9,21 @@ import Text from '../../ui/basics/Text'
 import ConfirmDialog from '../../ui/ConfirmDialog'
 import Row from '../../ui/Row'
 
-const LOSSES = ['Every block and its key', 'Every schedule', 'History and streaks', 'Your preferences']
+const LOSSES = ['Every block and its keys', 'Every schedule', 'History and streaks', 'Your preferences']
 
-/** `run` and `busy` are the screen's `useAction`, which shows any refusal. */
-const DeleteAllRow = ({ run, busy }) => {
+/** @param {object} props.change The screen's `useChange`, which shows any refusal. Each block's key comes before the question. */
+const DeleteAllRow = ({ change: { run, busy, cancel } }) => {
 	const [asking, setAsking] = useState(false)
 
-	const ask = async () => setAsking(await run(check(requireErasable)))
-	const erase = async () => {
-		await run(eraseAll())
+	const ask = () =>
+		run(async (dispatch) => {
+			await dispatch(check(requireErasable))
+			setAsking(true)
+		})
+	const erase = () => run((dispatch) => dispatch(eraseAll()).finally(() => setAsking(false)))
+	const close = () => {
 		setAsking(false)
+		cancel()
 	}
 
 	return (
@@ -30,10 +35,10 @@ const DeleteAllRow = ({ run, busy }) => {
 				busy={busy}
 				icon="trash-can"
 				title="Delete everything?"
-				message="This cannot be undone. Export your history first if you want to keep it."
+				message="This cannot be undone. Export your history first if you want to keep it. Your count of emergency unblocks stays as it is."
 				verb="Delete"
 				onConfirm={erase}
-				onCancel={() => setAsking(false)}
+				onCancel={close}
 			>
 				<Stack gap="sm">
 					{LOSSES.map((loss) => (

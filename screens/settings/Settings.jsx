@@ -1,8 +1,5 @@
-import { useCallback } from 'react'
-import { useFocusEffect } from '@react-navigation/native'
 import { useSelector } from 'react-redux'
 
-import { useAction } from '../../hooks/useAction'
 import { version } from '../../package.json'
 import { Route } from '../../routes'
 import { Entitlements } from '../../rules/entitlements'
@@ -18,6 +15,7 @@ import RowGroup from '../../ui/RowGroup'
 import Section from '../../ui/Section'
 import Segments from '../../ui/Segments'
 import SwitchRow from '../../ui/SwitchRow'
+import { useChange } from '../refusals/useChange'
 
 import DeleteAllRow from './DeleteAllRow'
 
@@ -42,11 +40,11 @@ const TAMPER_SWITCHES = [
 
 const Settings = ({ navigation }) => {
 	const prefs = useSelector(selectPrefs)
-	const { run, busy, error, clearError } = useAction()
-	useFocusEffect(useCallback(() => clearError, [clearError]))
+	const change = useChange()
+	const { run, error, offer } = change
 
 	return (
-		<Page kind="tab" title="Settings" footer={error && <ErrorStrip error={error} />}>
+		<Page kind="tab" title="Settings" footer={error && <ErrorStrip error={error} action={offer} />}>
 			<Section title="Theme">
 				<Segments
 					label="Theme"
@@ -72,7 +70,7 @@ const Settings = ({ navigation }) => {
 				<RowGroup>
 					<Row icon="key" title="Re-register key" onPress={() => navigation.navigate(Route.REPLACE_KEY)} />
 					<Row icon="file-export" title="Export CSV" onPress={() => navigation.navigate(Route.EXPORT)} />
-					<DeleteAllRow run={run} busy={busy} />
+					<DeleteAllRow change={change} />
 				</RowGroup>
 			</Section>
 

@@ -56,7 +56,7 @@ test('a tamper switch turned off beforehand does not act during a block', async 
 	expect(await phone.switches()).toEqual({ denyAppRemoval: true, automaticClock: false })
 })
 
-test('while blocking, the tamper switches and Delete all data are refused and Unlock is offered', async () => {
+test('while blocking, the tamper switches and Delete all data are refused and the key is offered', async () => {
 	await openSettings(async (app) => app.dispatch(blockNow((await addBlock(app)).id)))
 	for (const name of ['Prevent deleting apps', 'Keep the clock automatic']) {
 		await flip(name)
@@ -67,7 +67,7 @@ test('while blocking, the tamper switches and Delete all data are refused and Un
 	expect(screen.getByRole('alert')).toHaveTextContent('“Work” is blocking. Unlock it to delete all data.')
 	expect(screen.queryByTestId('confirm')).toBeNull()
 
-	await press('Unlock')
+	await press('Use key')
 	expect(screen.getByText('Emergency unblock (3 left)')).toBeOnTheScreen()
 })
 

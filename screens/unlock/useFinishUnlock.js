@@ -1,62 +1,36 @@
 import { useEffect, useEffectEvent } from 'react'
 import { useIsFocused, useNavigation } from '@react-navigation/native'
-import { useSelector, useStore } from 'react-redux'
+import { useSelector } from 'react-redux'
 
 import { haptic } from '../../device/haptics'
 import { Route } from '../../routes'
-import { formOf } from '../../rules/blocks/form'
-import { isBlocking, isLocked } from '../../rules/blocks/state'
-import { deleteBlock } from '../../store/blocks'
-import { selectBlock, selectIsLetThrough, selectMayChangeKeys } from '../../store/selectors'
-import { showToast } from '../../ui/toast'
-
-const FOR_REFUSAL = ['change', 'keys']
-const EARNED = ['KEY', 'RETURNED']
-
-/** Swaps Unlock and Emergency for key set-up, or returns to the one that sent the user here. */
-const goOnToNewKey = (navigation, block) => {
-	const routes = navigation.getState().routes.filter(({ name }) => name !== Route.UNLOCK && name !== Route.EMERGENCY)
-	if (routes.at(-1).name !== Route.KEY_SETUP) {
-		routes.push({ name: Route.KEY_SETUP, params: { form: formOf(block), replace: true } })
-	}
-	navigation.reset({ index: routes.length - 1, routes })
-}
+import { hasKeys, isLocked } from '../../rules/blocks/state'
+import { selectBlock, selectIsLetThrough } from '../../store/selectors'
+import { closeScreens } from '../closeScreens'
 
 /**
- * Once the block stops blocking, for whatever reason, finishes what the user came for and leaves. For `replaceKey`,
- * proof of the old key is enough. Only the screen in front acts, so Unlock and Emergency can both call it.
+ * Leaves once the user has what they came for, whatever brought it about: for the tabs, or with a `purpose` for the
+ * screen that refused. Only the screen in front acts, so Unlock and Emergency can both call it. Gives whether it is done.
+ *
+ * @param {boolean} [stays] - The screen has more to show first.
  */
-export const useFinishUnlock = ({ blockId, purpose }) => {
+export const useFinishUnlock = ({ blockId, purpose }, stays = false) => {
 	const navigation = useNavigation()
-	const store = useStore()
 	const focused = useIsFocused()
-	const done = useSelector((state) => {
-		const block = selectBlock(state, blockId)
-		if (FOR_REFUSAL.includes(purpose)) return selectIsLetThrough(state, { blockId, purpose })
-		return !block || (purpose === 'replaceKey' ? selectMayChangeKeys(state, block) : !isLocked(block))
+	const block = useSelector((state) => selectBlock(state, blockId))
+	const done = useSelector((state) =>
+		purpose ? selectIsLetThrough(state, { blockId, purpose }) : !block || !isLocked(block),
+	)
+
+	const finish = useEffectEvent(() => {
+		// A key has its haptic from the reader.
+		if (block && !hasKeys(block) && block.lastEnd?.reason === 'RETURNED') haptic('success')
+		if (purpose) closeScreens(navigation, [Route.UNLOCK, Route.EMERGENCY])
+		else navigation.popToTop()
 	})
-
-	const finish = useEffectEvent(async () => {
-		const block = selectBlock(store.getState(), blockId)
-		if (!block) return navigation.popToTop()
-		if (isBlocking(block) || EARNED.includes(block.lastEnd?.reason)) haptic('success')
-		if (FOR_REFUSAL.includes(purpose)) {
-			const { routes } = navigation.getState()
-			return navigation.pop(routes.length - routes.findLastIndex(({ name }) => name === Route.UNLOCK))
-		}
-		if (purpose === 'replaceKey') return goOnToNewKey(navigation, block)
-
-		navigation.popToTop()
-		if (purpose !== 'delete') return
-		try {
-			await store.dispatch(deleteBlock(blockId))
-			showToast('Block deleted')
-		} catch (error) {
-			showToast(error.message, 'error')
-		}
-	})
-
 	useEffect(() => {
-		if (focused && done) finish()
-	}, [focused, done])
+		if (focused && done && !stays) finish()
+	}, [focused, done, stays])
+
+	return done
 }

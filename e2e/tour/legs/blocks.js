@@ -53,10 +53,12 @@ export const threeMethods = async (app) => {
 	await app.stop('tag, kept', 'Your tag stays the same')
 	await app.press('Back')
 	await app.press('Delete block')
-	await app.stop('editor, deleting while blocking', 'you unlock it first')
 	await app.confirm()
-	await app.stop('unlock, to delete', 'Unlock to delete')
+	await app.stop('editor, deleting while blocking', 'Unlock it to delete it')
+	await app.press('Use key')
+	await app.stop('unlock, for a change', 'your change goes ahead')
 	await app.press('Back')
+	await app.press('Cancel')
 	await app.press('Back')
 	await app.press('Edit', { row: LONG_NAME })
 	await app.press('Next')
@@ -87,7 +89,7 @@ export const twentyBlocks = async (app) => {
 	await app.stop('picker', 'Choose Activities')
 	await app.press('Cancel')
 	await app.press('Delete block')
-	await app.stop('editor, deleting', 'Its schedules go with it')
+	await app.stop('editor, deleting', 'schedules go with it')
 
 	// Eighteen more set-ups would take longer than the rest of this leg.
 	await app.relaunchWith((dump) => {
