@@ -1,4 +1,4 @@
-import { useRef } from 'react'
+import { useEffect, useRef } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { useAction } from '../../../hooks/useAction'
@@ -22,6 +22,8 @@ import { sendSheet, toPhotos, toShareSheet } from './sendSheet'
 const CodePanel = ({ name, code, error, guard, onRetry, onRenew, children }) => {
 	const sheet = useRef(null)
 	const sending = useAction()
+	const onHidden = useRef(null)
+	useEffect(() => () => onHidden.current?.(), [])
 
 	if (error) return <ErrorStrip error={error} action={{ title: 'Retry', onPress: onRetry }} />
 	if (code && !code.text) {
@@ -35,6 +37,14 @@ const CodePanel = ({ name, code, error, guard, onRetry, onRenew, children }) => 
 		)
 	}
 
+	const send = (deliver) =>
+		sending.run((dispatch) => {
+			const hidden = new Promise((resolve) => (onHidden.current = resolve))
+			return dispatch(sendSheet({ svg: sheet.current, name, guard, deliver, hidden })).finally(
+				() => (onHidden.current = null),
+			)
+		})
+
 	const sender = (title, icon, deliver) => (
 		<Button
 			compact
@@ -42,7 +52,7 @@ const CodePanel = ({ name, code, error, guard, onRetry, onRenew, children }) => 
 			title={title}
 			icon={icon}
 			disabled={!code}
-			onPress={() => sending.run(sendSheet({ svg: sheet.current, name, guard, deliver }))}
+			onPress={() => send(deliver)}
 			style={styles.sender}
 		/>
 	)

@@ -131,6 +131,25 @@ test('an idle block’s code can be printed again, until the moment it starts bl
 	expect(button('Scan the old key')).toBeOnTheScreen()
 })
 
+test('a share sheet that was left open has nothing to share once the block is blocking', async () => {
+	await startWithBlocks({ method: 'QR', schedule: '10:00-11:00' })
+	await openSavedCode()
+	await phone.holdShareSheet()
+	await press('Share')
+	await phone.setTime('2027-03-08T10:00:00-05:00')
+	expect(await phone.answerShareSheet()).toBe(true)
+	expect(await phone.sharedFiles()).toEqual([])
+})
+
+test('a picture that is still on its way arrives, though the user has gone on to the scanner', async () => {
+	await openSetup()
+	await phone.holdShareSheet()
+	await press('Share')
+	await press('Scan to confirm')
+	await phone.answerShareSheet()
+	expect(await phone.sharedFiles()).toHaveLength(1)
+})
+
 test('a new method’s code vanishes when the block starts blocking', async () => {
 	await startWithBlocks({ schedule: '10:00-11:00' })
 	await press('Edit')

@@ -17,16 +17,20 @@ export const toPhotos = async (path) => {
 	showToast('Added to Photos')
 }
 
-/** Hands the picture to `deliver` if `guard` passes at the last moment, and leaves no file behind. */
+/**
+ * Hands the picture to `deliver` if `guard` passes at the last moment, and leaves no file behind. A share sheet or a
+ * prompt can stay open for hours, so `guard` is asked again when `hidden` resolves, and a refusal takes the file away.
+ */
 export const sendSheet =
-	({ svg, name, guard, deliver }) =>
+	({ svg, name, guard, deliver, hidden }) =>
 	async (dispatch) => {
 		const picture = await pictureOf(svg, PIXELS)
 		const file = await createTempFile(fileNameOf(name))
 		try {
 			await file.appendBase64(picture)
 			await dispatch(guard)
-			await deliver(file.path)
+			const delivery = deliver(file.path)
+			await Promise.race([delivery, hidden.then(() => dispatch(guard)).then(() => delivery)])
 		} finally {
 			await file.remove()
 		}

@@ -8,7 +8,8 @@ import { sendSheet, toShareSheet } from './sendSheet'
 test('a block that starts blocking while its picture is drawn shares nothing, and leaves no file', async () => {
 	const app = await startOnboarded()
 	const { id } = await addBlock(app, { method: 'QR' })
-	const send = sendSheet({ svg: {}, name: 'Work', guard: checkCodeVisible(id), deliver: toShareSheet })
+	const hidden = new Promise(() => {})
+	const send = sendSheet({ svg: {}, name: 'Work', guard: checkCodeVisible(id), deliver: toShareSheet, hidden })
 
 	const both = (dispatch) => Promise.all([dispatch(send), dispatch(blockNow(id))])
 	await expect(app.dispatch(both)).rejects.toMatchObject({ code: 'blocking' })
