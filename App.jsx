@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider } from 'react-redux'
 
 import LaunchGate from './screens/launch/LaunchGate'
+import RootGuard from './screens/launch/RootGuard'
 import RootStack from './screens/RootStack'
 import { createAppStore } from './store/createAppStore'
 import { launch } from './store/launch'
@@ -21,9 +22,11 @@ const App = () => {
 		<GestureHandlerRootView style={styles.root}>
 			<Provider store={store}>
 				<SafeAreaProvider initialMetrics={initialWindowMetrics}>
-					<LaunchGate>
-						<RootStack />
-					</LaunchGate>
+					<RootGuard>
+						<LaunchGate>
+							<RootStack />
+						</LaunchGate>
+					</RootGuard>
 				</SafeAreaProvider>
 			</Provider>
 			<TapCover />

@@ -1,11 +1,9 @@
 import { useDispatch } from 'react-redux'
 
 import { retry } from '../../store/launch'
-import Notice from '../../ui/Notice'
-import Page from '../../ui/Page'
-import Strip from '../../ui/Strip'
 
-/** With no state there is no Unlock screen, so both problems name the way out. */
+import DeadEnd from './DeadEnd'
+
 const LaunchProblem = ({ status, message }) => {
 	const dispatch = useDispatch()
 	const problem =
@@ -22,16 +20,7 @@ const LaunchProblem = ({ status, message }) => {
 					message,
 					action: { title: 'Retry', onPress: () => dispatch(retry()) },
 				}
-	return (
-		<Page kind="alone" centered>
-			<Notice {...problem}>
-				<Strip
-					tone="soft"
-					message="If you need your blocked apps before then, turn off this app’s Screen Time access in Settings."
-				/>
-			</Notice>
-		</Page>
-	)
+	return <DeadEnd {...problem} />
 }
 
 export default LaunchProblem
