@@ -1,5 +1,6 @@
 import { createTempFile } from '../device/files'
 import { readSecret, writeSecret } from '../device/keychain'
+import { requestLocationAccess, watchFixes } from '../device/location'
 import { readTag, stopReading } from '../device/nfc'
 import { notify, requestNotifications } from '../device/notifications'
 import { shareFile } from '../device/share'
@@ -105,6 +106,37 @@ describe('the tag reader', () => {
 	test('does not open in the background', async () => {
 		await phone.leaveApp()
 		expect(await outcome()).toBe('failed')
+	})
+})
+
+describe('a location watch', () => {
+	const watchOnce = async () => {
+		const seen = []
+		const stop = watchFixes(
+			(fix) => seen.push(fix),
+			({ code }) => seen.push(code),
+		)
+		await phone.settle()
+		stop()
+		return seen
+	}
+
+	test('begins with a cached fix from where the phone was', async () => {
+		await requestLocationAccess()
+		const [before] = await watchOnce()
+		await phone.moveTo({ lat: 10, lng: 10 })
+		const [first, second] = await watchOnce()
+		expect([first, second]).toMatchObject([
+			{ lat: before.lat, at: before.at - 300 },
+			{ lat: 10, at: before.at },
+		])
+	})
+
+	test('is silent before the prompt, and hears of a refusal only once', async () => {
+		expect(await watchOnce()).toEqual([])
+		await phone.setPermission('location', 'denied')
+		await requestLocationAccess()
+		expect([await watchOnce(), await watchOnce()]).toEqual([['denied'], []])
 	})
 })
 
