@@ -1,8 +1,9 @@
-import { existsSync, readdirSync } from 'node:fs'
+import { existsSync, readdirSync, readFileSync } from 'node:fs'
 import { basename, join } from 'node:path'
 
 import { displayName, name as APP } from '../app.json'
-import { version } from '../package.json'
+import { dependencies, version } from '../package.json'
+import { PALETTES } from '../theme/palettes'
 import {
 	IOS,
 	configurationsOf,
@@ -144,6 +145,26 @@ describe.each(EXTENSIONS)('the extension $name', ({ name, point, base }) => {
 	})
 })
 
+describe('the shield', () => {
+	test('has the colours of the dark theme', () => {
+		const { page, text, fill } = PALETTES.dark
+		const colours = [...codeOf('BlockerShield').matchAll(/let (\w+) = color\(0x(\w+)\)/g)]
+		expect(Object.fromEntries(colours.map(([, name, hex]) => [name, `#${hex}`]))).toEqual({
+			page,
+			mainText: text.main,
+			softText: text.soft,
+			accentText: text.accent,
+			accentFill: fill.accent,
+		})
+	})
+
+	test('knows this app by the ending of its own id', () => {
+		const [, suffix] = codeOf('BlockerShield').match(/Bundle.main.bundleIdentifier == "\\\(id\)(.+?)"/)
+		const [{ buildSettings }] = configurationsOf(targetNamed('BlockerShield'))
+		expect(buildSettings.PRODUCT_BUNDLE_IDENTIFIER).toBe(`$(APP_BUNDLE_ID)${suffix}`)
+	})
+})
+
 describe("the app's plist", () => {
 	test('names the app and its scene as JavaScript does', () => {
 		expect(info.CFBundleDisplayName).toBe(displayName)
@@ -167,6 +188,30 @@ describe("the app's plist", () => {
 		'NSPhotoLibraryAdd',
 	])('explains %s', (permission) => {
 		expect(info[`${permission}UsageDescription`]).toContain(displayName)
+	})
+
+	test('explains each protected API that a library links, used or not', () => {
+		const APIS = {
+			NSBluetoothAlways: /CBCentralManager/,
+			NSCalendars: /EKEventStore/,
+			NSContacts: /CNContactStore/,
+			NSFaceID: /LAContext/,
+			NSMicrophone: /for: \.audio|AVMediaTypeAudio/,
+			NSMotion: /CMMotionManager|CMPedometer/,
+			NSPhotoLibrary: /PHPhotoLibrary/,
+			NSSpeechRecognition: /SFSpeechRecognizer/,
+			NSUserTracking: /ATTrackingManager/,
+		}
+		const code = Object.keys(dependencies)
+			.flatMap((name) => ['ios', 'apple'].map((folder) => join(IOS, '../node_modules', name, folder)))
+			.filter(existsSync)
+			.flatMap((folder) => readdirSync(folder, { recursive: true }).map((file) => join(folder, file)))
+			.filter((file) => /\.(swift|mm?)$/.test(file))
+			.map((file) => readFileSync(file, 'utf8'))
+			.join()
+		const linked = Object.keys(APIS).filter((name) => APIS[name].test(code))
+		expect(linked).toContain('NSMicrophone')
+		expect(linked.filter((name) => !info[`${name}UsageDescription`]?.includes(displayName))).toEqual([])
 	})
 
 	test('allows background fixes and tag reading, and still installs on an iPad', () => {

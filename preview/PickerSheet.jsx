@@ -4,11 +4,12 @@ import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native'
 import TapCover from '../ui/TapCover'
 
 import { phone } from './phone/phone'
+import { MOST_TOKENS } from './phone/screenTime'
 import { useSheetScheme } from './useSheetScheme'
 
 const COLORS = {
-	light: { sheet: '#F2F2F7', group: '#FFFFFF', text: '#000000', muted: '#63636A', tint: '#0062CC' },
-	dark: { sheet: '#1C1C1E', group: '#2C2C2E', text: '#FFFFFF', muted: '#AEAEB2', tint: '#5AABFF' },
+	light: { sheet: '#F2F2F7', group: '#FFFFFF', text: '#000000', muted: '#63636A', tint: '#0062CC', red: '#C4001A' },
+	dark: { sheet: '#1C1C1E', group: '#2C2C2E', text: '#FFFFFF', muted: '#AEAEB2', tint: '#5AABFF', red: '#FF6961' },
 }
 const SECTIONS = [
 	['Apps', (item) => item.kind === 'apps' && !item.name.startsWith('Puzzle')],
@@ -17,16 +18,22 @@ const SECTIONS = [
 	['More apps', (item) => item.name.startsWith('Puzzle')],
 ]
 
-/** Stands in for iOS's activity picker. */
+/** Stands in for iOS's activity picker, in the frame that AppPicker.swift gives it. */
 const PickerSheet = ({ picker }) => {
 	const colors = COLORS[useSheetScheme()]
 	const [chosen, setChosen] = useState(picker.chosen)
 	const toggle = (name) =>
 		setChosen((names) => (names.includes(name) ? names.filter((other) => other !== name) : [...names, name]))
 
-	const renderButton = (label, names) => (
-		<Pressable role="button" aria-label={label} onPress={() => phone.answerPicker(names)} style={styles.button}>
-			<Text style={[styles.label, names && styles.strong, { color: colors.tint }]}>{label}</Text>
+	const [listId, setListId] = useState(0)
+	const [apps, categories, websites] = ['apps', 'categories', 'websites'].map(
+		(kind) => picker.items.filter((item) => item.kind === kind && chosen.includes(item.name)).length,
+	)
+	const isOver = Math.max(apps, categories, websites) > MOST_TOKENS
+
+	const renderButton = (label, onPress) => (
+		<Pressable role="button" aria-label={label} onPress={onPress} style={styles.button}>
+			<Text style={[styles.label, label === 'Done' && styles.strong, { color: colors.tint }]}>{label}</Text>
 		</Pressable>
 	)
 	const renderItem = ({ name }) => {
@@ -52,11 +59,14 @@ const PickerSheet = ({ picker }) => {
 		<View style={styles.backdrop}>
 			<View role="dialog" aria-label="Activity picker" style={[styles.sheet, { backgroundColor: colors.sheet }]}>
 				<View style={styles.bar}>
-					{renderButton('Cancel', null)}
+					{renderButton('Cancel', () => phone.answerPicker(null))}
 					<Text style={[styles.label, styles.strong, { color: colors.text }]}>Choose Activities</Text>
-					{renderButton('Done', chosen)}
+					{renderButton('Done', () => phone.answerPicker(chosen))}
 				</View>
-				<ScrollView contentContainerStyle={styles.list}>
+				<ScrollView key={listId} contentContainerStyle={styles.list}>
+					<Text style={[styles.heading, { color: colors.muted }]}>
+						Do not choose Physical Blocker or a category that holds it. You need it to unlock.
+					</Text>
 					{SECTIONS.map(([title, belongs]) => (
 						<View key={title}>
 							<Text style={[styles.heading, { color: colors.muted }]}>{title}</Text>
@@ -66,6 +76,17 @@ const PickerSheet = ({ picker }) => {
 						</View>
 					))}
 				</ScrollView>
+				<View style={[styles.bar, styles.footer]}>
+					<View style={styles.count}>
+						<Text style={[styles.note, { color: colors.text }]}>
+							{`Apps: ${apps} · Categories: ${categories} · Websites: ${websites}`}
+						</Text>
+						<Text style={[styles.note, { color: isOver ? colors.red : colors.muted }]}>
+							{isOver ? 'Over 50. A category counts as one.' : 'Up to 50 of each, over all your blocks.'}
+						</Text>
+					</View>
+					{renderButton('Refresh', () => setListId(listId + 1))}
+				</View>
 			</View>
 			{/* iOS's sheet ignores taps while it slides in. */}
 			<TapCover />
@@ -77,6 +98,9 @@ const styles = StyleSheet.create({
 	backdrop: { position: 'absolute', inset: 0, paddingTop: 60, alignItems: 'center', backgroundColor: '#00000066' },
 	sheet: { flex: 1, width: '100%', maxWidth: 560, borderTopLeftRadius: 24, borderTopRightRadius: 24 },
 	bar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingTop: 6 },
+	footer: { paddingLeft: 16, paddingBottom: 28 },
+	count: { flex: 1 },
+	note: { fontSize: 13 },
 	button: { minHeight: 48, paddingHorizontal: 18, justifyContent: 'center' },
 	label: { fontSize: 17 },
 	strong: { fontWeight: '600' },
