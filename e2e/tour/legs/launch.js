@@ -20,6 +20,8 @@ export const problems = async (app) => {
 		appGroup.plan = JSON.stringify({ ...JSON.parse(appGroup.plan), version: 99 })
 	})
 	await app.stop('launch, newer', 'from a newer version')
+	await app.crash('from a newer version')
+	await app.stop('launch, crashed', 'The app stopped working')
 }
 
 export const crashes = async (app) => {
