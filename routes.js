@@ -17,4 +17,5 @@ export const Route = {
 	SCHEDULE_EDITOR: 'ScheduleEditor',
 	REPLACE_KEY: 'ReplaceKey',
 	EXPORT: 'Export',
+	IMPORT: 'Import',
 }

@@ -55,3 +55,45 @@ test('ten years export whole, and two dates narrow them', async ({ page, open })
 	await expect(page.getByTestId('column:started_at_iso')).toContainText('2020-03-07T08:00:00-05:00')
 	expect((await download(page)).rows.at(-1).started_at_iso).toBe('2020-03-09T19:15:00-04:00')
 })
+
+test.describe('in Germany', () => {
+	test.use({ locale: 'de-DE' })
+
+	test('a spreadsheet file brings history back after Delete all data', async ({ page, open, phone }) => {
+		await open({ history: 3650, now: NOW })
+		const exportSpreadsheet = async () => {
+			await openExport(page)
+			await page.getByRole('radio', { name: 'Spreadsheet' }).click()
+			await press(page, 'Export')
+			await expect(page.getByText('Exported 3,650 sessions.')).toBeVisible()
+			await press(page, 'Back')
+			return (await phone.sharedFiles()).at(-1)
+		}
+		const file = await exportSpreadsheet()
+		expect(Buffer.from(file.base64, 'base64').toString()).toMatch(/^\uFEFFsession_id;block_name;/)
+
+		await press(page, 'Delete all data')
+		await page.getByTestId('confirm').click()
+		await press(page, 'Continue')
+		await press(page, 'Back')
+		await openTab(page, 'Settings')
+		await press(page, 'Import CSV')
+		await press(page, 'Choose file')
+		await phone.offerFile(file)
+		await expect(page.getByText('3,650 new')).toBeVisible()
+		await press(page, 'Import')
+		await expect(page.getByText('Imported 3,650 sessions.')).toBeVisible()
+		await press(page, 'Back')
+		expect(await exportSpreadsheet()).toEqual(file)
+	})
+})
+
+test('the panel offers a file from the computer', async ({ page, open }) => {
+	await open({ history: 0, now: NOW, panel: 'on' })
+	await openTab(page, 'Settings')
+	await press(page, 'Import CSV')
+	await page.locator('.screen').getByRole('button', { name: 'Choose file' }).click()
+	const picture = { name: 'photo.png', mimeType: 'image/png', buffer: Buffer.from([0x89, 0x50, 0x4e, 0x47]) }
+	await page.getByLabel('From this computer').setInputFiles(picture)
+	await expect(page.getByRole('alert')).toHaveText(/not a CSV file/)
+})

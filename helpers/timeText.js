@@ -24,6 +24,8 @@ export const dayText = (day) => {
 	return `${MONTHS[date.getUTCMonth()]} ${date.getUTCDate()}, ${date.getUTCFullYear()}`
 }
 
+export const daysText = (first, last) => (first === last ? dayText(first) : `${dayText(first)} to ${dayText(last)}`)
+
 export const weekdayText = (day) => WEEKDAYS[new Date(day * DAY * 1000).getUTCDay()]
 
 /** A coming instant, to follow "until": "5:00 PM", "tomorrow at 6:00 AM", "Mon at 9:00 AM" or with its date. */

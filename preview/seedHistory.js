@@ -14,7 +14,7 @@ const WORK_TAG = '04A1B2C3D4E580'
 const A_DAY = 10
 
 /** Ten sessions a day from 08:00, one each hour and a quarter, up to yesterday. */
-const pastSessions = (count, block, { at, zoneName }) => {
+export const pastSessions = (count, block, { at, zoneName }) => {
 	const zone = zoneTable(zoneName, at - (Math.ceil(count / A_DAY) + 2) * DAY, at)
 	const today = dayOf(at, offsetAt(zone, at))
 	return Array.from({ length: count }, (_, index) => {

@@ -11,6 +11,7 @@ import BackBar from '../ui/BackBar'
 import BlockEditor from './block/BlockEditor'
 import Emergency from './emergency/Emergency'
 import Export from './export/Export'
+import Import from './import/Import'
 import KeySetup from './keys/KeySetup'
 import { firstRoutes } from './launch/firstRoutes'
 import { guardScreen } from './launch/guardScreen'
@@ -40,6 +41,7 @@ const SCREENS = [
 	{ name: Route.SCHEDULE_EDITOR, getComponent: () => ScheduleEditor },
 	{ name: Route.REPLACE_KEY, getComponent: () => ReplaceKey },
 	{ name: Route.EXPORT, getComponent: () => Export },
+	{ name: Route.IMPORT, getComponent: () => Import },
 ]
 
 const RootStack = () => {

@@ -1,6 +1,6 @@
 import { DAY, dayOf, HOUR, weekOf } from '../time/units'
 
-// A filter is `{ firstDay, lastDay, leftOut }`: local days since 1970, both included, and the ids of unticked blocks.
+// A filter is `{ firstDay, lastDay, leftOut }`: local days since 1970, both included, and the keys of unticked blocks.
 // Naming the blocks left out, and not those kept, lets an export start before history has told which blocks there are.
 
 const newYearsDay = (year) => Date.UTC(year, 0, 1) / 1000 / DAY
@@ -24,12 +24,15 @@ export const filterOf = ({ range, dates, leftOut }, today) => {
 	return { firstDay, lastDay, leftOut: new Set(leftOut) }
 }
 
+/** Imported sessions have no block, and go by their name. */
+export const importedKey = (name) => `imported:${name}`
+
 /** A session goes by the day on which it started, where it started. */
 export const matcherOf =
 	({ firstDay, lastDay, leftOut }) =>
-	({ blockId, startedAt, startOffset }) => {
+	({ blockId, blockName, startedAt, startOffset }) => {
 		const day = dayOf(startedAt, startOffset)
-		return day >= firstDay && day <= lastDay && !leftOut.has(blockId)
+		return day >= firstDay && day <= lastDay && (leftOut.size === 0 || !leftOut.has(blockId ?? importedKey(blockName)))
 	}
 
 const FURTHEST_EAST = 14 * HOUR

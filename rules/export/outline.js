@@ -1,30 +1,32 @@
 import { countedUntil, unsharedSeconds } from '../history/length'
 import { NO_GAPS, withGap } from '../history/weeks'
 import { dayOf, weekOf } from '../time/units'
-import { matcherOf, weeksWithin } from './filter'
+import { importedKey, matcherOf, weeksWithin } from './filter'
 
 const PREVIEW_ROWS = 5
 
 /**
  * Just enough of every session to count any filter without reading history again: `spans`, oldest first, the `blocks`
- * that they ran under, by id, and history's `gaps`.
+ * that they ran under, by key, and history's `gaps`.
  */
-export const newOutline = () => ({ spans: [], blocks: new Map(), gaps: NO_GAPS })
+export const newOutline = () => ({ spans: [], blocks: new Map(), gaps: NO_GAPS, hasOpenSession: false })
 
 /** Adds the next week, in place. */
 export const addToOutline = (outline, week) => {
 	const { spans, blocks } = outline
 	for (const { blockId, blockName, startedAt, endedAt, startOffset } of week.sessions) {
 		const day = dayOf(startedAt, startOffset)
-		let block = blocks.get(blockId)
+		const key = blockId ?? importedKey(blockName)
+		let block = blocks.get(key)
 		if (!block) {
-			block = { id: blockId, firstName: blockName, firstDay: day }
-			blocks.set(blockId, block)
+			block = { key, isImported: key !== blockId, firstName: blockName, firstDay: day }
+			blocks.set(key, block)
 		}
 		block.lastName = blockName
 		block.lastDay = day
-		// The block's one copy of the id, and not a copy for each session.
-		spans.push({ blockId: block.id, startedAt, endedAt, startOffset })
+		outline.hasOpenSession ||= endedAt === null
+		// The block's one copy of its key, and not a copy for each session.
+		spans.push({ blockId: block.key, startedAt, endedAt, startOffset })
 	}
 	outline.gaps = withGap(outline.gaps, week)
 }
@@ -51,23 +53,33 @@ export const summaryOf = (outline, filter, now) => {
 }
 
 /**
- * The blocks that have sessions, deleted ones last: `{ id, title, formerName, deleted, firstDay, lastDay }`. A block
- * goes by its latest name, with a number if another has the same.
+ * The blocks that have sessions: `{ keys, title, formerName, status, firstDay, lastDay }`, in the order `live`, `imported`,
+ * `deleted`. Each goes by its latest name, with a number if another has the same. Imported sessions join the live block
+ * of their name.
  */
 export const blockChoicesOf = (outline, liveBlocks) => {
-	const names = new Map(liveBlocks.map(({ id, name }) => [id, name]))
-	const all = [...outline.blocks.values()]
+	const choices = new Map()
+	for (const { key, isImported, firstName, lastName, firstDay, lastDay } of outline.blocks.values()) {
+		const live = liveBlocks.find(({ id, name }) => (isImported ? name === lastName : id === key))
+		const name = live?.name ?? lastName
+		const choice = choices.get(live?.id ?? key) ?? { keys: [], name, formerName: null, firstDay, lastDay }
+		choices.set(live?.id ?? key, {
+			...choice,
+			keys: [...choice.keys, key],
+			formerName: firstName === name ? choice.formerName : firstName,
+			status: live ? 'live' : isImported ? 'imported' : 'deleted',
+			lastDay: Math.max(lastDay, choice.lastDay),
+		})
+	}
 	const taken = new Set()
-	return [...all.filter(({ id }) => names.has(id)), ...all.filter(({ id }) => !names.has(id))].map(
-		({ id, firstName, lastName, firstDay, lastDay }) => {
-			const name = names.get(id) ?? lastName
+	return ['live', 'imported', 'deleted']
+		.flatMap((status) => [...choices.values()].filter((choice) => choice.status === status))
+		.map(({ name, ...choice }) => {
 			let title = name
 			for (let number = 2; taken.has(title); number += 1) {
 				title = `${name} (${number})`
 			}
 			taken.add(title)
-			const formerName = firstName === name ? null : firstName
-			return { id, title, formerName, deleted: !names.has(id), firstDay, lastDay }
-		},
-	)
+			return { ...choice, title }
+		})
 }

@@ -68,7 +68,7 @@ export const decodeWeek = (week, text) => {
 
 /** Adds sessions to a week's, once each, however often a kill has made the app try. */
 export const mergeSessions = (stored, added) => {
-	const ids = added.length > 0 && new Set(stored.map(({ id }) => id))
-	const fresh = added.filter(({ id }) => !ids.has(id))
+	const ids = added.length > 0 && stored.length > 0 && new Set(stored.map(({ id }) => id))
+	const fresh = ids ? added.filter(({ id }) => !ids.has(id)) : added
 	return fresh.length === 0 ? stored : stored.concat(fresh).sort((a, b) => a.startedAt - b.startedAt)
 }

@@ -9,7 +9,8 @@ export const strikesOf = ({ strikes, trip }) =>
 
 const strike = (session, { serials, from, to, resumed }) => {
 	const { startedAt, endedAt } = session
-	const serial = endedAt > from && endedAt <= to ? serialOf(session) : NaN
+	// An imported session has no block, and its serial is another phone's.
+	const serial = session.blockId !== null && endedAt > from && endedAt <= to ? serialOf(session) : NaN
 	if (!(serial > serials[0] && serial <= serials[1])) {
 		return session
 	}

@@ -20,19 +20,28 @@ export const NO_TALLY = Object.freeze({
 	spoiledDays: [],
 })
 
+const markDay = (goodDays, day, offset) => {
+	const known = goodDays[day]
+	if (known === undefined || offset < known[0] || offset > known[1]) {
+		goodDays[day] = [Math.min(offset, known?.[0] ?? offset), Math.max(offset, known?.[1] ?? offset)]
+	}
+}
+
 /** Days come from the session's own offsets, so that later travel does not move them. */
-const qualifyingDays = (start, end, startOffset, endOffset) => {
+const markDays = (goodDays, start, end, startOffset, endOffset) => {
 	const first = dayOf(start, startOffset)
 	const last = dayOf(end, endOffset)
-	const days = []
-	for (let day = first; day <= last; day += 1) {
-		const from = day === first ? start : day * DAY - endOffset
+	let hasLaterDay = false
+	for (let day = first + 1; day <= last; day += 1) {
 		const to = day === last ? end : (day + 1) * DAY - startOffset
-		if (to - from >= QUALIFYING) {
-			days.push(day)
+		if (to - (day * DAY - endOffset) >= QUALIFYING) {
+			markDay(goodDays, day, endOffset)
+			hasLaterDay = true
 		}
 	}
-	return days.length > 0 ? days : [first]
+	if (!hasLaterDay || (first + 1) * DAY - startOffset - start >= QUALIFYING) {
+		markDay(goodDays, first, startOffset)
+	}
 }
 
 /**
@@ -43,24 +52,20 @@ export const addSessions = (tally, sessions, { now, offset }, onTime) => {
 	let { seconds, coveredUntil, longest } = tally
 	const goodDays = { ...tally.goodDays }
 	const spoiledDays = [...tally.spoiledDays]
-	for (const session of sessions.filter(({ startedAt }) => startedAt <= now)) {
+	sessions.forEach((session) => {
 		const { startedAt: start, startOffset } = session
+		if (start > now) return
 		const end = countedUntil(session, now)
 		const hasEnded = end === session.endedAt
 		const endOffset = hasEnded ? session.endOffset : offset
 		const added = unsharedSeconds(start, end, coveredUntil)
 		onTime?.(end - added, end, startOffset, endOffset)
 		seconds += added
-		coveredUntil = Math.max(coveredUntil, end)
-		longest = Math.max(longest, end - start)
-		for (const day of end - start >= QUALIFYING ? qualifyingDays(start, end, startOffset, endOffset) : []) {
-			const own = day === dayOf(start, startOffset) ? startOffset : endOffset
-			goodDays[day] = [Math.min(own, goodDays[day]?.[0] ?? own), Math.max(own, goodDays[day]?.[1] ?? own)]
-		}
-		if (hasEnded && session.endReason === 'EMERGENCY') {
-			spoiledDays.push(dayOf(end, endOffset))
-		}
-	}
+		if (end > coveredUntil) coveredUntil = end
+		if (end - start > longest) longest = end - start
+		if (end - start >= QUALIFYING) markDays(goodDays, start, end, startOffset, endOffset)
+		if (hasEnded && session.endReason === 'EMERGENCY') spoiledDays.push(dayOf(end, endOffset))
+	})
 	return { ...tally, seconds, coveredUntil, longest, goodDays, spoiledDays }
 }
 

@@ -9,25 +9,26 @@ const hoursAndMinutes = (seconds) =>
 	`${TWO_DIGITS[Math.floor(seconds / HOUR)]}:${TWO_DIGITS[Math.floor((seconds % HOUR) / MINUTE)]}`
 
 /**
- * Gives a function that spells an instant at a UTC offset: "2027-03-08T22:00:00-05:00". It keeps the last date and
- * offset, because neighbours in history nearly always share them and `Date` costs more than all the rest.
+ * Gives a function that spells an instant at a UTC offset: "2027-03-08T22:00:00-05:00", or without the offset
+ * "2027-03-08 22:00:00". It keeps the last date and offset, because neighbours in history nearly always share them and
+ * `Date` costs more than all the rest.
  */
-export const createIsoTime = () => {
+export const createIsoTime = ({ withOffset }) => {
 	let lastOffset, shift, suffix, lastDay, date
 	return (at, offset) => {
 		if (offset !== lastOffset) {
 			lastOffset = offset
 			// ISO 8601 has no seconds in an offset. Dropping them from both parts keeps the instant.
 			shift = offset - (offset % MINUTE)
-			suffix = (shift < 0 ? '-' : '+') + hoursAndMinutes(Math.abs(shift))
+			suffix = withOffset ? (shift < 0 ? '-' : '+') + hoursAndMinutes(Math.abs(shift)) : ''
 		}
 		const wall = at + shift
 		const day = Math.floor(wall / DAY)
 		if (day !== lastDay) {
 			lastDay = day
-			date = isoDate(day)
+			date = isoDate(day) + (withOffset ? 'T' : ' ')
 		}
 		const seconds = wall - day * DAY
-		return `${date}T${hoursAndMinutes(seconds)}:${TWO_DIGITS[seconds % MINUTE]}${suffix}`
+		return `${date}${hoursAndMinutes(seconds)}:${TWO_DIGITS[seconds % MINUTE]}${suffix}`
 	}
 }

@@ -1,11 +1,11 @@
-import { useMemo, useState } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 import { useSelector } from 'react-redux'
 
+import { decimalSeparator } from '../../device/region'
+import { formatOf } from '../../rules/export/csv'
 import { filterOf, firstChoices } from '../../rules/export/filter'
-import { dayOf } from '../../rules/time/units'
-import { offsetAt } from '../../rules/time/zone'
+import { selectToday } from '../../store/selectors'
 import EmptyState from '../../ui/EmptyState'
-import ErrorStrip from '../../ui/ErrorStrip'
 import Page from '../../ui/Page'
 import Skeleton from '../../ui/Skeleton'
 import Strip from '../../ui/Strip'
@@ -13,20 +13,29 @@ import Strip from '../../ui/Strip'
 import BlockChoice from './BlockChoice'
 import ExportFooter from './ExportFooter'
 import { gapText } from './exportText'
+import FormatChoice from './FormatChoice'
 import PreviewTable from './PreviewTable'
 import RangeChoice from './RangeChoice'
 import { useExportPreview } from './useExportPreview'
 import { useExportRun } from './useExportRun'
-
-const selectToday = ({ live, phone }) => dayOf(live.at, offsetAt(phone.zone, live.at))
+import { useFormat } from './useFormat'
 
 const Export = () => {
 	const today = useSelector(selectToday)
 	const [choices, setChoices] = useState(() => firstChoices(today))
-	const filter = useMemo(() => filterOf(choices, today), [choices, today])
-	const { outline, preview, error, retry } = useExportPreview(filter)
+	const [formatName, setFormat] = useFormat()
+	const choice = useMemo(
+		() => ({ filter: filterOf(choices, today), format: formatOf(formatName, decimalSeparator()) }),
+		[choices, today, formatName],
+	)
+	const { outline, preview, error, retry } = useExportPreview(choice)
 	const run = useExportRun()
 	const hasNoHistory = outline?.spans.length === 0
+
+	// If a failed export could not read history, the preview finds that too, and takes both messages away once it can.
+	const { error: exportError, clearError } = run
+	useEffect(() => (exportError ? retry() : undefined), [exportError, retry])
+	useEffect(() => (error ? clearError() : undefined), [error, clearError])
 
 	/** A file that is being written would no longer be what the screen shows. */
 	const choose = (change) => {
@@ -34,15 +43,28 @@ const Export = () => {
 		setChoices((before) => ({ ...before, ...change }))
 	}
 
+	const chooseFormat = (name) => {
+		run.reset()
+		setFormat(name)
+	}
+
 	return (
 		<Page
 			title="Export history"
 			subtitle="A CSV file with one row for each session."
-			footer={<ExportFooter run={run} preview={preview} isCounting={!error} onExport={() => run.start(filter)} />}
+			footer={
+				<ExportFooter
+					run={run}
+					preview={preview}
+					readError={error}
+					onRetry={retry}
+					onExport={() => run.start(choice)}
+				/>
+			}
 		>
-			<ErrorStrip error={error} action={{ title: 'Retry', onPress: retry }} />
 			{preview?.incompleteWeeks.length > 0 && !run.result && <Strip tone="warning" message={gapText(preview)} />}
-			{!hasNoHistory && <RangeChoice {...choices} filter={filter} onChange={choose} />}
+			{!hasNoHistory && <FormatChoice chosen={formatName} onChange={chooseFormat} />}
+			{!hasNoHistory && <RangeChoice {...choices} filter={choice.filter} onChange={choose} />}
 			{outline && !hasNoHistory && <BlockChoice outline={outline} leftOut={choices.leftOut} onChange={choose} />}
 			{!outline && !error && <Skeleton label="Reading your history" />}
 			{preview?.count > 0 && <PreviewTable table={preview.table} />}

@@ -4,6 +4,7 @@ import { phone as barePhone } from '../../preview/phone/phone'
 import { DAY, HOUR, MINUTE } from '../../rules/time/units'
 import { blockNow, deleteBlock, saveBlock } from '../../store/blocks'
 import { unlockInEmergency } from '../../store/unlocking'
+import { freshPhone } from '../../testing/freshPhone'
 import { rowsOf } from '../../testing/sharedCsv'
 import { phone, press, settle, startApp, type } from '../../testing/startApp'
 import { addBlock, addSchedule, startOnboarded, TAG, unlockWithKey } from '../../testing/storeSteps'
@@ -104,6 +105,41 @@ test('with no history it says so, until a session starts', async () => {
 	expect(await exportRows()).toMatchObject([{ source: 'SCHEDULE', ended_at_iso: '', minutes: '30', end_reason: '' }])
 })
 
+test('the total grows with a session that is running, and nothing ticks out of view', async () => {
+	await app.dispatch(blockNow(work.id))
+	await openExport()
+	await phone.advance(30 * MINUTE)
+	expectText('1 session · 0.5 hours')
+	expect(within(screen.getByTestId('column:minutes')).getByText('30')).toBeOnTheScreen()
+	await phone.leaveApp()
+	expect((await phone.running()).timers).toBe(0)
+})
+
+test.each([
+	['en-US', ','],
+	['de-DE', ';'],
+])('the spreadsheet format is remembered, and in %s is separated by "%s"', async (locale, separator) => {
+	freshPhone({ locale })
+	app = await startOnboarded()
+	await focus(HOUR, await addBlock(app))
+	await openExport()
+	expect(screen.getByRole('radio', { name: 'Standard' })).toBeChecked()
+	await press('Spreadsheet')
+	await phone.quitApp()
+	await phone.openApp()
+	await press('Stats')
+	await press('Export history')
+	expect(
+		screen
+			.getAllByTestId(/^column:/)
+			.slice(0, 3)
+			.map(({ props }) => props.testID),
+	).toEqual(['column:started_at_iso', 'column:block_name', 'column:minutes'])
+	await press('Export')
+	const text = Buffer.from((await phone.sharedFiles())[0].base64, 'base64').toString()
+	expect(text).toContain(['2027-03-08 09:00:00', '2027-03-08 10:00:00', 60, 'KEY', -300, -300].join(separator))
+})
+
 test('damaged weeks are named before and after the export, and the rest is in the file', async () => {
 	await addSchedule(app, work.id, '10:00-11:00', [3])
 	await barePhone.advance(35 * DAY)
@@ -145,6 +181,16 @@ describe('with one session', () => {
 		await phone.setFault('storageReads', null)
 		await press('Retry')
 		expectText('1 session · 1 hour')
+	})
+
+	test('an export that could not read history says so once, until storage is back', async () => {
+		await openExport()
+		await phone.setFault('storageReads', true)
+		await press('Export')
+		expect(screen.getByRole('alert')).toHaveTextContent('Storage could not be read.')
+		await phone.setFault('storageReads', null)
+		await phone.advance(5)
+		expect(screen.queryByRole('alert')).toBeNull()
 	})
 
 	test.each([

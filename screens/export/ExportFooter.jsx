@@ -3,29 +3,21 @@ import { StyleSheet } from 'react-native'
 import { TARGET } from '../../theme/metrics'
 import { useAnnouncement } from '../../ui/announce'
 import Button from '../../ui/basics/Button'
-import ProgressBar from '../../ui/basics/ProgressBar'
 import Stack from '../../ui/basics/Stack'
 import Text from '../../ui/basics/Text'
-import TextLink from '../../ui/basics/TextLink'
 import ErrorStrip from '../../ui/ErrorStrip'
+import ProgressLine from '../../ui/ProgressLine'
 import Strip from '../../ui/Strip'
 
 import { resultText, totalText } from './exportText'
 
-/** One line over the button: the progress, else how the export went, else what it would hold. */
-const Status = ({ run: { progress, cancel, error, result }, preview, isCounting }) => {
-	if (progress !== null) {
-		return (
-			<Stack row gap="lg">
-				<ProgressBar label="Writing the file" value={progress} style={styles.bar} />
-				<TextLink title="Cancel" onPress={cancel} />
-			</Stack>
-		)
-	}
+/** One line over the button: the progress, else a failure or how the export went, else what it would hold. */
+const Status = ({ run: { progress, cancel, error, result }, preview, readError, onRetry }) => {
+	if (progress !== null) return <ProgressLine label="Writing the file" value={progress} onCancel={cancel} />
+	if (readError) return <ErrorStrip error={readError} action={{ title: 'Retry', onPress: onRetry }} />
 	if (error) return <ErrorStrip error={error} />
 	if (result)
 		return <Strip tone={result.incompleteWeeks.length > 0 ? 'warning' : 'success'} message={resultText(result)} />
-	if (!preview && !isCounting) return null
 	return (
 		<Stack center style={styles.total}>
 			<Text variant="label" tone={preview?.count ? 'main' : 'soft'} center tabular>
@@ -36,11 +28,11 @@ const Status = ({ run: { progress, cancel, error, result }, preview, isCounting 
 }
 
 /** The button does not wait for the count. */
-const ExportFooter = ({ run, preview, isCounting, onExport }) => {
+const ExportFooter = ({ run, preview, onExport, ...reading }) => {
 	useAnnouncement(run.result ? resultText(run.result) : preview && totalText(preview))
 	return (
 		<Stack gap="sm">
-			<Status run={run} preview={preview} isCounting={isCounting} />
+			<Status run={run} preview={preview} {...reading} />
 			<Button
 				title="Export"
 				icon="arrow-up-from-bracket"
@@ -52,6 +44,6 @@ const ExportFooter = ({ run, preview, isCounting, onExport }) => {
 	)
 }
 
-const styles = StyleSheet.create({ bar: { flex: 1, alignSelf: 'center' }, total: { minHeight: TARGET } })
+const styles = StyleSheet.create({ total: { minHeight: TARGET } })
 
 export default ExportFooter

@@ -5,14 +5,21 @@ import { useTheme } from '../../theme/useTheme'
 import Text from '../../ui/basics/Text'
 import Section from '../../ui/Section'
 
+/** What people know a session by. */
+const LEADING = ['started_at_iso', 'block_name', 'minutes']
+
 /** The file's first rows, cell for cell. It is laid out by column, so that each is as wide as its longest cell. */
 const PreviewTable = ({ table: [header, ...rows] }) => {
 	const { colors } = useTheme()
 	const rule = { borderColor: colors.border }
+	const names = [...LEADING, ...header.filter((name) => !LEADING.includes(name))]
 	return (
-		<Section title="First rows" note="Scroll sideways to see all eight columns.">
+		<Section
+			title="First rows"
+			note={`Scroll sideways for all ${header.length} columns. In the file, the id comes first.`}
+		>
 			<ScrollView horizontal tabIndex={0} style={[styles.card, { backgroundColor: colors.card }]}>
-				{header.map((name, column) => (
+				{names.map((name) => (
 					<View key={name} accessible testID={`column:${name}`}>
 						<View style={[styles.cell, { backgroundColor: colors.well }]}>
 							<Text variant="small" tone="soft">
@@ -21,9 +28,9 @@ const PreviewTable = ({ table: [header, ...rows] }) => {
 						</View>
 						{rows.map((row, index) => (
 							<View key={index} style={[styles.cell, index > 0 && styles.ruled, rule]}>
-								<Text variant="caption" tabular numberOfLines={1}>
+								<Text variant="small" tabular numberOfLines={1} style={name === 'block_name' && styles.name}>
 									{/* An empty cell would have no height. */}
-									{row[column] || '\u00A0'}
+									{row[header.indexOf(name)] || '\u00A0'}
 								</Text>
 							</View>
 						))}
@@ -36,7 +43,9 @@ const PreviewTable = ({ table: [header, ...rows] }) => {
 
 const styles = StyleSheet.create({
 	card: { ...CORNER.card, flexGrow: 0 },
-	cell: { paddingLeft: SPACE.lg, paddingRight: SPACE.sm, paddingVertical: 10 },
+	cell: { paddingLeft: SPACE.md, paddingRight: SPACE.sm, paddingVertical: 10 },
+	// A long name must not push the minutes out of sight.
+	name: { maxWidth: 100 },
 	ruled: { borderTopWidth: StyleSheet.hairlineWidth },
 })
 

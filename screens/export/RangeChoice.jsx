@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native'
 
 import DateField from '../../device/DateField'
-import { dayText } from '../../helpers/timeText'
+import { daysText, dayText } from '../../helpers/timeText'
 import { SPACE } from '../../theme/metrics'
 import { useTheme } from '../../theme/useTheme'
 import Chip from '../../ui/basics/Chip'
@@ -10,8 +10,6 @@ import FieldButton from '../../ui/basics/FieldButton'
 import Stack from '../../ui/basics/Stack'
 import RadioGroup from '../../ui/RadioGroup'
 import Section from '../../ui/Section'
-
-import { daysText } from './exportText'
 
 const RANGES = { all: 'All time', week: 'Last 7 days', month: 'Last 30 days', year: 'This year', dates: 'Two dates' }
 

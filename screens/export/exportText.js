@@ -1,11 +1,9 @@
 import { countText } from '../../helpers/countText'
-import { dayText, hoursText } from '../../helpers/timeText'
+import { daysText, hoursText } from '../../helpers/timeText'
 import { spansOf, weeksFrom } from '../../rules/history/weeks'
 import { dayOf, weekStart } from '../../rules/time/units'
 
 const MOST_SPANS = 4
-
-export const daysText = (first, last) => (first === last ? dayText(first) : `${dayText(first)} to ${dayText(last)}`)
 
 export const totalText = ({ count, seconds }) =>
 	`${countText(count, 'session')} · ${countText(Number(hoursText(seconds)), 'hour')}`

@@ -1,32 +1,24 @@
 import { useFocusEffect } from '@react-navigation/native'
-import { useCallback, useRef, useState } from 'react'
+import { useCallback, useState } from 'react'
 
-import { useAction } from '../../hooks/useAction'
-import { exportCsv } from '../../store/exportCsv'
-
-/** The bar moves in this many steps, so that ten years do not render it once for each week. */
-const STEPS = 20
+import { useJob } from '../../hooks/useJob'
+import { exportCsv } from '../../store/csv/exportCsv'
 
 /** Runs an export. `progress` is null unless the file is being written, and `result` is that of a shared file. */
 export const useExportRun = () => {
-	const { run, busy, error, clearError } = useAction()
-	const running = useRef(null)
-	const [progress, setProgress] = useState(null)
+	const job = useJob()
+	const { cancel, clearError, progress } = job
 	const [result, setResult] = useState(null)
 
-	const cancel = useCallback(() => running.current?.abort(), [])
 	useFocusEffect(useCallback(() => cancel, [cancel]))
 
-	const start = (filter) => {
-		run(async (dispatch) => {
-			running.current = new AbortController()
-			const onProgress = (fraction) => setProgress(Math.floor(fraction * STEPS) / STEPS)
+	const start = (choice) =>
+		job.start(async (dispatch, controls) => {
 			setResult(null)
-			setProgress(0)
-			const outcome = await dispatch(exportCsv(filter, { signal: running.current.signal, onProgress }))
+			controls.onProgress(0)
+			const outcome = await dispatch(exportCsv(choice, controls))
 			setResult(outcome.shared ? outcome : null)
 		})
-	}
 
 	const reset = () => {
 		cancel()
@@ -34,5 +26,5 @@ export const useExportRun = () => {
 		setResult(null)
 	}
 
-	return { start, cancel, reset, busy, error, result, progress: busy && progress < 1 ? progress : null }
+	return { ...job, start, reset, result, progress: progress < 1 ? progress : null }
 }

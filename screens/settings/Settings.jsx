@@ -70,6 +70,7 @@ const Settings = ({ navigation }) => {
 				<RowGroup>
 					<Row icon="key" title="Re-register key" onPress={() => navigation.navigate(Route.REPLACE_KEY)} />
 					<Row icon="file-export" title="Export CSV" onPress={() => navigation.navigate(Route.EXPORT)} />
+					<Row icon="file-import" title="Import CSV" onPress={() => navigation.navigate(Route.IMPORT)} />
 					<DeleteAllRow change={change} />
 				</RowGroup>
 			</Section>

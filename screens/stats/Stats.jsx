@@ -3,11 +3,13 @@ import { StyleSheet } from 'react-native'
 import { FlashList } from '@shopify/flash-list'
 import { useSelector } from 'react-redux'
 
+import { Route } from '../../routes'
 import { NO_GAPS, withGap } from '../../rules/history/weeks'
 import { dayOf } from '../../rules/time/units'
 import { offsetAt } from '../../rules/time/zone'
 import { selectUses24Hour, selectZone } from '../../store/selectors'
 import { SPACE } from '../../theme/metrics'
+import IconButton from '../../ui/basics/IconButton'
 import Stack from '../../ui/basics/Stack'
 import Text from '../../ui/basics/Text'
 import EmptyState from '../../ui/EmptyState'
@@ -27,7 +29,7 @@ const STAY_PUT = { disabled: true }
 const keyOf = (item) => item.key
 const typeOf = (item) => item.type
 
-const Stats = () => {
+const Stats = ({ navigation }) => {
 	const { at, stats, weeks, hasOlder, error, loadOlder, retry } = useStats()
 	const zone = useSelector(selectZone)
 	const uses24Hour = useSelector(selectUses24Hour)
@@ -69,8 +71,12 @@ const Stats = () => {
 		/>
 	)
 
+	const exportLink = (
+		<IconButton icon="arrow-up-from-bracket" label="Export history" onPress={() => navigation.navigate(Route.EXPORT)} />
+	)
+
 	return (
-		<Page kind="tab" title="Stats" scroll={false} footer={failure}>
+		<Page kind="tab" title="Stats" action={exportLink} scroll={false} footer={failure}>
 			<FlashList
 				testID="history"
 				tabIndex={0}

@@ -18,7 +18,8 @@ const TALLY_VERSION = 2
  * @returns {Promise<object>}
  * - `weeks`: the UTC weeks in which sessions start, oldest first.
  * - `visit(weeks, visitor)`: the visitor gets `{ week, sessions, incomplete, isNewer }` for each week in the order
- *   given, sessions oldest first. It may be async, and stops the visit by returning false.
+ *   given, sessions oldest first. It may be async, and stops the visit by returning false. `unstruck` also has the
+ *   sessions that strikes hide.
  * - `stamp`: text that changes with whatever changes how a stored week reads or counts. A checkpoint must match it.
  * - `firstOpenWeek(now)`: the first week to which sessions can still be added.
  */
@@ -29,8 +30,9 @@ export const historyOf = async (live) => {
 	const complete = ({ week, ...read }) => {
 		const { sessions = [], incomplete, isNewer } = live.erasing ? {} : read
 		const { sessions: added, unsound } = unfiled.contentOf(week)
-		const standing = afterStrikes(mergeSessions(sessions, added), strikes)
-		return { week, sessions: standing, incomplete: incomplete || unsound.length > 0, isNewer }
+		const unstruck = mergeSessions(sessions, added)
+		const standing = afterStrikes(unstruck, strikes)
+		return { week, sessions: standing, unstruck, incomplete: incomplete || unsound.length > 0, isNewer }
 	}
 	return {
 		weeks: withWeeks(stored, unfiled.weeks),

@@ -17,3 +17,21 @@ export const csv = async (app) => {
 	await app.press('Export')
 	await app.stop('export, done', /^Exported/)
 }
+
+export const choices = async (app) => {
+	await app.open({ history: 0, now: NOW })
+	await app.openTab('Stats')
+	await app.press('Export history')
+	await app.stop('export, no history', 'Nothing to export')
+	await app.press('Back')
+	await app.openTab('Home')
+	await app.blockNow()
+	await app.phone.advance(3600)
+	await app.openTab('Stats')
+	await app.press('Export history')
+	await app.choose('Spreadsheet')
+	await app.stop('export, spreadsheet', 'start_offset_minutes')
+	await app.phone.setFault('storageReads', true)
+	await app.press('Export')
+	await app.stop('export, failed', 'Retry')
+}

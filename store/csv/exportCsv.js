@@ -1,25 +1,25 @@
-import { now } from '../device/clock'
-import { createTempFile } from '../device/files'
-import { shareFile } from '../device/share'
-import { createLineWriter, fileNameOn, HEADER } from '../rules/export/csv'
-import { matcherOf, weeksWithin } from '../rules/export/filter'
-import { NO_GAPS, withGap } from '../rules/history/weeks'
-import { dayOf } from '../rules/time/units'
-import { offsetAt } from '../rules/time/zone'
-import { openHistory } from './history/readHistory'
-import { reportingTrouble } from './troubles'
+import { now } from '../../device/clock'
+import { createTempFile } from '../../device/files'
+import { shareFile } from '../../device/share'
+import { createLineWriter, fileNameOn, headerOf } from '../../rules/export/csv'
+import { matcherOf, weeksWithin } from '../../rules/export/filter'
+import { NO_GAPS, withGap } from '../../rules/history/weeks'
+import { dayOf } from '../../rules/time/units'
+import { offsetAt } from '../../rules/time/zone'
+import { openHistory } from '../history/readHistory'
+import { reportingTrouble } from '../troubles'
 
 /** In characters: about 1,200 rows. Each append crosses to iOS and checks the file, so a week is too little. */
 const CHUNK = 128 * 1024
 
-const writeSessions = async (file, history, filter, { at, signal, onProgress }) => {
+const writeSessions = async (file, history, { filter, format }, { at, signal, onProgress }) => {
 	const weeks = weeksWithin(history.weeks, filter)
 	const matches = matcherOf(filter)
-	const linesOf = createLineWriter(at)
+	const linesOf = createLineWriter(format, at)
 	let count = 0
 	let gaps = NO_GAPS
 	let weeksDone = 0
-	let chunk = HEADER
+	let chunk = headerOf(format)
 	await history.visit(weeks, async (week) => {
 		if (signal.aborted) {
 			return false
@@ -44,16 +44,17 @@ const writeSessions = async (file, history, filter, { at, signal, onProgress }) 
 /**
  * Writes the filter's sessions to a temporary file and opens the share sheet, which never sees a partial file.
  *
+ * @param {object} choice - The `filter`, and the `format` from `formatOf`.
  * @param {object} controls - An abort `signal`, and `onProgress(fraction)`.
  * @returns {Promise<object>} `{ shared, count, incompleteWeeks }`. Nothing is shared if there are no sessions, the
  * signal was aborted or the sheet was dismissed.
  */
-export const exportCsv = (filter, controls) => async (dispatch, getState) => {
+export const exportCsv = (choice, controls) => async (dispatch, getState) => {
 	const at = now()
 	const history = await dispatch(openHistory())
 	const file = await createTempFile(fileNameOn(dayOf(at, offsetAt(getState().phone.zone, at))))
 	try {
-		const written = await writeSessions(file, history, filter, { ...controls, at })
+		const written = await writeSessions(file, history, choice, { ...controls, at })
 		const isWanted = written.count > 0 && !controls.signal.aborted
 		return { ...written, shared: isWanted && (await shareFile({ path: file.path, type: 'text/csv' })) }
 	} finally {

@@ -1,13 +1,14 @@
-import { peek } from '../preview/phone/peek'
-import { phone } from '../preview/phone/phone'
-import { filterOf } from '../rules/export/filter'
-import { DAY, HOUR, MINUTE } from '../rules/time/units'
-import { rowsOf } from '../testing/sharedCsv'
-import { addBlock, addSchedule, seconds, startOnboarded, TAG, unlockWithKey } from '../testing/storeSteps'
-import { blockNow } from './blocks'
+import { peek } from '../../preview/phone/peek'
+import { phone } from '../../preview/phone/phone'
+import { STANDARD } from '../../rules/export/csv'
+import { filterOf } from '../../rules/export/filter'
+import { DAY, HOUR, MINUTE } from '../../rules/time/units'
+import { rowsOf } from '../../testing/sharedCsv'
+import { addBlock, addSchedule, seconds, startOnboarded, TAG, unlockWithKey } from '../../testing/storeSteps'
+import { blockNow } from '../blocks'
 import { exportCsv } from './exportCsv'
 import { previewExport, readOutline } from './exportPreview'
-import { readStats } from './history/readHistory'
+import { readStats } from '../history/readHistory'
 
 let app
 let work
@@ -18,7 +19,10 @@ beforeEach(async () => {
 })
 
 const dayAt = (date) => seconds(date) / DAY
-const filter = (choices, today) => filterOf({ range: 'all', leftOut: [], ...choices }, today)
+const filter = (choices, today) => ({
+	filter: filterOf({ range: 'all', leftOut: [], ...choices }, today),
+	format: STANDARD,
+})
 
 const runExport = (chosen = filter(), onProgress = () => {}) => {
 	const controller = new AbortController()

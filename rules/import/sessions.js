@@ -1,0 +1,126 @@
+import { unguardName } from '../export/nameCell'
+import { DAY, dayOf, MINUTE, weekOf, weekStart } from '../time/units'
+import { yearFirstDay } from './dates'
+import { afterBreakId, readId, startOfId } from './ids'
+import { BadRow } from './problems'
+import { createTimeReader, readOffset } from './times'
+
+const WORDS = {
+	method: ['NFC', 'QR', 'LOCATION'],
+	source: ['MANUAL', 'SCHEDULE', 'LOCATION'],
+	reason: ['KEY', 'SCHEDULE_END', 'RETURNED', 'EMERGENCY', 'LEFT'],
+}
+/** In code units. Forty of the longest emoji fit. */
+const LONGEST_NAME = 1000
+const YEAR = 366 * DAY
+
+/** A column repeats a few values, so each is read once, and its sessions share one copy. */
+const remembering = (read) => {
+	const known = new Map()
+	let lastCell, lastValue
+	return (cell = '') => {
+		if (cell !== lastCell) {
+			lastValue = known.has(cell) ? known.get(cell) : known.set(cell, read(cell)).get(cell)
+			lastCell = cell
+		}
+		return lastValue
+	}
+}
+
+const wordReader = (kind) =>
+	remembering((cell) => {
+		const text = cell.trim().toUpperCase().replace(/[ -]/g, '_')
+		const word = WORDS[kind].find((each) => each === text) ?? null
+		if (word === null && text !== '') throw new BadRow(kind, cell)
+		return word
+	})
+
+const isBlank = (cell) => !cell || (cell[0] <= ' ' && cell.trim() === '')
+
+/** Spreadsheets often save times without seconds. The id has the start's, and the row's minutes bound the end's. */
+const restoreSeconds = (session, minutes) => {
+	const lost = startOfId(session.id) - session.startedAt
+	if (lost > 0 && lost < MINUTE && session.endedAt >= session.startedAt) {
+		session.startedAt += lost
+	} else if (session.endedAt - session.startedAt === (minutes + 1) * MINUTE) {
+		session.startedAt += 1
+	}
+	const earliestEnd = session.startedAt + (minutes || 0) * MINUTE
+	const fits = (end) => end > session.endedAt && end < session.endedAt + MINUTE
+	session.endedAt = [earliestEnd, session.startedAt].find(fits) ?? session.endedAt
+}
+
+/** A break is not focus time. One that never ended ran to the session's end. */
+const aroundBreak = (session, from, to) => {
+	const before = from.at < session.endedAt ? { ...session, endedAt: from.at, endOffset: from.offset } : session
+	const after = to && { ...session, id: afterBreakId(session.id), startedAt: to.at, startOffset: to.offset }
+	const parts = [before, after].filter((part) => part && part.endedAt > part.startedAt)
+	return parts.length > 0 ? parts : [before]
+}
+
+/**
+ * Gives a function that turns a row's cells into its closed sessions: none if it is still open, and two if a break splits
+ * it. It throws what `problems.js` and `dates.js` describe.
+ *
+ * @param {object} layout - From `findHeader`.
+ * @param {object} dates - See `readDate`.
+ * @param {function} phoneOffsetAt - The offset of the phone's zone at an instant, for times in UTC.
+ */
+export const createSessionReader = ({ isFoqos, isSpreadsheet, columns }, dates, phoneOffsetAt) => {
+	const [readMethod, readSource, readReason] = Object.keys(WORDS).map(wordReader)
+	const readColumnOffset = remembering(readOffset)
+	const readName = remembering((cell) => {
+		const name = cell.trim()
+		if (name === '') throw new BadRow('noName')
+		if (name.length > LONGEST_NAME) throw new BadRow('longName', cell)
+		return isFoqos ? name : unguardName(name, isSpreadsheet)
+	})
+	// No zone changes its clocks twice in a week, so only a week with a change needs each time looked up.
+	const steadyOffsetIn = remembering((week) => {
+		const offset = phoneOffsetAt(weekStart(week))
+		return offset === phoneOffsetAt(weekStart(week + 1)) ? offset : null
+	})
+	const localOffsetAt = (at) => steadyOffsetIn(weekOf(at)) ?? phoneOffsetAt(at)
+	const readTime = createTimeReader(dates, localOffsetAt)
+
+	const splitByBreak = (session, fromCell, toCell) => {
+		if (isBlank(fromCell) && isBlank(toCell)) return [session]
+		const from = isBlank(fromCell) ? null : readTime(fromCell)
+		const to = isBlank(toCell) ? null : readTime(toCell)
+		if (!from || from.at < session.startedAt || to?.at < from.at) throw new BadRow('break', fromCell)
+		return aroundBreak(session, from, to)
+	}
+
+	return (cells) => {
+		const id = readId(cells[columns.id] ?? '')
+		const startCell = cells[columns.start]
+		const start = readTime(startCell, isSpreadsheet ? readColumnOffset(cells[columns.startOffset]) : null)
+		if (isBlank(cells[columns.end])) return []
+		const end = readTime(cells[columns.end], isSpreadsheet ? readColumnOffset(cells[columns.endOffset]) : null)
+		const session = {
+			id,
+			blockId: null,
+			blockName: readName(cells[columns.name]),
+			method: isFoqos ? null : readMethod(cells[columns.method]),
+			source: isFoqos ? null : readSource(cells[columns.source]),
+			startedAt: start.at,
+			endedAt: end.at,
+			endReason: isFoqos ? null : readReason(cells[columns.reason]),
+			startOffset: start.offset,
+			endOffset: end.offset,
+		}
+		if (startCell[4] !== '-' && Math.abs(start.at - startOfId(id)) > DAY) {
+			if (yearFirstDay(startCell) === dayOf(startOfId(id), start.offset)) throw new BadRow('year', startCell)
+		}
+		if (!start.hasSeconds && !end.hasSeconds) {
+			restoreSeconds(session, parseInt(cells[columns.minutes], 10))
+		}
+		const length = session.endedAt - session.startedAt
+		if (length < 0) throw new BadRow('backwards', cells[columns.end])
+		// A mistyped year would add thousands of hours for good.
+		if (length > YEAR && parseInt(cells[columns.minutes], 10) !== Math.floor(length / MINUTE)) {
+			throw new BadRow('tooLong', cells[columns.end])
+		}
+		return isFoqos ? splitByBreak(session, cells[columns.breakStart], cells[columns.breakEnd]) : [session]
+	}
+}

@@ -1,0 +1,51 @@
+import { countText } from '../../helpers/countText'
+import { daysText } from '../../helpers/timeText'
+import { useAnnouncement } from '../../ui/announce'
+import Row from '../../ui/Row'
+import RowGroup from '../../ui/RowGroup'
+import Section from '../../ui/Section'
+
+const newCaption = ({ newRows, splitRows }, { firstDay, lastDay, count }) => {
+	if (newRows === 0) return 'There is nothing to add.'
+	const days = daysText(firstDay, lastDay)
+	return splitRows > 0 ? `${days}. Breaks divide them into ${countText(count, 'session')}.` : days
+}
+
+const knownCaption = ({ repeatedRows }) =>
+	repeatedRows > 0
+		? `Skipped. ${countText(repeatedRows, 'row repeats', 'rows repeat')} an id from higher up.`
+		: 'Skipped'
+
+/** How many of the file's rows are of each kind. */
+const Findings = ({ counts, batch }) => {
+	const kinds = [
+		[counts.newRows, 'new', 'plus', 'success', newCaption(counts, batch)],
+		[counts.knownRows, 'already there', 'check', 'accent', knownCaption(counts)],
+		[
+			counts.openRows,
+			'still open',
+			'hourglass-half',
+			'accent',
+			'Skipped, because only sessions that have ended are added',
+		],
+		[counts.unreadableRows, 'unreadable', 'triangle-exclamation', 'warning', 'Skipped, for the reasons below'],
+	].map(([count, words, icon, tone, caption], index) => ({
+		icon,
+		title: countText(count, words, words),
+		tone: count > 0 ? tone : 'soft',
+		caption: (count > 0 || index === 0) && caption,
+	}))
+	useAnnouncement(kinds.map(({ title }) => title).join(', '))
+
+	return (
+		<Section title="Rows">
+			<RowGroup>
+				{kinds.map((kind) => (
+					<Row key={kind.icon} accessible {...kind} />
+				))}
+			</RowGroup>
+		</Section>
+	)
+}
+
+export default Findings

@@ -1,0 +1,70 @@
+import { Route } from '../../routes'
+import { useAnnouncement } from '../../ui/announce'
+import Button from '../../ui/basics/Button'
+import Stack from '../../ui/basics/Stack'
+import EmptyState from '../../ui/EmptyState'
+import ErrorStrip from '../../ui/ErrorStrip'
+import Page from '../../ui/Page'
+import ProgressLine from '../../ui/ProgressLine'
+import Skeleton from '../../ui/Skeleton'
+import Strip from '../../ui/Strip'
+
+import Findings from './Findings'
+import { addedText } from './importText'
+import Problems from './Problems'
+import Sources from './Sources'
+import { useImport } from './useImport'
+
+const INTRODUCTION = 'Add past sessions. Your blocks and keys stay as they are.'
+
+const Import = ({ navigation }) => {
+	const { file, choose, store, cancel, busy, isStoring, progress, error } = useImport()
+	const { counts, batch, added } = file ?? {}
+	const isReading = progress !== null && !isStoring
+	const outcome = added !== undefined && addedText(added, batch)
+	const isDone = added !== undefined && added === batch.count
+	const canImport = batch?.count > 0 && !isDone
+	useAnnouncement(outcome)
+
+	const openStats = () => navigation.popTo(Route.TABS, { screen: Route.STATS })
+	const subtitle = counts || isReading || (file && error) ? file.name : INTRODUCTION
+
+	const footer = (
+		<Stack gap="sm">
+			{progress !== null && (
+				<ProgressLine label={isStoring ? 'Adding sessions' : 'Reading the file'} value={progress} onCancel={cancel} />
+			)}
+			<ErrorStrip error={error} />
+			{outcome && !isDone && <Strip tone="warning" message={outcome} />}
+			{canImport && <Button title="Import" icon="file-import" loading={busy && isStoring} onPress={store} />}
+			<Button
+				title="Choose file"
+				icon="folder-open"
+				variant={canImport || isDone ? 'outline' : 'main'}
+				loading={busy && !isStoring}
+				disabled={busy && isStoring}
+				onPress={choose}
+			/>
+		</Stack>
+	)
+
+	return (
+		<Page title="Import history" subtitle={subtitle} footer={footer}>
+			{isReading && <Skeleton label="Looking for sessions" />}
+			{!counts && !isReading && <Sources />}
+			{counts && !isDone && <Findings counts={counts} batch={batch} />}
+			{isDone && (
+				<EmptyState
+					icon="check"
+					tone="success"
+					title={outcome}
+					message="They now count in your streaks and hours."
+					action={{ title: 'See your history', onPress: openStats }}
+				/>
+			)}
+			{counts?.problems.length > 0 && <Problems problems={counts.problems} />}
+		</Page>
+	)
+}
+
+export default Import

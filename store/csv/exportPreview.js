@@ -1,0 +1,28 @@
+import { now } from '../../device/clock'
+import { tableOf } from '../../rules/export/csv'
+import { matcherOf } from '../../rules/export/filter'
+import { addToOutline, newOutline, summaryOf } from '../../rules/export/outline'
+import { openHistory } from '../history/readHistory'
+
+/** Reads all of history once, or until `signal` is aborted. */
+export const readOutline = (signal) => async (dispatch) => {
+	const history = await dispatch(openHistory())
+	const outline = newOutline()
+	await history.visit(history.weeks, (week) => {
+		addToOutline(outline, week)
+		return !signal.aborted
+	})
+	return outline
+}
+
+/** `{ count, seconds, incompleteWeeks, table }` for a filter. It reads only the weeks of the table's few rows. */
+export const previewExport =
+	(outline, { filter, format }) =>
+	async (dispatch) => {
+		const at = now()
+		const { previewCount, previewWeeks, ...summary } = summaryOf(outline, filter, at)
+		const history = await dispatch(openHistory())
+		const first = []
+		await history.visit(previewWeeks, ({ sessions }) => first.push(...sessions.filter(matcherOf(filter))))
+		return { ...summary, table: tableOf(first.slice(0, previewCount), format, at) }
+	}
