@@ -7,7 +7,7 @@ import { wakeInMonitor } from './enforcer/engine'
 import { deliver } from './faults'
 import { feedWatches, isWatchingPlaces } from './location'
 import { failReader } from './nfc'
-import { emit, isAlive, startProcess } from './process'
+import { asPhoneWork, emit, isAlive, startProcess } from './process'
 import { soon } from './settle'
 import { changed, state } from './state'
 
@@ -39,7 +39,7 @@ export const raiseRegionEvent = (warmUp) => {
 }
 
 /** A suspended app hears of such things only when it is back. */
-const tellActiveApp = (handle) => state.live.app?.foreground && handle(enforcerOf(state.live.app))
+const tellActiveApp = (handle) => state.live.app?.foreground && asPhoneWork(() => handle(enforcerOf(state.live.app)))
 
 export const locationAccessChanged = () => tellActiveApp((enforcer) => enforcer.wakeAndLocate())
 
@@ -62,6 +62,16 @@ export const setForeground = (foreground) => {
 	}
 	emit('foreground', foreground)
 	feedWatches()
+}
+
+/** In the app switcher the app is still in front, but not active. */
+export const setInSwitcher = (inSwitcher) => {
+	const { app } = state.live
+	if (app !== null && app.inSwitcher !== inSwitcher) {
+		app.inSwitcher = inSwitcher
+		enforcerOf(app).accessCheck.noteActiveChange()
+		wakeActiveApp()
+	}
 }
 
 export const launchApp = () => {

@@ -4,7 +4,7 @@ import { moveClock, now } from './clock'
 import { setFault } from './faults'
 import { closeFilePicker, openFilePicker } from './filePicker'
 import { closeShareSheet, openShareSheet } from './files'
-import { launchApp, pickUp, raiseRegionEvent, setForeground, wakeActiveApp } from './lifecycle'
+import { launchApp, pickUp, raiseRegionEvent, setForeground, setInSwitcher, wakeActiveApp } from './lifecycle'
 import { feedWatches } from './location'
 import { answerReader, failReader, openReader } from './nfc'
 import { peek } from './peek'
@@ -148,14 +148,10 @@ const actions = {
 		if (state.live.app === null) {
 			return launchApp()
 		}
-		state.live.app.inSwitcher = false
+		setInSwitcher(false)
 		setForeground(true)
 	},
-	openSwitcher: () => {
-		if (state.live.app !== null) {
-			state.live.app.inSwitcher = true
-		}
-	},
+	openSwitcher: () => setInSwitcher(true),
 	leaveApp: async () => {
 		// iOS ends a tag read as failed while the app still counts as being in front.
 		if (openReader() !== null) {

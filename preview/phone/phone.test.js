@@ -69,6 +69,13 @@ describe('Screen Time', () => {
 		expect(await phone.shielded()).toEqual(['Chatter', 'Pictures'])
 	})
 
+	test('going to the app switcher is a time at which access is known to stand', async () => {
+		await send({ blocks: [blocking(['Clips'])] })
+		await phone.advance(MINUTE)
+		await phone.openSwitcher()
+		expect(JSON.parse((await phone.dump()).appGroup.memory).stoodAt).toBe(now())
+	})
+
 	test('a revocation is noticed after a new grant, and its tokens stay void', async () => {
 		const block = blocking(['Clips'])
 		await send({ blocks: [block], wakeUps: [daily(0, HOUR)] })

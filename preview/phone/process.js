@@ -33,6 +33,13 @@ export const killProcess = () => {
 
 export const isAlive = (app) => app !== null && state.live.app === app
 
+/** Work that iOS would do, which the benchmarks leave out. */
+export const asPhoneWork = (work) => {
+	const began = performance.now()
+	work()
+	state.live.busyMs += performance.now() - began
+}
+
 /** Runs a call from the app. A dead process's calls do nothing, and no answer ever reaches one. */
 export const call = (work) =>
 	new Promise((resolve, reject) => {
@@ -46,9 +53,7 @@ export const call = (work) =>
 				deliver(value)
 			}
 		}
-		const began = performance.now()
-		new Promise((done) => done(work(app))).then(answer(resolve), answer(reject))
-		state.live.busyMs += performance.now() - began
+		asPhoneWork(() => new Promise((done) => done(work(app))).then(answer(resolve), answer(reject)))
 		changed()
 	})
 

@@ -34,7 +34,7 @@ const RETRIED = {
 	wakeUps: 'Schedules may run late',
 	regions: 'A place is not being watched',
 	memory: 'Blocks may not start or end on time',
-	monitor: 'Blocks are not running in the background',
+	monitor: 'Schedules and breaks may run late',
 	sync: 'Your blocks could not be updated',
 	storage: 'Your history could not be saved',
 	erase: 'Your data has not all been deleted yet',

@@ -118,7 +118,7 @@ test.each([
 })
 
 test('a monitor that iOS has stopped waking is reported until it wakes', async () => {
-	const SILENT = 'Blocks are not running in the background'
+	const SILENT = 'Schedules and breaks may run late'
 	await startWork()
 	await startApp()
 	await phone.setFault('callbacks', 'lost')

@@ -23,6 +23,11 @@ export const banners = async (app) => {
 	await app.phone.setFault('keychain', null)
 	await app.press('Retry')
 
+	await app.phone.setFault('callbacks', 'lost')
+	await app.phone.advance(3600)
+	await app.phone.advance(300)
+	await app.stop('home, silent monitor', 'Schedules and breaks may run late')
+
 	await app.phone.setPermission('screenTime', 'denied')
 	await app.stop('home, access lost', 'Screen Time access lost')
 	await app.phone.setPermission('screenTime', 'granted')

@@ -22,7 +22,7 @@ const createEnforcer = (app, enqueue) => {
 	let fileProblem = null
 	let regionProblem = null
 
-	const isActive = () => isAlive(app) && app.foreground
+	const isActive = () => isAlive(app) && app.foreground && !app.inSwitcher
 	const announceChange = () => app && enqueue(() => emit('enforcer'))
 	/** Returns the function that cancels the task. */
 	const later = (task) => {

@@ -16,7 +16,7 @@ export const MESSAGES = {
 	breakRefused: `The break did not start, because iOS refused to set a timer for its end. ${RETRY}`,
 	breakInDoubt: 'The break did not start, because Screen Time access is being checked. Try again in a few seconds.',
 	silentMonitor:
-		'iOS has stopped running your blocks in the background. Restart your phone. Until then, open this app when a block should start or end.',
+		'iOS has stopped waking this app in the background. Restart your phone. Until then, open this app when a block should start or end.',
 }
 
 export const failureOf = (name) => failure(MESSAGES[name], name)
