@@ -1,9 +1,11 @@
 import { computeDestinationPoint } from 'geolib'
 
+import { timeText, weekdayText } from '../helpers/timeText'
 import { phone } from '../preview/phone/phone'
 import { selectionOf } from '../preview/phone/selection'
 import { findBlock } from '../rules/blocks/state'
 import { cameraScan, tagScan } from '../rules/keys/kinds'
+import { dayOf } from '../rules/time/units'
 import { requestAccess, requestLocation } from '../store/access'
 import { newBlockForm, saveBlock } from '../store/blocks'
 import { makeCode } from '../store/codes'
@@ -98,6 +100,15 @@ export const sessionsOf = async (app) => {
 	})
 	return all
 }
+
+const localText = (at, offset) => `${weekdayText(dayOf(at, offset))} ${timeText(at, offset, true)}`
+
+/** Every session as "Mon 09:00 to Mon 17:00 SCHEDULE KEY", by the clock where it began and ended. */
+export const spansOf = async (app) =>
+	(await sessionsOf(app)).map(
+		({ startedAt, startOffset, endedAt, endOffset, source, endReason }) =>
+			`${localText(startedAt, startOffset)} to ${endedAt ? localText(endedAt, endOffset) : 'now'} ${source} ${endReason}`,
+	)
 
 export const relaunch = async () => {
 	await phone.quitApp()

@@ -133,6 +133,33 @@ describe('the plan', () => {
 		await expectKeyToWork()
 	})
 
+	test.each([
+		['a held block with no session', (plan) => (plan.app.blocks[0].session = null)],
+		['a block with no holds', (plan) => delete plan.blocks[0].holds],
+		['a block with no id', (plan) => delete plan.blocks[0].id],
+		['a block with no selection', (plan) => delete plan.blocks[0].selection],
+		['a block that is missing', (plan) => plan.blocks.shift()],
+		['a block with no key', (plan) => (plan.app.blocks[0].keys = [])],
+		['a schedule of no block', (plan) => (plan.app.schedules[0].blockId = 'gone')],
+	])('has %s: it gives way to the good copy, and the user is told', async (_, damage) => {
+		const plan = JSON.parse(saved.appGroup.plan)
+		damage(plan)
+		await reopenWith((dump) => (dump.appGroup.plan = JSON.stringify(plan)))
+		expect([rowState(app, work.id), troublesOf(app)]).toEqual(['BLOCKING', ['outOfDate']])
+		await expectKeyToWork()
+	})
+
+	test('is lost while the other copy is behind: no shield lifts, and the user is told', async () => {
+		await phone.openApp()
+		await app.dispatch(unlockWithKey(work.id))
+		await phone.setFault('diskFull', true)
+		await app.dispatch(blockNow(work.id))
+		await phone.quitApp()
+		await reopenWith((dump) => (dump.appGroup.plan = dump.appGroup.plan.slice(0, 100)))
+		expect(troublesOf(app)).toContain('outOfDate')
+		await expectKeyToWork()
+	})
+
 	test('is from a newer version: nothing is touched', async () => {
 		const plan = JSON.stringify({ ...JSON.parse(saved.appGroup.plan), version: 3 })
 		await reopenWith((dump) => (dump.appGroup.plan = plan))

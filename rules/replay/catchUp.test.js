@@ -1,0 +1,40 @@
+import { aBlock, aSchedule, aState, momentAt, on } from '../../testing/ruleScenes'
+import { catchUp } from './catchUp'
+
+const spans = ({ unsaved }) =>
+	unsaved.map(({ startedAt, endedAt, source, endReason }) => [startedAt, endedAt, source, endReason])
+const entry = (seq, time, fields) => ({ seq, at: on(time), after: on(time), zone: 'UTC', ...fields })
+const scheduled = aState({ schedules: [aSchedule()] })
+
+test('a window that passed unseen gets its true times, and replaying again changes nothing', () => {
+	const state = catchUp(scheduled, momentAt('Tue 12:00'))
+	expect(spans(state)).toEqual([[on('Mon 09:00'), on('Mon 17:00'), 'SCHEDULE', 'SCHEDULE_END']])
+	expect(catchUp(state, momentAt('Tue 12:00'))).toEqual(state)
+})
+
+test('crossings in the journal open and close sessions', () => {
+	const library = aBlock({ place: { lat: 0, lng: 0, radius: 150 }, holds: { ...aBlock().holds, side: 'far' } })
+	const journal = [
+		entry(1, 'Mon 10:00', { type: 'place', blockId: 'work', side: 'inside' }),
+		entry(2, 'Mon 12:00', { type: 'place', blockId: 'work', side: 'far' }),
+	]
+	const state = catchUp(aState({ blocks: [library] }), momentAt('Mon 13:00', { journal }))
+	expect(spans(state)).toEqual([[on('Mon 10:00'), on('Mon 12:00'), 'LOCATION', 'LEFT']])
+})
+
+test('lost access ends a session when access last stood, and nothing is inferred after that', () => {
+	const journal = [entry(1, 'Sat 12:00', { type: 'accessLost', after: on('Mon 09:45') })]
+	const state = catchUp(aState({ schedules: [aSchedule({ weekdays: [1, 2, 3] })] }), momentAt('Sat 12:00', { journal }))
+	expect([spans(state), state.blocks[0].appSelection]).toEqual([
+		[[on('Mon 09:00'), on('Mon 09:45'), 'SCHEDULE', null]],
+		null,
+	])
+})
+
+test('an entry of an unknown type is acknowledged and changes nothing', () => {
+	const journal = [entry(1, 'Mon 07:00', { type: 'other', zone: 'Mars/Olympus' })]
+	expect(catchUp(scheduled, momentAt('Mon 10:00', { journal }))).toEqual({
+		...catchUp(scheduled, momentAt('Mon 10:00')),
+		ack: 1,
+	})
+})
