@@ -4,7 +4,7 @@ import { fromByteArray, toByteArray } from 'base64-js'
 import { fileName } from '../../device/parts/fileName'
 
 import { prompt } from './permissions'
-import { call, callLibrary } from './process'
+import { asPhoneWork, call, callLibrary } from './process'
 import { soon } from './settle'
 import { changed, failure, state } from './state'
 
@@ -80,7 +80,7 @@ export const shareFile = ({ path, type }) =>
 				soon(() => state.live.app === app && !state.live.holdsShareSheet && closeShareSheet())
 			}
 		})
-		state.world.sharedFiles.push(copyOf(path, type))
+		asPhoneWork(() => state.world.sharedFiles.push(copyOf(path, type)))
 		return !state.live.faults.shareDismissed
 	})
 
