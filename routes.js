@@ -5,11 +5,21 @@ export const Route = {
 	SCHEDULES: 'Schedules',
 	STATS: 'Stats',
 	SETTINGS: 'Settings',
-	/** Params: `{ blockId }` to edit, none to create. */
+	/** Params: `{ blockId }` to edit, none to create; with the `form` of a waiting set-up to take it up again. */
 	BLOCK_EDITOR: 'BlockEditor',
-	/** Params: `{ form }`, the editor's values; with `replace: true`, a new key is set up for a saved block. */
+	/** Params: `{ blockId }`, with the hash of the key that the new one `replaces`, if any. */
+	KEY_CHOICE: 'KeyChoice',
+	/** Params: `{ form }`, the editor's values, for a new block or method; otherwise KeyChoice's with a `kind`. */
 	KEY_SETUP: 'KeySetup',
-	/** Params: `{ blockId, purpose }`. A purpose, `change` or `keys`, comes from a refusal. */
+	/** Params: `{ blockId, hash }`. */
+	KEY_DETAILS: 'KeyDetails',
+	/** Params: as KeyDetails. */
+	SAVED_CODE: 'SavedCode',
+	/** Params: `{ blockId }`, and `minutes` once they are chosen. */
+	BREAK: 'Break',
+	/** Params: `{ blockId }`. */
+	LOST_KEY: 'LostKey',
+	/** Params: `{ blockId, purpose }`. A purpose, `change` or `keys`, comes from a refusal. `lost` is a key not to ask for. */
 	UNLOCK: 'Unlock',
 	/** Params: as Unlock. */
 	EMERGENCY: 'Emergency',

@@ -1,6 +1,7 @@
-import { useEffect, useRef } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { Camera, useCameraDevice, useObjectOutput } from 'react-native-vision-camera'
 
+import { setTimer } from './clock'
 import { failure } from './parts/failure'
 
 // A new array would rebuild the output at each render. UPC-A has no type: it arrives as EAN-13 with a leading 0.
@@ -14,25 +15,40 @@ const INTERRUPTIONS = {
 	'video-device-not-available-due-to-system-pressure': 'The camera is off until this device has cooled down.',
 }
 
-/** Mount it only once permission is granted: Vision Camera sets itself up at once, active or not, and fails without. */
-const CodeCamera = ({ torch, onCode, onError, style }) => {
+/** A barcode that is held still can be missed for several frames, so an empty frame does not mean that it has gone. */
+const GONE_SECONDS = 1
+
+/**
+ * Mount it only once permission is granted: Vision Camera sets itself up at once, active or not, and fails without.
+ * `onCode(text)` comes for each frame that holds a code, and `onGone(text)` once that code has left the view.
+ */
+const CodeCamera = ({ torch, onCode, onGone, onError, style }) => {
 	// Lighting a torch that is not there, as on most iPads, is reported as a camera error.
 	const hasTorch = useCameraDevice('back')?.hasTorch
 
 	const mounted = useRef(false)
+	const [goneTimers] = useState(() => new Map())
 	useEffect(() => {
 		mounted.current = true
 		return () => {
 			mounted.current = false
+			goneTimers.forEach((cancel) => cancel())
 		}
-	}, [])
-
+	}, [goneTimers])
+	const see = (text) => {
+		goneTimers.get(text)?.()
+		goneTimers.set(
+			text,
+			setTimer(GONE_SECONDS, () => onGone(text)),
+		)
+		onCode(text)
+	}
 	const output = useObjectOutput({
 		types: TYPES,
 		onObjectsScanned: (codes) => {
 			// Frames already on their way still arrive after the camera is told to stop.
 			if (!mounted.current) return
-			for (const { value } of codes) if (value) onCode(value)
+			for (const { value } of codes) if (value) see(value)
 		},
 	})
 

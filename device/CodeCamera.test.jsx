@@ -19,10 +19,11 @@ jest.mock('react-native-vision-camera', () => {
 })
 
 const show = async (props) => {
-	const seen = { codes: [], errors: [] }
+	const seen = { codes: [], gone: [], errors: [] }
 	await render(
 		<CodeCamera
 			onCode={(code) => seen.codes.push(code)}
+			onGone={(code) => seen.gone.push(code)}
 			onError={(error) => seen.errors.push(error.message)}
 			{...props}
 		/>,
@@ -37,6 +38,20 @@ test('gives the readable codes of each frame, until it is taken off the screen',
 	camera.outputs[0].onObjectsScanned([{ value: 'late' }])
 
 	expect(codes).toEqual(['one', '20123451'])
+})
+
+test('a code has gone after a second out of view, and not for a few missed frames', async () => {
+	jest.useFakeTimers()
+	const { camera, gone } = await show()
+	for (const codes of [[{ value: 'one' }], [], [{ value: 'one' }], []]) {
+		camera.outputs[0].onObjectsScanned(codes)
+		jest.advanceTimersByTime(400)
+	}
+	expect(gone).toEqual([])
+	jest.advanceTimersByTime(200)
+	jest.useRealTimers()
+
+	expect(gone).toEqual(['one'])
 })
 
 test('asks for QR codes and product barcodes, by names that the library has', async () => {

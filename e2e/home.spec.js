@@ -34,7 +34,6 @@ test('a block runs, loses its access, and works again once its apps are chosen',
 	await expect(button(page, 'Block Now')).toBeDisabled()
 	await press(page, 'Choose them again')
 	await pickApps(page, ['News'])
-	await press(page, 'Next')
 	await press(page, 'Save')
 	await blockNow(page)
 	await expect(page.getByText(LOST)).toBeHidden()

@@ -19,6 +19,7 @@ import {
 } from './steps'
 import { decodePng, readKeyCode } from './support/codes'
 import { expect, test } from './support/fixtures'
+import { BARCODE } from './tour/scenery'
 
 const WRONG_KEY = "This isn't the key for this block."
 const KEY_TEXT = /^blk:v1:\w+:[0-9a-f]{32}$/
@@ -35,17 +36,22 @@ const quarterOf = (buffer) => {
 	return PNG.sync.write(small)
 }
 
+/** Gives a function that tells how many times the page has been touched since. */
+const countTaps = async (page) => {
+	await page.evaluate(() => {
+		window.taps = 0
+		document.addEventListener('pointerdown', () => (window.taps += 1), true)
+	})
+	return () => page.evaluate(() => window.taps)
+}
+
 test('acceptance check 5: seven taps to block, and one tap and the right tag to unlock', async ({
 	page,
 	open,
 	phone,
 }) => {
 	await open({ now: NOW })
-	await page.evaluate(() => {
-		window.taps = 0
-		document.addEventListener('pointerdown', () => (window.taps += 1), true)
-	})
-	const taps = () => page.evaluate(() => window.taps)
+	const taps = await countTaps(page)
 
 	await onboard(page)
 	await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused()
@@ -64,6 +70,49 @@ test('acceptance check 5: seven taps to block, and one tap and the right tag to 
 	await expect(blockRow(page, 'Work')).toContainText('Unlocked')
 	expect(await taps()).toBe(8)
 	expect(JSON.stringify(await phone.dump()).toUpperCase()).not.toContain(TAG)
+})
+
+test('nine taps to block with a barcode, which is shown twice, and two taps and a scan for a break', async ({
+	page,
+	open,
+	phone,
+}) => {
+	await open({ now: NOW })
+	const taps = await countTaps(page)
+	await onboard(page)
+	await startBlock(page, { method: 'QR' })
+	await press(page, 'Use a barcode')
+	await phone.showCode(BARCODE, 30)
+	await expect(page.getByText('Scan 2 of 2')).toBeVisible()
+	await expect(button(page, 'Save')).toBeDisabled()
+	await phone.showCode(BARCODE)
+	await press(page, 'Save')
+	await blockNow(page)
+	expect(await taps()).toBe(9)
+
+	await press(page, 'Break')
+	await press(page, '15 min')
+	await phone.showCode(BARCODE)
+	await expect(blockRow(page, 'Work')).toContainText('On a break')
+	expect([await taps(), await phone.shielded()]).toEqual([11, []])
+
+	await phone.quitApp()
+	await phone.advance(15 * 60)
+	expect(await phone.shielded()).toEqual(['Clips'])
+	expect(JSON.stringify(await phone.dump())).not.toContain(BARCODE)
+})
+
+test('a set-up that was left for later outlasts a reload, and Home comes first', async ({ page, open, phone }) => {
+	await open({ now: NOW })
+	await onboard(page)
+	await startBlock(page, { method: 'QR' })
+	const code = await readKeyCode(page)
+	await press(page, 'Finish later')
+	await phone.settle()
+	await page.reload()
+	await press(page, 'Finish set-up')
+	expect(await saveKey(page, { method: 'QR' })).toBe(code)
+	await expect(blockRow(page, 'Work')).toContainText('Idle')
 })
 
 test('acceptance check 4: a tablet is not offered NFC', async ({ page, open }) => {
@@ -211,16 +260,18 @@ test('a blocking block keeps its apps, takes a new key after the old, and is del
 	await openTab(page, 'Settings')
 	await press(page, 'Re-register key')
 	await press(page, 'Work')
+	await press(page, 'Use key')
 	await phone.tapTag(TAG)
 	await saveKey(page, { tag: OTHER_TAG })
 	await openTab(page, 'Home')
 
 	await press(page, 'Edit')
 	await pickApps(page, ['Clips', 'Maps'])
-	await press(page, 'Next')
-	await expect(page.getByRole('alert')).toContainText('Unlock it to change its apps')
+	await press(page, 'Save')
+	await expect(page.getByRole('alert')).toContainText('Unlock it to remove apps')
 	await press(page, 'Delete block')
 	await confirm(page)
+	await press(page.getByRole('dialog'), 'Use key')
 	await phone.tapTag(TAG)
 	await expect(page.getByText(WRONG_KEY)).toBeVisible()
 	await phone.tapTag(OTHER_TAG)

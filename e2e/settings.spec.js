@@ -42,7 +42,7 @@ test('acceptance check 12: Dark holds on every screen, and System follows the de
 	await page.getByRole('checkbox', { name: 'Tue' }).click()
 	await press(page, 'Save')
 	await expectScheme(page.getByText('Schedule saved'), 'dark')
-	await visit('Home', 'Edit', 'Choose apps', 'Done', 'Next', 'Back', 'Back', 'Block Now')
+	await visit('Home', 'Edit', 'Choose apps', 'Done', 'Add a key', 'Back', 'Back', 'Block Now')
 	await openEmergency(page)
 	await expectScheme(page, 'dark')
 	await visit('Back')

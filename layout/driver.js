@@ -5,6 +5,7 @@ import { tripBoundary } from '../e2e/tour/trip'
 import { phone as barePhone } from '../preview/phone/phone'
 import { seedHistory } from '../preview/seedHistory'
 import { freshPhone } from '../testing/freshPhone'
+import { readCode } from '../testing/keySteps'
 import { blockRow, confirm, flip, phone, press, setValue, startApp, type } from '../testing/startApp'
 
 const PATIENCE = { timeout: 10_000 }
@@ -27,13 +28,6 @@ const open = async ({ history, now, device }) => {
 		await barePhone.quitApp()
 	}
 	await startApp()
-}
-
-/** Jest draws nothing, so the text comes from the props of whatever draws the code. */
-const readCode = async () => {
-	let fiber = (await screen.findByTestId('key-code')).unstable_fiber
-	while (typeof fiber.memoizedProps.value !== 'string') fiber = fiber.child
-	return fiber.memoizedProps.value
 }
 
 /** The tour's driver for Jest. `e2e/support/driver.js` is its twin for the browser. */

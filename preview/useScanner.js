@@ -12,6 +12,7 @@ export const useScanner = (props) => {
 		() =>
 			startCamera({
 				onCode: (text) => latest.current.onCode(text),
+				onGone: (text) => latest.current.onGone(text),
 				onError: (error) => latest.current.onError(error),
 				isTorchOn: () => Boolean(latest.current.torch),
 			}),

@@ -102,6 +102,7 @@
  * @property {number} madeAt
  * @property {?Form} form What to save with it, when the code is for a new block or a change of method.
  * @property {?string} replaces Otherwise the hash of the key that it replaces, or null for a further key.
+ * @property {boolean} [isPutOff] The user left it for later. Otherwise the app was closed on it, and opens on it again.
  */
 
 /**

@@ -9,15 +9,20 @@ import { useTheme } from '../theme/useTheme'
 import BackBar from '../ui/BackBar'
 
 import BlockEditor from './block/BlockEditor'
+import Break from './breaks/Break'
 import Emergency from './emergency/Emergency'
 import Export from './export/Export'
 import Import from './import/Import'
+import KeyChoice from './keys/KeyChoice'
+import KeyDetails from './keys/KeyDetails'
 import KeySetup from './keys/KeySetup'
+import SavedCode from './keys/qr/SavedCode'
 import { firstRoutes } from './launch/firstRoutes'
 import { guardScreen } from './launch/guardScreen'
 import ScheduleEditor from './schedules/ScheduleEditor'
 import ReplaceKey from './keys/ReplaceKey'
 import Tabs from './Tabs'
+import LostKey from './unlock/LostKey'
 import Unlock from './unlock/Unlock'
 import Welcome from './welcome/Welcome'
 
@@ -36,6 +41,11 @@ const SCREENS = [
 	{ name: Route.WELCOME, getComponent: () => Welcome, options: WITHOUT_BAR },
 	{ name: Route.BLOCK_EDITOR, getComponent: () => BlockEditor },
 	{ name: Route.KEY_SETUP, getComponent: () => KeySetup },
+	{ name: Route.KEY_CHOICE, getComponent: () => KeyChoice },
+	{ name: Route.KEY_DETAILS, getComponent: () => KeyDetails },
+	{ name: Route.SAVED_CODE, getComponent: () => SavedCode },
+	{ name: Route.BREAK, getComponent: () => Break },
+	{ name: Route.LOST_KEY, getComponent: () => LostKey },
 	{ name: Route.UNLOCK, getComponent: () => Unlock },
 	{ name: Route.EMERGENCY, getComponent: () => Emergency },
 	{ name: Route.SCHEDULE_EDITOR, getComponent: () => ScheduleEditor },

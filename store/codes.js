@@ -3,9 +3,17 @@ import { readSecret, writeSecret } from '../device/keychain'
 import { requireMayChange } from '../rules/blocks/guard'
 import { requireBlock } from '../rules/blocks/state'
 import { codeText, SECRET_BYTES } from '../rules/keys/kinds'
-import { findSetup, putSetup, requireSetupCode, requireSetupVisible, withoutSetup } from '../rules/keys/setups'
+import {
+	findSetup,
+	putSetup,
+	requireSetupCode,
+	requireSetupVisible,
+	withoutSetup,
+	withSetupPutOff,
+} from '../rules/keys/setups'
 import { secretName, sweepSecrets } from './secrets'
 import { check, transact } from './transact'
+import { reportingTrouble } from './troubles'
 
 // A code is given as `{ text, problem }`. With an unreadable keychain `text` is null and `problem` is the phone's
 // message, and the printed code still works, because a scan is matched by its hash.
@@ -59,6 +67,10 @@ export const openNewCode = (target) => async (dispatch, getState) => {
 /** Throws unless the scanned text is the code that waits for this block. */
 export const requireNewCode = (blockId, text) => (_dispatch, getState) =>
 	requireSetupCode(getState().live, blockId, sha256(text))
+
+/** For when the set-up's screen has closed, so a failure shows on Home. */
+export const putOffSetup = (blockId) => (dispatch) =>
+	dispatch(reportingTrouble('sync', () => dispatch(transact((state) => withSetupPutOff(state, blockId)))))
 
 export const discardSetup = (blockId) => async (dispatch) => {
 	await dispatch(transact((state) => withoutSetup(state, blockId)))

@@ -9,7 +9,7 @@ const CodeCamera = (props) => {
 	useScanner(props)
 	return (
 		<View testID="camera" style={[styles.view, props.torch && styles.lit, props.style]}>
-			{usesWebcam && <Webcam onCode={props.onCode} onError={props.onError} />}
+			{usesWebcam && <Webcam onCode={props.onCode} onGone={props.onGone} onError={props.onError} />}
 		</View>
 	)
 }

@@ -13,7 +13,7 @@ export const BARCODES = [
 /** Vision Camera configures its session on mounting, and that throws unless permission has been granted by then. */
 const canStart = () => state.disk.permissions.camera === 'granted' && !state.live.faults.camera
 
-/** Starts a scanner `{ onCode, onError, isTorchOn }`, and returns the function that stops it. */
+/** Starts a scanner `{ onCode, onGone, onError, isTorchOn }`, and returns the function that stops it. */
 export const startCamera = (scanner) => {
 	const stop = listen('camera', scanner)
 	if (!canStart()) {
@@ -33,11 +33,14 @@ export const openScanner = () =>
 /** iOS has no UPC-A type: it reports those 12 digits as an EAN-13 with a leading 0. */
 const asReported = (text) => (/^\d{12}$/.test(text) ? `0${text}` : text)
 
-/** A code that is held up is seen in several frames running, unless the scanner stops first. */
+/** A code that is held up is seen in several frames running and then taken away, unless the scanner stops first. */
 export const showFrames = async (scanner, text, frames) => {
 	for (let frame = 0; frame < frames && openScanner() === scanner; frame += 1) {
 		scanner.onCode(asReported(text))
 		changed()
 		await host.turn()
+	}
+	if (openScanner() === scanner) {
+		scanner.onGone(asReported(text))
 	}
 }

@@ -6,7 +6,7 @@ const openCamera = async (permission) => {
 	await phone.openApp()
 	state.disk.permissions.camera = permission
 	const seen = []
-	startCamera({ onCode: (text) => seen.push(text), onError: (error) => seen.push(error.message) })
+	startCamera({ onCode: (text) => seen.push(text), onGone: () => {}, onError: (error) => seen.push(error.message) })
 	return seen
 }
 

@@ -1,10 +1,10 @@
 import { NO_HOLDS } from '../enforcer/holds'
 import { putKey } from '../keys/edit'
-import { withoutSetup } from '../keys/setups'
+import { withoutSetup, withSetupAsSpare, withSetupEdited } from '../keys/setups'
 import { makeLocationBlock } from '../places/edit'
 import { Refusal } from '../Refusal'
 import { noteAct } from '../replay/wrongClock'
-import { holdsAll, nameOf, requireApps, requireRoomForBlock, tokenRefusal } from './form'
+import { editsOf, formOf, holdsAll, nameOf, requireApps, requireRoomForBlock, tokenRefusal } from './form'
 import { requireMayChange } from './guard'
 import { findBlock, hasApps, hasKeys, methodOf, requireBlock, withBlock } from './state'
 
@@ -74,10 +74,10 @@ export const putBlock = (before, edit, moment) => {
 	const { form, evidence } = edit
 	const saved = findBlock(before, form.id)
 	const added = saved ? before : { ...before, blocks: [...before.blocks, newBlock(form.id, moment.now)] }
-	// A code that was made for a new block may be printed, so if another key comes first it waits on as a spare.
-	const setups = added.setups.map((setup) => (!saved && setup.blockId === form.id ? { ...setup, form: null } : setup))
 	const keyed =
-		saved && !evidence && form.method === methodOf(saved) ? added : withMethod({ ...added, setups }, edit, moment)
+		saved && !evidence && form.method === methodOf(saved)
+			? withSetupEdited(added, form.id, editsOf(formOf(saved), form))
+			: withMethod(withSetupAsSpare(added, form.id), edit, moment)
 	const block = findBlock(keyed, form.id)
 	const edited = withBlock(keyed, form.id, {
 		name: nameOf(before, form),
@@ -96,7 +96,8 @@ export const setNeedsKey = (state, { blockId, needsKey }, { proofs }) => {
 	if (block.needsKey && !needsKey) {
 		requireMayChange(block, proofs, 'turn this off')
 	}
-	return withBlock(state, blockId, { needsKey: needsKey && hasKeys(block) })
+	const edits = { needsKey: needsKey && hasKeys(block) }
+	return withBlock(withSetupEdited(state, blockId, edits), blockId, edits)
 }
 
 export const removeBlock = (before, blockId, { proofs, now }) => {

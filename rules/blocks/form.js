@@ -24,6 +24,14 @@ export const emptyForm = (id, method) => ({
 	needsKey: false,
 })
 
+/** The fields in which one form differs from another. */
+export const editsOf = (before, { name, method, needsKey, appSelection, appCounts, accessId }) => ({
+	...(name !== before.name && { name }),
+	...(method !== before.method && { method }),
+	...(needsKey !== before.needsKey && { needsKey }),
+	...(appSelection !== before.appSelection && { appSelection, appCounts, accessId }),
+})
+
 /** Blocks that were saved with one name may keep it. */
 export const nameOf = (state, form) => {
 	const name = cleanName(form.name)

@@ -28,6 +28,27 @@ export const putSetup = (state, { blockId, form = null, replaces = null, hash },
 	return { ...state, setups: [...withoutSetup(state, blockId).setups, { blockId, hash, madeAt, form, replaces }] }
 }
 
+const changeSetup = (state, blockId, fields) => ({
+	...state,
+	setups: state.setups.map((setup) => (setup.blockId === blockId ? { ...setup, ...fields } : setup)),
+})
+
+/** The user has left the set-up, so the app no longer opens on it. */
+export const withSetupPutOff = (state, blockId) => {
+	const setup = findSetup(state, blockId)
+	return setup && !setup.isPutOff ? changeSetup(state, blockId, { isPutOff: true }) : state
+}
+
+/** A form that waits with a code takes on what is saved after it, or finishing the set-up would undo that. */
+export const withSetupEdited = (state, blockId, edits) => {
+	const form = findSetup(state, blockId)?.form
+	return form ? changeSetup(state, blockId, { form: { ...form, ...edits } }) : state
+}
+
+/** A code that was made for a form may be printed, so if another way to unlock comes first it waits on as a spare. */
+export const withSetupAsSpare = (state, blockId) =>
+	findSetup(state, blockId)?.form ? changeSetup(state, blockId, { form: null }) : state
+
 /** Refuses a scan, given by its hash, that is not the waiting code. */
 export const requireSetupCode = (state, blockId, hash) => {
 	if (hash !== findSetup(state, blockId)?.hash) {

@@ -1,37 +1,45 @@
 import { useEffect, useRef } from 'react'
 import { Keyboard } from 'react-native'
 import { useIsFocused } from '@react-navigation/native'
+import { useSelector } from 'react-redux'
 
 import { Route } from '../../routes'
-import { hasApps, isBlocking, methodOf } from '../../rules/blocks/state'
+import { hasApps, hasKeys } from '../../rules/blocks/state'
 import { MAX_NAME, nameLength } from '../../rules/names'
-import { checkBlockForm, chooseApps } from '../../store/blocks'
+import { checkBlockForm, chooseApps, saveBlock } from '../../store/blocks'
+import { selectMayChange } from '../../store/selectors'
 import Button from '../../ui/basics/Button'
 import Input from '../../ui/basics/Input'
 import ErrorStrip from '../../ui/ErrorStrip'
 import Page from '../../ui/Page'
-import Strip from '../../ui/Strip'
+import KeyList from '../keys/KeyList'
 import { useChange } from '../refusals/useChange'
 
 import AppsField from './AppsField'
 import DeleteBlock from './DeleteBlock'
 import LeaveQuestion from './LeaveQuestion'
+import LockNote from './LockNote'
 import MethodField from './MethodField'
+import NeedsKeyField from './NeedsKeyField'
+import PlaceRow from './PlaceRow'
 import { useBlockForm } from './useBlockForm'
 
-const BlockEditor = ({ navigation, route }) => {
-	const blockId = route.params?.blockId
-	const { block, form, hasDraft, unsaved, change } = useBlockForm(blockId)
+const SETUP_STAYS = { message: 'They have not been saved. The QR set-up still waits on Home, as it was.' }
+
+/** A new block's first page, and a saved block's home page. */
+const BlockEditor = ({ navigation, route: { params = {} } }) => {
+	const { block, form, isNewMethod, hasSetup, unsaved, change } = useBlockForm(params)
+	const locked = useSelector((state) => Boolean(block) && !selectMayChange(state, block))
 	const { run, error, clearError, offer } = useChange()
 	const scroll = useRef(null)
 	const focused = useIsFocused()
-	const deleted = Boolean(blockId) && !block
+	const deleted = Boolean(params.blockId) && !block
 
 	useEffect(() => {
 		if (deleted && focused) navigation.popToTop()
 	}, [deleted, focused, navigation])
 
-	// Next is pinned to the bottom, so the field at fault may be out of sight.
+	// The button is pinned to the bottom, so the field at fault may be out of sight.
 	useEffect(() => {
 		if (error?.field) scroll.current?.scrollTo({ y: 0 })
 	}, [error])
@@ -42,57 +50,68 @@ const BlockEditor = ({ navigation, route }) => {
 		clearError()
 		change(fields)
 	}
-	const choose = () => {
+	const act = (work) => () => {
 		Keyboard.dismiss()
-		run(async (dispatch) => {
-			const chosen = await dispatch(chooseApps(form))
-			change(chosen?.fields)
-			if (chosen?.refusal) throw chosen.refusal
-		})
+		run(work)
 	}
-	const next = async () => {
-		Keyboard.dismiss()
-		await run(async (dispatch) => {
-			await dispatch(checkBlockForm(form))
-			navigation.navigate(Route.KEY_SETUP, { form })
-		})
-	}
-	const errorAt = (field) => (error?.field === field ? error.message : undefined)
+	const choose = act(async (dispatch) => {
+		const chosen = await dispatch(chooseApps(form))
+		change(chosen?.fields)
+		if (chosen?.refusal) throw chosen.refusal
+	})
+	const next = act(async (dispatch) => {
+		await dispatch(checkBlockForm(form))
+		navigation.navigate(Route.KEY_SETUP, { form })
+	})
+	const save = act(async (dispatch) => {
+		await dispatch(saveBlock(form))
+		navigation.popToTop()
+	})
+	const errorAt = (field) => (error?.field === field ? error : undefined)
 
 	const footer = (
 		<>
 			{!error?.field && <ErrorStrip error={error} action={offer} />}
-			<Button title="Next" onPress={next} />
+			<Button title={isNewMethod ? 'Next' : 'Save'} onPress={isNewMethod ? next : save} />
 		</>
 	)
 
 	return (
 		<Page title={block ? 'Edit block' : 'New block'} footer={footer} scrollRef={scroll}>
-			{block && isBlocking(block) && !error?.blockId && (
-				<Strip
-					icon="lock"
-					message="While it is blocking, its apps and unlock method are locked. You can still rename it."
-					action={{ title: 'Unlock', icon: 'lock-open', onPress: () => navigation.navigate(Route.UNLOCK, { blockId }) }}
-				/>
-			)}
+			{locked && <LockNote block={block} />}
 			<Input
 				label="Name"
 				placeholder="Work, Evenings, Study…"
 				value={form.name}
 				onChangeText={(name) => edit({ name })}
 				counter={{ count: nameLength(form.name), max: MAX_NAME }}
-				error={errorAt('name')}
-				autoFocus={!block && !hasDraft}
+				error={errorAt('name')?.message}
+				autoFocus={!block && !params.form}
 				returnKeyType="done"
 			/>
-			<AppsField form={form} voided={Boolean(block) && !hasApps(block)} error={errorAt('apps')} onChoose={choose} />
-			<MethodField
-				method={form.method}
-				savedMethod={block && methodOf(block)}
-				onChange={(method) => edit({ method })}
+			<AppsField
+				form={form}
+				voided={Boolean(block) && !hasApps(block)}
+				locked={locked}
+				error={errorAt('apps')}
+				onChoose={choose}
 			/>
-			{block && <DeleteBlock block={block} locked={isBlocking(block)} />}
-			<LeaveQuestion blockId={form.id} unsaved={unsaved} hasDraft={hasDraft} />
+			{block && (
+				<>
+					{hasKeys(block) && <KeyList block={block} />}
+					<PlaceRow block={block} />
+					{form.method !== 'LOCATION' && (
+						<NeedsKeyField
+							value={form.needsKey}
+							locked={locked && block.needsKey}
+							onChange={(needsKey) => edit({ needsKey })}
+						/>
+					)}
+				</>
+			)}
+			<MethodField method={form.method} block={block} locked={locked} onChange={(method) => edit({ method })} />
+			{block && <DeleteBlock block={block} locked={locked} />}
+			<LeaveQuestion unsaved={unsaved} {...(hasSetup && SETUP_STAYS)} />
 		</Page>
 	)
 }

@@ -1,25 +1,14 @@
-import { useState } from 'react'
-
 import { deleteBlock } from '../../store/blocks'
 import Button from '../../ui/basics/Button'
 import ConfirmDialog from '../../ui/ConfirmDialog'
-import ErrorStrip from '../../ui/ErrorStrip'
 import { showToast } from '../../ui/toast'
-import { useChange } from '../refusals/useChange'
+import { useDeletion } from '../refusals/useDeletion'
 
 const DeleteBlock = ({ block, locked }) => {
-	const [asking, setAsking] = useState(false)
-	const { run, busy, error, offer, cancel } = useChange()
-
-	const remove = () =>
-		run(async (dispatch) => {
-			await dispatch(deleteBlock(block.id))
-			showToast('Block deleted')
-		})
-	const close = () => {
-		setAsking(false)
-		cancel()
-	}
+	const { ask, dialog } = useDeletion(async (dispatch) => {
+		await dispatch(deleteBlock(block.id))
+		showToast('Block deleted')
+	})
 
 	return (
 		<>
@@ -27,21 +16,14 @@ const DeleteBlock = ({ block, locked }) => {
 				title="Delete block"
 				icon={locked ? 'lock' : 'trash-can'}
 				variant={locked ? 'outline' : 'dangerOutline'}
-				onPress={() => setAsking(true)}
+				onPress={ask}
 			/>
 			<ConfirmDialog
-				visible={asking}
-				danger
-				icon="trash-can"
 				title={`Delete “${block.name}”?`}
 				message="Its keys and schedules go with it. Its past sessions stay in your history."
-				busy={busy}
 				verb="Delete"
-				onConfirm={remove}
-				onCancel={close}
-			>
-				<ErrorStrip error={error} action={offer} />
-			</ConfirmDialog>
+				{...dialog}
+			/>
 		</>
 	)
 }

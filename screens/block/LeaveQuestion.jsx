@@ -1,21 +1,18 @@
 import { useState } from 'react'
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native'
 
-import { useAction } from '../../hooks/useAction'
-import { discardSetup } from '../../store/codes'
 import ConfirmDialog from '../../ui/ConfirmDialog'
-import ErrorStrip from '../../ui/ErrorStrip'
 
-/** Asks before the editor is left with unsaved input. Saving and unlocking close it from further on, and do not ask. */
-const LeaveQuestion = ({ blockId, unsaved, hasDraft }) => {
+/** The Back button and iOS's drag from the edge. Saving closes a screen by other actions. */
+const BY_USER = ['GO_BACK', 'POP']
+
+/** Asks before the user goes back from something `unsaved`. Other props reword the dialog. */
+const LeaveQuestion = ({ unsaved, ...words }) => {
 	const navigation = useNavigation()
 	const [leaving, setLeaving] = useState(null)
-	const { run, busy, error } = useAction()
-	usePreventRemove(useIsFocused() && unsaved, ({ data }) => setLeaving(data.action))
-
-	const leave = async () => {
-		if (!hasDraft || (await run(discardSetup(blockId)))) navigation.dispatch(leaving)
-	}
+	usePreventRemove(useIsFocused() && unsaved, ({ data: { action } }) =>
+		BY_USER.includes(action.type) ? setLeaving(action) : navigation.dispatch(action),
+	)
 
 	return (
 		<ConfirmDialog
@@ -23,14 +20,12 @@ const LeaveQuestion = ({ blockId, unsaved, hasDraft }) => {
 			danger
 			icon="pen"
 			title="Discard your changes?"
-			message={hasDraft ? 'The new code will not work, even if you have printed it.' : 'They have not been saved.'}
-			busy={busy}
+			message="They have not been saved."
 			verb="Discard"
-			onConfirm={leave}
+			onConfirm={() => navigation.dispatch(leaving)}
 			onCancel={() => setLeaving(null)}
-		>
-			<ErrorStrip error={error} />
-		</ConfirmDialog>
+			{...words}
+		/>
 	)
 }
 

@@ -1,30 +1,36 @@
 import { useState } from 'react'
 import { useSelector } from 'react-redux'
 
-import { formOf } from '../../rules/blocks/form'
+import { editsOf, formOf } from '../../rules/blocks/form'
 import { newBlockForm } from '../../store/blocks'
-import { selectBlock, selectSetups } from '../../store/selectors'
+import { selectBlock, selectSetup } from '../../store/selectors'
 import { METHOD_VIEWS } from '../keys/methodViews'
 
-const EDITED = ['name', 'method', 'appSelection']
+/** The methods that this device can use, and the one that the block already has. */
+export const offeredMethods = (saved) =>
+	Object.keys(METHOD_VIEWS).filter((method) => method === saved || METHOD_VIEWS[method].isAvailable())
 
-export const offeredMethods = () => Object.keys(METHOD_VIEWS).filter((method) => METHOD_VIEWS[method].isAvailable())
-
-/** The editor's values. They start from this block's draft if it has one, whose code may already be printed. */
-export const useBlockForm = (blockId) => {
+/**
+ * The editor's values. Only what the user changed is kept, over the block as it is now, since the screens that Edit
+ * opens save at once. `unsaved` is false for values that wait with a QR set-up.
+ *
+ * @param {object} params - The editor's: the `blockId` to edit, and the `form` of a set-up that is taken up again.
+ */
+export const useBlockForm = ({ blockId, form: resumed }) => {
 	const block = useSelector((state) => selectBlock(state, blockId))
-	const draft = useSelector(
-		(state) => selectSetups(state).find((setup) => selectBlock(state, setup.blockId)?.id === blockId)?.form,
-	)
-	const [untouched] = useState(() => (block ? formOf(block) : newBlockForm(offeredMethods()[0])))
-	const [form, setForm] = useState(draft ?? untouched)
+	const [blank] = useState(() => ({ ...newBlockForm(offeredMethods()[0]), ...(resumed && { id: resumed.id }) }))
+	const base = block ? formOf(block) : blank
+	const [edits, setEdits] = useState(() => (resumed ? editsOf(base, resumed) : {}))
+	const form = { ...base, ...edits }
+	const waiting = useSelector((state) => selectSetup(state, form.id)?.form)
+	const differsFrom = (other) => Object.keys(editsOf(other, form)).length > 0
 
-	const hasDraft = draft?.id === form.id
 	return {
 		block,
 		form,
-		hasDraft,
-		unsaved: hasDraft || EDITED.some((field) => form[field] !== untouched[field]),
-		change: (fields) => setForm((before) => ({ ...before, ...fields })),
+		isNewMethod: !block || form.method !== base.method,
+		hasSetup: Boolean(waiting),
+		unsaved: differsFrom(base) && (!waiting || differsFrom(waiting)),
+		change: (fields) => setEdits((before) => editsOf(base, { ...base, ...before, ...fields })),
 	}
 }

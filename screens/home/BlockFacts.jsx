@@ -10,6 +10,7 @@ import Stack from '../../ui/basics/Stack'
 import Text from '../../ui/basics/Text'
 import { OPEN_SETTINGS } from '../../ui/settingsAction'
 import Strip from '../../ui/Strip'
+import { keyLineOf } from '../keys/keyText'
 import { METHOD_VIEWS } from '../keys/methodViews'
 
 import { useTimeBlocked } from './useTimeBlocked'
@@ -46,7 +47,7 @@ const BlockFacts = ({ block }) => {
 			<Stack accessible gap="xs">
 				<TimeFact block={block} />
 				{ends && <Fact icon="calendar-day" text={ends} />}
-				<Fact icon="key" text={view.keyLine} />
+				<Fact icon="key" text={keyLineOf(block)} />
 				{status?.tone === 'soft' && <Fact icon={view.icon} text={status.text} />}
 			</Stack>
 			{status && status.tone !== 'soft' && (

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native'
 
 import { appsText } from '../../helpers/countText'
 import { Route } from '../../routes'
-import { hasApps, isBlocking, methodOf } from '../../rules/blocks/state'
+import { hasApps, isBlocking, isLocked, methodOf } from '../../rules/blocks/state'
 import Button from '../../ui/basics/Button'
 import Card from '../../ui/basics/Card'
 import IconCircle from '../../ui/basics/IconCircle'
@@ -13,6 +13,8 @@ import Text from '../../ui/basics/Text'
 import ConfirmDialog from '../../ui/ConfirmDialog'
 import ErrorStrip from '../../ui/ErrorStrip'
 import Strip from '../../ui/Strip'
+import BreakButton from '../breaks/BreakButton'
+import BreakStatus from '../breaks/BreakStatus'
 import { METHOD_VIEWS } from '../keys/methodViews'
 
 import BlockFacts from './BlockFacts'
@@ -52,12 +54,14 @@ const BlockRow = ({ block }) => {
 						action={{ title: 'Choose them again', onPress: open(Route.BLOCK_EDITOR) }}
 					/>
 				)}
+				<BreakStatus block={block} />
 				<Stack row wrap gap="sm">
-					{on ? (
+					{isLocked(block) ? (
 						<Button {...control} title="Unlock" icon="lock-open" onPress={open(Route.UNLOCK)} style={styles.main} />
 					) : (
 						<Button {...control} title="Block Now" icon="lock" style={styles.main} {...button} />
 					)}
+					<BreakButton block={block} {...control} style={styles.edit} />
 					<Button {...control} title="Edit" variant="outline" onPress={open(Route.BLOCK_EDITOR)} style={styles.edit} />
 				</Stack>
 			</Card>

@@ -2,14 +2,14 @@ import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { appsText } from '../../helpers/countText'
-import { isBlocking, methodOf, secondsBlocked } from '../../rules/blocks/state'
+import { isBlocking, secondsBlocked } from '../../rules/blocks/state'
 import { selectBlocks, selectHasAccess, selectNow, selectZone } from '../../store/selectors'
 import { SPACE } from '../../theme/metrics'
 import Badge from '../../ui/basics/Badge'
 import Stack from '../../ui/basics/Stack'
 import Text from '../../ui/basics/Text'
 import BigFigure from '../../ui/BigFigure'
-import { METHOD_VIEWS } from '../keys/methodViews'
+import { keyLineOf } from '../keys/keyText'
 
 import { useTimeBlocked } from './useTimeBlocked'
 
@@ -37,7 +37,7 @@ const wordsFor = (longest, onCount, granted) => {
 	return {
 		badge: { label, icon: 'lock', tone: 'accent' },
 		caption: `since ${longest.name} started`,
-		keyLine: METHOD_VIEWS[methodOf(longest)].keyLine,
+		keyLine: keyLineOf(longest),
 	}
 }
 

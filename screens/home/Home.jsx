@@ -15,8 +15,8 @@ import Section from '../../ui/Section'
 
 import AccessPrompt from './AccessPrompt'
 import BlockRow from './BlockRow'
-import DraftBanner from './DraftBanner'
 import Headline from './Headline'
+import SetupBanners from './SetupBanners'
 import TroubleBanners from './TroubleBanners'
 
 const Home = () => {
@@ -42,7 +42,7 @@ const Home = () => {
 			<ErrorStrip error={error} />
 			<TroubleBanners />
 			{lacksAccess ? <AccessPrompt /> : !isEmpty && <Headline blocks={blocks} />}
-			<DraftBanner />
+			<SetupBanners />
 			<Section title="Your blocks">
 				<Stack>
 					{blocks.map((block) => (

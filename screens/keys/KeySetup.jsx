@@ -1,66 +1,73 @@
-import { useEffect, useState } from 'react'
-import { useDispatch, useSelector, useStore } from 'react-redux'
+import { useState } from 'react'
+import { useSelector } from 'react-redux'
 
-import { useAction } from '../../hooks/useAction'
-import { isBlocking, methodOf } from '../../rules/blocks/state'
+import { methodOf } from '../../rules/blocks/state'
 import { saveBlock } from '../../store/blocks'
 import { discardSetup } from '../../store/codes'
-import { selectBlock, selectMayChangeKeys, selectSetup } from '../../store/selectors'
-import { dropProofs } from '../../store/unlocking'
+import { saveKey } from '../../store/keys'
+import { selectBlock } from '../../store/selectors'
 import { showToast } from '../../ui/toast'
+import Gate from '../refusals/Gate'
+import { useChange } from '../refusals/useChange'
+import { useGate } from '../refusals/useGate'
+
+import ConfirmedKey from './ConfirmedKey'
+import { closeKeyScreens } from './keyRoutes'
+import { KIND_VIEWS } from './kindViews'
 import { METHOD_VIEWS } from './methodViews'
+import { useWaitingCode } from './qr/useWaitingCode'
 
-import KeyLocked from './KeyLocked'
+const guardOf = ({ form, replaces }) =>
+	form ? ['change its unlock method', 'change'] : [replaces ? 'replace a key' : 'add a key', 'keys']
 
-/**
- * A new code that was under way when the app closed may be printed by now, so its set-up goes on. A blocking block
- * resumes only if the draft itself was opened: a rename must not ask for the old key.
- */
-const resumesNewKey = (setup, { form, resumed }, block) =>
-	setup?.form.method === form.method && (resumed || !isBlocking(block))
-
+/** Gathers and saves a key or a place: with a `form`, for a new block or method, and otherwise a further or new key. */
 const KeySetup = ({ navigation, route }) => {
-	const { form } = route.params
-	const dispatch = useDispatch()
-	const store = useStore()
-	const block = useSelector((state) => selectBlock(state, form.id))
-	const mayReplace = useSelector((state) => !block || selectMayChangeKeys(state, block))
-	const { run, busy, error } = useAction()
+	const { form, replaces } = route.params
+	const target = { blockId: form?.id ?? route.params.blockId, form, replaces }
+	const block = useSelector((state) => selectBlock(state, target.blockId))
+	const [kind, setKind] = useState(form?.method ?? route.params.kind)
+	// Kept here, so that a confirmed key outlasts a refusal and a visit to another app.
+	const [evidence, setEvidence] = useState(null)
 	// Fixed on opening, or saving would swap the page just before it closes.
-	const [hasKey] = useState(Boolean(block) && methodOf(block) === form.method)
-	const [replace, setReplace] = useState(
-		() =>
-			hasKey && (route.params.replace || resumesNewKey(selectSetup(store.getState(), form.id), route.params, block)),
-	)
+	const [hasPlace] = useState(kind === 'LOCATION' && Boolean(block) && methodOf(block) === kind)
+	const gate = useGate(block, ...guardOf(target))
+	const { run, busy, error, offer, clearError } = useChange()
+	const code = useWaitingCode(target.blockId, kind)
 
-	// Any other draft belongs to the editor, which asks before it is discarded.
-	useEffect(() => {
-		if (replace)
-			return navigation.addListener('beforeRemove', () => {
-				dispatch(dropProofs())
-				dispatch(discardSetup(form.id))
-			})
-	}, [replace, navigation, dispatch, form.id])
-
-	const save = (evidence) =>
-		run(async () => {
-			await dispatch(saveBlock(form, evidence))
-			navigation.popToTop()
-			if (replace) showToast('The new key is in use')
+	const leave = () => (form ? navigation.popToTop() : closeKeyScreens(navigation))
+	const save = (gathered) =>
+		run(async (dispatch) => {
+			if (code.isSkipped) await dispatch(discardSetup(target.blockId))
+			await dispatch(form ? saveBlock(form, gathered) : saveKey(target, gathered))
+			if (!form) showToast(replaces ? 'Key replaced' : 'Key added')
+			leave()
 		})
 
-	if ((replace || !hasKey) && !mayReplace && !busy) return <KeyLocked block={block} replace={replace} />
+	if (evidence) {
+		const restart = () => {
+			clearError()
+			setEvidence(null)
+		}
+		const saving = { busy, error, offer }
+		return <ConfirmedKey {...{ target, evidence, code, saving }} onSave={save} onRestart={restart} />
+	}
 
-	const Setup = METHOD_VIEWS[form.method].getSetup()
+	if (gate && !busy && !hasPlace) return <Gate {...gate} />
+
+	if (kind === 'LOCATION') {
+		const PlaceSetup = METHOD_VIEWS.LOCATION.getSetup()
+		return <PlaceSetup form={form} saved={hasPlace ? block : undefined} onSave={save} busy={busy} error={error} />
+	}
+
+	const Setup = KIND_VIEWS[kind].getSetup()
 	return (
 		<Setup
-			form={form}
-			saved={hasKey ? block : undefined}
-			replace={replace}
-			onReplace={() => setReplace(true)}
-			onSave={save}
-			busy={busy}
-			error={error}
+			target={target}
+			name={form?.name.trim() ?? block?.name}
+			onConfirm={(gathered) => setEvidence({ kind, ...gathered })}
+			onSwitch={setKind}
+			onSend={code.keep}
+			onLater={leave}
 		/>
 	)
 }

@@ -2,15 +2,21 @@ import { screen } from '@testing-library/react-native'
 
 import {
 	button,
+	confirmKey,
 	expectState,
+	expectText,
 	OTHER_TAG,
+	presentKey,
+	readCode,
 	relaunchApp,
+	saveNewKey,
+	spendEmergency,
 	startWithBlocks,
 	storedCodes,
 	unlockWith,
 	WRONG_KEY,
 } from '../../testing/keySteps'
-import { confirm, phone, press, type } from '../../testing/startApp'
+import { confirm, phone, press } from '../../testing/startApp'
 import { TAG } from '../../testing/storeSteps'
 
 const openList = async () => {
@@ -22,23 +28,12 @@ const startReplacing = async (block) => {
 	const [{ key }] = await startWithBlocks(block)
 	await openList()
 	await press('Work')
-	if (block.blocking) await press('Scan the old key')
+	if (block.blocking) await press('Use key')
 	return key
 }
 
-const newCodeBeside = async (old) => (await storedCodes()).find((code) => code !== old)
-
-const saveTag = async (id) => {
-	await phone.tapTag(id)
-	await phone.tapTag(id)
-	await press('Save')
-	await press('Home')
-}
-
-const saveCode = async (code) => {
-	await press('Scan to confirm')
-	await phone.showCode(code)
-	await press('Save')
+const saveAndGoHome = async (key) => {
+	await saveNewKey(key)
 	await press('Home')
 }
 
@@ -53,7 +48,7 @@ test('a blocking block needs its old tag first, goes on blocking, and then takes
 	await phone.tapTag(OTHER_TAG)
 	expect(screen.getByText(WRONG_KEY)).toBeOnTheScreen()
 	await phone.tapTag(TAG)
-	await saveTag(OTHER_TAG)
+	await saveAndGoHome(OTHER_TAG)
 	expectState('Work', 'Blocking')
 
 	await unlockWith('Work', TAG)
@@ -63,34 +58,75 @@ test('a blocking block needs its old tag first, goes on blocking, and then takes
 })
 
 test('an idle block’s new code survives a kill, and replaces the old one once saved', async () => {
-	const old = await startReplacing({ method: 'QR' })
-	const code = await newCodeBeside(old)
+	await startReplacing({ method: 'QR' })
+	const code = await readCode()
 	await relaunchApp()
-	await saveCode(code)
+	await saveAndGoHome(code)
 	expect(await storedCodes()).toEqual([code])
 })
 
-test('leaving the flow drops the proof and the new code', async () => {
+test('leaving the flow drops the proof, and the new code waits behind the old key', async () => {
 	const old = await startReplacing({ method: 'QR', blocking: true })
 	await phone.showCode(old)
-	expect(screen.getByTestId('key-code')).toBeOnTheScreen()
+	const code = await readCode()
 	await press('Back')
-	expect(await storedCodes()).toEqual([old])
 	await press('Work')
-	expect(screen.getByText('Old key first')).toBeOnTheScreen()
+	expect(screen.queryByTestId('key-code')).toBeNull()
+	await presentKey(old)
+	expect(await readCode()).toBe(code)
+})
+
+test('going back from a confirmed tag asks first, and Cancel keeps it', async () => {
+	await startReplacing({})
+	await confirmKey(OTHER_TAG)
+	await press('Back')
+	expectText('Discard this key?')
+	await press('Cancel')
+	await press('Save')
+	await press('Home')
+	await press('Block Now')
+	await unlockWith('Work', OTHER_TAG)
+	expectState('Work', 'Unlocked')
+})
+
+test('going back from a confirmed code asks first, and even then the code waits', async () => {
+	await startReplacing({ method: 'QR' })
+	const code = await readCode()
+	await confirmKey(code)
+	await press('Back')
+	expectText('Leave without saving this code?')
+	await confirm()
+	await press('Back')
+	await press('Home')
+	await press('Finish set-up')
+	await saveNewKey(code)
+	expect(await storedCodes()).toEqual([code])
+})
+
+test('a block with several keys lists each, and only the chosen one is replaced', async () => {
+	const THIRD = '04112233445566'
+	await startWithBlocks({ spares: [{ kind: 'NFC', name: 'Kitchen tag' }] })
+	await openList()
+	await press('Work: Kitchen tag')
+	await saveAndGoHome(THIRD)
+	expectText('Unlocks with your tag or “Kitchen tag”')
+	await press('Block Now')
+	await unlockWith('Work', OTHER_TAG)
+	expectText(WRONG_KEY)
+	await phone.tapTag(THIRD)
+	expectState('Work', 'Unlocked')
 })
 
 test('leaving the app hides the new code, and the old key brings the same one back', async () => {
 	const old = await startReplacing({ method: 'QR', blocking: true })
 	await phone.showCode(old)
-	const code = await newCodeBeside(old)
+	const code = await readCode()
 	await phone.leaveApp()
 	await phone.openApp()
 	expect([screen.queryByTestId('key-code'), button('Share')]).toEqual([null, null])
 
-	await press('Scan the old key')
-	await phone.showCode(old)
-	await saveCode(code)
+	await presentKey(old)
+	await saveAndGoHome(code)
 	await unlockWith('Work', code)
 	expectState('Work', 'Unlocked')
 })
@@ -98,21 +134,18 @@ test('leaving the app hides the new code, and the old key brings the same one ba
 test('a blocking block’s new code is resumed from Home after a kill, behind the old key', async () => {
 	const old = await startReplacing({ method: 'QR', blocking: true })
 	await phone.showCode(old)
-	const code = await newCodeBeside(old)
+	const code = await readCode()
 	await relaunchApp()
 	await press('Finish set-up')
-	await press('Scan the old key')
-	await phone.showCode(old)
-	await saveCode(code)
+	await presentKey(old)
+	await saveAndGoHome(code)
 	expect(await storedCodes()).toEqual([code])
 })
 
 test('with the old key lost, an emergency unblock leads on to the new one', async () => {
 	await startReplacing({ blocking: true })
-	await press('Emergency unblock (3 left)')
-	await type('Type UNLOCK', 'UNLOCK')
-	await confirm()
-	await saveTag(OTHER_TAG)
+	await spendEmergency()
+	await saveAndGoHome(OTHER_TAG)
 	await press('Block Now')
 	await unlockWith('Work', OTHER_TAG)
 	expectState('Work', 'Unlocked')

@@ -5,9 +5,9 @@ import Stack from '../../ui/basics/Stack'
 import ErrorStrip from '../../ui/ErrorStrip'
 
 /** @param {object} [props.step] The props of a button for what has to come first. Save waits until `ready`. */
-const SaveFooter = ({ ready, step, busy, error, onSave }) => (
+const SaveFooter = ({ ready, step, busy, error, offer, onSave }) => (
 	<>
-		<ErrorStrip error={error} />
+		<ErrorStrip error={error} action={offer} />
 		<Stack row wrap>
 			{step && <Button style={styles.step} {...step} />}
 			<Button title="Save" disabled={!ready} loading={busy} onPress={onSave} style={styles.save} />

@@ -1,18 +1,19 @@
 import { locationView } from '../places/locationView'
-import { nfcView } from './nfc/nfcView'
-import { qrView } from './qr/qrView'
+
+import { KIND_VIEWS } from './kindViews'
 
 /**
  * All that differs between unlock methods on screen, in the order that the editor offers them.
  *
  * - `title`, `icon`, `summary` and `isAvailable()` make the option card.
- * - `keyLine`, and optionally `statusOf(block, phone)` and `blockNowWarning(block)`, are for Home.
- * - `getSetup()` and `getUnlock()` give whole pages. They are functions so that Home does not load their libraries.
+ * - Location, which has no keys, adds `keyLine`, `statusOf(block, state)` and `blockNowWarning(block, state)` for Home,
+ *   and whole pages from `getSetup()` and `getUnlock()`.
  *
- * A Setup takes `form`, `saved` (the block, if it already has this method), `replace` (a new key is wanted),
- * `onReplace()`, `onSave(evidence)`, and the save's `busy` and `error`.
- *
- * An Unlock takes `block`, `title`, `onScan(scan)`, which rejects unless the key is right, and a `footer` that it shows
- * in every state.
+ * Its Setup takes `form`, `saved` (the block, if it already has this method), `onSave(evidence)`, and the save's `busy`
+ * and `error`. Its Unlock takes `block` and a `footer` that it shows in every state.
  */
-export const METHOD_VIEWS = { NFC: nfcView, QR: qrView, LOCATION: locationView }
+export const METHOD_VIEWS = {
+	NFC: { ...KIND_VIEWS.NFC, title: 'NFC' },
+	QR: { ...KIND_VIEWS.QR, title: 'QR', summary: 'Scan a code that you print, or the barcode on something you own.' },
+	LOCATION: locationView,
+}

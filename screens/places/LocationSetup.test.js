@@ -22,7 +22,7 @@ const openSaved = async () => {
 	await phone.quitApp()
 	await startApp()
 	await press('Edit', blockRow('Flat'))
-	await press('Next')
+	await press('Change place')
 }
 
 test('acceptance check 6: a place saved with two taps blocks at 400 m and unlocks at 50 m', async () => {

@@ -1,51 +1,73 @@
-import { useDispatch, useSelector } from 'react-redux'
+import { useSelector } from 'react-redux'
 
-import { haptic } from '../../device/haptics'
+import { usePresent } from '../../hooks/usePresent'
 import { Route } from '../../routes'
-import { methodOf } from '../../rules/blocks/state'
-import { cameraScan, tagScan } from '../../rules/keys/kinds'
-import { selectBlock } from '../../store/selectors'
-import { unlock } from '../../store/unlocking'
-import TextLink from '../../ui/basics/TextLink'
+import { hasKeys } from '../../rules/blocks/state'
+import { selectAllowance, selectBlock, selectLive } from '../../store/selectors'
 import Strip from '../../ui/Strip'
-import { useAllowance } from '../emergency/useAllowance'
+import KeyReader from '../keys/KeyReader'
+import LinkRow from '../keys/LinkRow'
 import { METHOD_VIEWS } from '../keys/methodViews'
 
-import { purposeText } from './unlockText'
+import OtherBlocks from './OtherBlocks'
+import { endText, purposeText } from './unlockText'
 import { useFinishUnlock } from './useFinishUnlock'
+import { useUnlockScan } from './useUnlockScan'
 
 const Unlock = ({ navigation, route }) => {
-	const { blockId, purpose } = route.params
-	const dispatch = useDispatch()
+	const { blockId, purpose, lost } = route.params
+	const live = useSelector(selectLive)
 	const block = useSelector((state) => selectBlock(state, blockId))
-	const { left } = useAllowance()
-	useFinishUnlock({ blockId, purpose })
+	const left = useSelector((state) => selectAllowance(state).left)
+	const moment = usePresent()
+	const { onScan, isTrying, offer } = useUnlockScan(blockId, purpose)
+	useFinishUnlock({ blockId, purpose }, isTrying || Boolean(offer))
 	if (!block) return null
+	if (offer) return <OtherBlocks block={block} {...offer} />
 
-	const MethodUnlock = METHOD_VIEWS[methodOf(block)].getUnlock()
-	const footer = (
-		<>
-			{purpose && <Strip message={purposeText(block, purpose)} />}
-			<TextLink
-				title={`Emergency unblock (${left} left)`}
-				tone="soft"
-				icon="life-ring"
-				center
-				onPress={() => navigation.navigate(Route.EMERGENCY, { blockId, purpose })}
-			/>
-		</>
+	const message = purpose ? purposeText(block, purpose) : endText(live, block, moment)
+	const note = message && <Strip tone={purpose ? 'accent' : 'soft'} message={message} />
+	const links = (
+		<LinkRow
+			links={[
+				hasKeys(block) &&
+					!lost &&
+					purpose !== 'keys' && {
+						title: 'Lost your key?',
+						tone: 'soft',
+						onPress: () => navigation.navigate(Route.LOST_KEY, { blockId }),
+					},
+				{
+					title: `Emergency unblock (${left} left)`,
+					tone: 'soft',
+					icon: 'life-ring',
+					onPress: () => navigation.navigate(Route.EMERGENCY, { blockId, purpose }),
+				},
+			]}
+		/>
 	)
 
+	if (!hasKeys(block)) {
+		const PlaceUnlock = METHOD_VIEWS.LOCATION.getUnlock()
+		const footer = (
+			<>
+				{note}
+				{links}
+			</>
+		)
+		return <PlaceUnlock block={block} footer={footer} />
+	}
+
 	return (
-		<MethodUnlock
+		<KeyReader
 			block={block}
-			title={purpose ? 'Use your key' : 'Unlock'}
-			onScan={async (key) => {
-				await dispatch(unlock(blockId, methodOf(block) === 'NFC' ? tagScan(key) : cameraScan(key), purpose))
-				haptic('success')
-			}}
-			footer={footer}
-		/>
+			keys={block.keys.filter(({ hash }) => hash !== lost)}
+			title={lost ? 'Use a spare' : purpose ? 'Use your key' : 'Unlock'}
+			onScan={onScan}
+			footer={links}
+		>
+			{note}
+		</KeyReader>
 	)
 }
 

@@ -14,6 +14,8 @@ export const firstLaunch = async (app) => {
 	await app.type('Name', LONG_NAME)
 	await app.press('Next')
 	await app.stop('editor, no apps', 'Choose at least one app')
+	await app.press('Choose apps')
+	await app.stop('editor, no access', 'turn on Screen Time')
 	await app.press('Back')
 	await app.stop('editor, leaving', 'Discard your changes?')
 	await app.confirm()
@@ -48,10 +50,11 @@ export const threeMethods = async (app) => {
 	await app.stop('home, three blocking', '3 blocks are on')
 
 	await app.press('Edit', { row: 'Work' })
-	await app.stop('editor, blocking', 'You can still rename it')
+	await app.stop('editor, blocking', 'You can rename it')
+	await app.choose('QR')
 	await app.press('Next')
-	await app.stop('tag, kept', 'Your tag stays the same')
-	await app.press('Back')
+	await app.stop('editor, refused', 'to change its unlock method')
+	await app.choose('NFC')
 	await app.press('Delete block')
 	await app.confirm()
 	await app.stop('editor, deleting while blocking', 'Unlock it to delete it')
@@ -61,10 +64,11 @@ export const threeMethods = async (app) => {
 	await app.press('Cancel')
 	await app.press('Back')
 	await app.press('Edit', { row: LONG_NAME })
-	await app.press('Next')
-	await app.stop('code, hidden', 'Your code stays the same')
-	await app.press('Make a new code')
-	await app.stop('code, old key first', 'a new key needs the old one')
+	await app.press('Printed code')
+	await app.stop('key, locked', 'Print again')
+	await app.press('Print again')
+	await app.stop('code, hidden', 'to see its code')
+	await app.press('Back')
 	await app.press('Back')
 	await app.press('Back')
 
@@ -74,7 +78,7 @@ export const threeMethods = async (app) => {
 	await app.press('Delete all data')
 	await app.stop('settings, refused', 'to delete all data')
 	await app.press('Re-register key')
-	await app.stop('re-register', 'the old key comes first')
+	await app.stop('re-register', 'Choose the key to replace')
 }
 
 export const twentyBlocks = async (app) => {

@@ -1,4 +1,4 @@
-import { LONG_NAME, NOW, WRONG_KEY } from '../scenery'
+import { BARCODE, LONG_NAME, NOW, WRONG_KEY } from '../scenery'
 
 export const code = async (app) => {
 	await app.open({ now: NOW })
@@ -9,11 +9,14 @@ export const code = async (app) => {
 	await app.press('Scan to confirm')
 	await app.stop('code, scanning', 'Scan your copy')
 	await app.phone.showCode(text)
-	await app.stop('code, done', 'It works.')
+	await app.stop('code, done', 'Your code works')
 	await app.press('Save')
 	await app.press('Edit')
-	await app.press('Next')
-	await app.stop('code, saved', 'It stays unless')
+	await app.press('Printed code')
+	await app.press('Print again')
+	await app.stop('code, saved', 'Older copies go on working')
+	await app.press('Back')
+	await app.press('Back')
 	await app.press('Save')
 
 	await app.blockNow(LONG_NAME)
@@ -26,4 +29,33 @@ export const code = async (app) => {
 	await app.phone.setFault('camera', true)
 	await app.phone.setPermission('camera', 'granted')
 	await app.stop('code unlock, failed', 'Scanning stopped')
+}
+
+export const barcode = async (app) => {
+	await app.open({ now: NOW })
+	await app.onboard()
+	await app.startBlock({ method: 'QR' })
+	await app.press('Use a barcode')
+	await app.stop('barcode, waiting', 'Scan 1 of 2')
+	await app.phone.showCode('A menu')
+	await app.stop('barcode, refused', 'not a product barcode')
+	await app.phone.showCode(BARCODE)
+	await app.stop('barcode, once more', 'Scan 2 of 2')
+	await app.phone.showCode(BARCODE)
+	await app.stop('barcode, done', 'Your barcode works')
+	await app.press('Back')
+	await app.stop('barcode, leaving', 'Discard this key?')
+}
+
+export const waitingSetups = async (app) => {
+	await app.open({ history: 0, now: NOW })
+	await app.startBlock({ name: LONG_NAME, method: 'QR' })
+	await app.press('Finish later')
+	await app.press('Edit')
+	await app.press('Add a key')
+	await app.press('QR code')
+	await app.press('Finish later')
+	await app.stop('editor, a code waits', 'Not a key yet')
+	await app.press('Back')
+	await app.stop('home, two set-ups', 'A new code waits')
 }

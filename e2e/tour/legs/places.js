@@ -28,6 +28,6 @@ export const place = async (app) => {
 	await app.stop('home, place not watched', 'not being watched')
 	await app.phone.setPermission('location', 'always')
 	await app.press('Edit')
-	await app.press('Next')
+	await app.press('Change place')
 	await app.stop('place, locked', 'change its place')
 }

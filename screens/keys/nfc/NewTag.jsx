@@ -1,21 +1,19 @@
 import { StyleSheet } from 'react-native'
-import { useSelector } from 'react-redux'
 
-import { selectBlocks } from '../../../store/selectors'
-import { useAnnouncement } from '../../../ui/announce'
+import { steadyTagId } from '../../../rules/keys/kinds'
 import ProgressBar from '../../../ui/basics/ProgressBar'
 import Text from '../../../ui/basics/Text'
-import TextLink from '../../../ui/basics/TextLink'
 import ErrorStrip from '../../../ui/ErrorStrip'
 import Page from '../../../ui/Page'
 import Row from '../../../ui/Row'
 import RowGroup from '../../../ui/RowGroup'
-import Strip from '../../../ui/Strip'
 import SaveFooter from '../SaveFooter'
+import { READS, useTwoReads } from '../useTwoReads'
 
 import TagStatus from './TagStatus'
-import { AGAIN_PROMPT, READS, useNewTag } from './useNewTag'
-import { TAG_PROMPT } from './useTagReader'
+import { TAG_PROMPT, useTagReader } from './useTagReader'
+
+const AGAIN = 'Once more, to be sure.'
 
 const ADVICE = [
 	{
@@ -30,44 +28,30 @@ const ADVICE = [
 	},
 ]
 
-const sharingText = (owners, blockId) => {
-	const others = owners.filter(({ id }) => id !== blockId).map(({ name }) => `“${name}”`)
-	return others.length > 0
-		? `This tag is already the key of ${others.join(', ')}. It can serve here too: a tap unlocks only the block on screen.`
-		: 'This tag is already this block’s key.'
-}
+const NewTag = ({ onConfirm }) => {
+	const { count, add, forget } = useTwoReads(steadyTagId, onConfirm)
+	const reader = useTagReader(count === 0 ? TAG_PROMPT : `${AGAIN} ${TAG_PROMPT}`, add)
+	const { error } = reader
 
-const NewTag = ({ form, onSave, ...saving }) => {
-	const { reads, keyHash, error, restart } = useNewTag()
-	const blocks = useSelector(selectBlocks)
-	const owners = keyHash ? blocks.filter((block) => block.keys.some(({ hash }) => hash === keyHash)) : []
-	const progress = reads.length === 0 ? `Tap 1 of ${READS}` : `Tap ${READS} of ${READS}. ${AGAIN_PROMPT}`
-	useAnnouncement(keyHash && 'Your tag works')
-
-	const footer = (
-		<SaveFooter
-			ready={Boolean(keyHash)}
-			step={error && { title: 'Retry', icon: 'rotate-right', onPress: restart }}
-			onSave={() => onSave({ reads })}
-			{...saving}
-		/>
-	)
+	// The user may come back with another tag, so a failure also forgets the first read.
+	const retry = () => {
+		forget()
+		reader.restart()
+	}
 
 	return (
-		<Page title="Register your tag" footer={footer}>
+		<Page
+			title="Register your tag"
+			footer={<SaveFooter step={error && { title: 'Retry', icon: 'rotate-right', onPress: retry }} />}
+		>
 			<ErrorStrip error={error} tone={error?.code === 'cancelled' ? 'soft' : 'danger'} urgent />
-			{error && <TagStatus tone="soft" active={false} />}
-			{keyHash && (
-				<TagStatus icon="check" tone="success" active={false} title="Your tag works">
-					{owners.length > 0 && !saving.busy && <Strip message={sharingText(owners, form.id)} />}
-					<TextLink title="Use another tag" center onPress={restart} />
-				</TagStatus>
-			)}
-			{!error && !keyHash && (
+			{error ? (
+				<TagStatus tone="soft" active={false} />
+			) : (
 				<TagStatus title={TAG_PROMPT}>
-					<ProgressBar label="Taps done" value={reads.length / READS} style={styles.progress} />
+					<ProgressBar label="Taps done" value={count / READS} style={styles.progress} />
 					<Text variant="detail" tone="soft" center>
-						{progress}
+						{count === 0 ? `Tap 1 of ${READS}` : `Tap ${READS} of ${READS}. ${AGAIN}`}
 					</Text>
 				</TagStatus>
 			)}

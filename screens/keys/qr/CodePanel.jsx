@@ -1,7 +1,11 @@
 import { useEffect, useRef } from 'react'
 import { StyleSheet } from 'react-native'
+import { useSelector } from 'react-redux'
 
+import { dayText } from '../../../helpers/timeText'
 import { useAction } from '../../../hooks/useAction'
+import { localDay } from '../../../rules/time/zone'
+import { selectZone } from '../../../store/selectors'
 import Button from '../../../ui/basics/Button'
 import Stack from '../../../ui/basics/Stack'
 import Text from '../../../ui/basics/Text'
@@ -17,10 +21,12 @@ import { sendSheet, toPhotos, toShareSheet } from './sendSheet'
 /**
  * A code with the ways to print it, or why it cannot be shown.
  *
+ * @param {number} props.madeAt Dates the print, so that an old one can be told from a new one.
  * @param {function} props.guard A thunk that rejects unless the code may be seen at this moment.
  */
-const CodePanel = ({ name, code, error, guard, onRetry, onRenew, children }) => {
+const CodePanel = ({ name, madeAt, code, error, guard, onRetry, onRenew, onSend }) => {
 	const sheet = useRef(null)
+	const zone = useSelector(selectZone)
 	const sending = useAction()
 	const onHidden = useRef(null)
 	useEffect(() => () => onHidden.current?.(), [])
@@ -39,6 +45,7 @@ const CodePanel = ({ name, code, error, guard, onRetry, onRenew, children }) => 
 
 	const send = (deliver) =>
 		sending.run((dispatch) => {
+			onSend?.()
 			const hidden = new Promise((resolve) => (onHidden.current = resolve))
 			return dispatch(sendSheet({ svg: sheet.current, name, guard, deliver, hidden })).finally(
 				() => (onHidden.current = null),
@@ -60,10 +67,10 @@ const CodePanel = ({ name, code, error, guard, onRetry, onRenew, children }) => 
 	return (
 		<Stack gap="lg">
 			<CodeCard text={code?.text} guard={guard} />
-			{code && <PrintSheet ref={sheet} name={name} text={code.text} />}
+			{code && <PrintSheet ref={sheet} name={name} date={dayText(localDay(zone, madeAt))} text={code.text} />}
 			<Stack row wrap>
+				{sender('Share', 'print', toShareSheet)}
 				{sender('Save Image', 'download', toPhotos)}
-				{sender('Share', 'arrow-up-from-bracket', toShareSheet)}
 			</Stack>
 			<ErrorStrip error={sending.error} action={sending.error?.code === 'denied' ? OPEN_SETTINGS : undefined} />
 			{code?.problem && (
@@ -73,7 +80,6 @@ const CodePanel = ({ name, code, error, guard, onRetry, onRenew, children }) => 
 				iCloud Photos may sync a saved picture to your other devices. Delete it once it is printed, since any copy
 				unlocks.
 			</Text>
-			{children}
 		</Stack>
 	)
 }

@@ -1,42 +1,34 @@
 import { useState } from 'react'
 import { usePreventRemove } from '@react-navigation/native'
-import { useDispatch } from 'react-redux'
+import { useDispatch, useSelector } from 'react-redux'
 
 import { haptic } from '../../../device/haptics'
 import { checkNewCodeVisible, makeCode, openNewCode, requireNewCode } from '../../../store/codes'
-import { announce } from '../../../ui/announce'
+import { selectSetup } from '../../../store/selectors'
 import Button from '../../../ui/basics/Button'
 import Page from '../../../ui/Page'
-import Strip from '../../../ui/Strip'
+import CodeScanner from '../camera/CodeScanner'
+import LinkRow from '../LinkRow'
 import SaveFooter from '../SaveFooter'
 
 import CodePanel from './CodePanel'
-import CodeScanner from './CodeScanner'
 import { useCode } from './useCode'
 
-const CONFIRMED = 'It works. Keep it a walk away.'
-
-const NewCode = ({ form, onSave, ...saving }) => {
+const NewCode = ({ target, name, onConfirm, onSwitch, onSend, onLater }) => {
+	const { blockId } = target
 	const dispatch = useDispatch()
-	const opening = openNewCode({ blockId: form.id, form })
-	const { code, error, reopen } = useCode(opening)
+	const { code, error, reopen } = useCode(openNewCode(target))
+	const madeAt = useSelector((state) => selectSetup(state, blockId)?.madeAt)
 	const [scanning, setScanning] = useState(false)
-	const [scanned, setScanned] = useState(null)
-
 	// The scanner is a step of this screen, so Back returns to the code.
 	usePreventRemove(scanning, () => setScanning(false))
 
-	const confirm = (text) => {
-		dispatch(requireNewCode(form.id, text))
+	const confirm = (scanned) => {
+		dispatch(requireNewCode(blockId, scanned))
 		haptic('success')
-		announce(CONFIRMED)
-		setScanned(text)
-		setScanning(false)
-	}
-
-	const renew = () => {
-		setScanned(null)
-		reopen(makeCode({ blockId: form.id, form }))
+		// A code that could be scanned has a copy somewhere.
+		onSend()
+		onConfirm({ scanned })
 	}
 
 	if (scanning) {
@@ -46,32 +38,34 @@ const NewCode = ({ form, onSave, ...saving }) => {
 				title="Scan your copy"
 				footer={<Button title="Show the code" variant="outline" onPress={() => setScanning(false)} />}
 			>
-				<CodeScanner onScan={confirm} />
+				<CodeScanner hint="Point the camera at the code that you printed." onScan={confirm} />
 			</Page>
 		)
 	}
 
 	const footer = (
 		<>
-			{scanned && <Strip tone="success" message={CONFIRMED} />}
-			<SaveFooter
-				ready={Boolean(scanned)}
-				step={!scanned && { title: 'Scan to confirm', disabled: !code, onPress: () => setScanning(true) }}
-				onSave={() => onSave({ scanned })}
-				{...saving}
+			<SaveFooter step={{ title: 'Scan to confirm', disabled: !code, onPress: () => setScanning(true) }} />
+			<LinkRow
+				links={[
+					{ title: 'Use a barcode', icon: 'barcode', onPress: () => onSwitch('BARCODE') },
+					code && { title: 'Finish later', icon: 'clock', onPress: onLater },
+				]}
 			/>
 		</>
 	)
 
 	return (
-		<Page title="Print your key" subtitle="You need a printer or a second screen." footer={footer}>
+		<Page title="Print your key" subtitle="Tap Share, then Print." footer={footer}>
 			<CodePanel
-				name={form.name.trim()}
+				name={name}
+				madeAt={madeAt}
 				code={code}
 				error={error}
-				guard={checkNewCodeVisible(form.id)}
-				onRetry={() => reopen(opening)}
-				onRenew={renew}
+				guard={checkNewCodeVisible(blockId)}
+				onRetry={() => reopen(openNewCode(target))}
+				onRenew={() => reopen(makeCode(target))}
+				onSend={onSend}
 			/>
 		</Page>
 	)

@@ -16,7 +16,7 @@ const nameSize = (name) => {
 }
 
 /** The picture to print. It is mounted out of sight at its full size, because iOS pictures a drawing as it is mounted. */
-const PrintSheet = ({ ref, name, text }) => {
+const PrintSheet = ({ ref, name, date, text }) => {
 	const line = { x: SHEET.width / 2, fill: INK, textAnchor: 'middle' }
 	return (
 		<View aria-hidden style={styles.hidden}>
@@ -28,8 +28,11 @@ const PrintSheet = ({ ref, name, text }) => {
 				<G transform={`translate(${MARGIN} 115)`}>
 					<KeyCode text={text} size={CODE_SIZE} />
 				</G>
-				<Text {...line} y={695} fontFamily={FONT.regular} fontSize={20}>
+				<Text {...line} y={690} fontFamily={FONT.regular} fontSize={20}>
 					Open Physical Blocker, tap Unlock and scan this code.
+				</Text>
+				<Text {...line} y={724} fontFamily={FONT.regular} fontSize={20}>
+					{`Made on ${date}`}
 				</Text>
 			</Svg>
 		</View>

@@ -1,33 +1,44 @@
+import { useNavigation } from '@react-navigation/native'
+import { useSelector } from 'react-redux'
+
+import { Route } from '../../../routes'
 import { checkCodeVisible, openSavedCode } from '../../../store/codes'
-import TextLink from '../../../ui/basics/TextLink'
+import { selectBlock } from '../../../store/selectors'
 import Page from '../../../ui/Page'
-import SaveFooter from '../SaveFooter'
+import Gate from '../../refusals/Gate'
+import { useGate } from '../../refusals/useGate'
 
 import CodePanel from './CodePanel'
 import { useCode } from './useCode'
 
-/** The code of a block that is not blocking, to print again. */
-const SavedCode = ({ form, hash, onReplace, onSave, ...saving }) => {
-	const opening = openSavedCode(form.id, hash)
+const Reprint = ({ block, blockKey: { hash, madeAt } }) => {
+	const navigation = useNavigation()
+	const opening = openSavedCode(block.id, hash)
 	const { code, error, reopen } = useCode(opening)
+
 	return (
-		<Page
-			title="Your code"
-			subtitle="It stays unless you make a new one."
-			footer={<SaveFooter ready onSave={() => onSave()} {...saving} />}
-		>
+		<Page title="Print it again" subtitle="Tap Share, then Print. Older copies go on working.">
 			<CodePanel
-				name={form.name.trim()}
+				name={block.name}
+				madeAt={madeAt}
 				code={code}
 				error={error}
-				guard={checkCodeVisible(form.id)}
+				guard={checkCodeVisible(block.id)}
 				onRetry={() => reopen(opening)}
-				onRenew={onReplace}
-			>
-				<TextLink title="Make a new code" center onPress={onReplace} />
-			</CodePanel>
+				onRenew={() => navigation.navigate(Route.KEY_SETUP, { blockId: block.id, kind: 'QR', replaces: hash })}
+			/>
 		</Page>
 	)
+}
+
+/** A code that is already a key. It is shown only while the block could be changed. */
+const SavedCode = ({ route }) => {
+	const { blockId, hash } = route.params
+	const block = useSelector((state) => selectBlock(state, blockId))
+	const key = block?.keys.find((each) => each.hash === hash)
+	const gate = useGate(block, 'see its code', 'change')
+	if (!key) return <Page />
+	return gate ? <Gate {...gate} /> : <Reprint block={block} blockKey={key} />
 }
 
 export default SavedCode

@@ -1,7 +1,6 @@
-import { useRef, useState } from 'react'
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { now } from '../../../device/clock'
 import CodeCamera from '../../../device/CodeCamera'
 import { CORNER, SPACE } from '../../../theme/metrics'
 import { PALETTES } from '../../../theme/palettes'
@@ -14,28 +13,27 @@ import { useWrongKey } from '../useWrongKey'
 
 import ScanFrame from './ScanFrame'
 
-/** A code is reported for each frame. It counts as shown afresh once it has been out of sight this long. */
-const GONE_SECONDS = 2
+/** The camera reports a code for each frame. This passes it on once each time that it comes into view. */
+const Camera = ({ onShown, ...rest }) => {
+	const [inView] = useState(() => new Set())
+	const onCode = (text) => {
+		if (inView.has(text)) return
+		inView.add(text)
+		onShown(text)
+	}
+	return <CodeCamera onCode={onCode} onGone={(text) => inView.delete(text)} style={StyleSheet.absoluteFill} {...rest} />
+}
 
-const Viewfinder = ({ active, onScan, onError }) => {
+const Viewfinder = ({ active, hint, onScan, onError }) => {
 	const [torch, setTorch] = useState(false)
 	const [size, setSize] = useState(null)
 	const { wrong, attempt } = useWrongKey(onScan)
-	// By text, so that a wrong code never holds up the right one.
-	const lastSeen = useRef(new Map())
-
-	const onCode = (text) => {
-		const at = now()
-		const isHeldUp = Math.abs(at - lastSeen.current.get(text)) <= GONE_SECONDS
-		lastSeen.current.set(text, at)
-		if (!isHeldUp) attempt(text).catch(onError)
-	}
 
 	return (
 		<Stack style={styles.grow}>
 			<Shake count={wrong.count} style={styles.grow}>
 				<View style={[styles.grow, styles.window]} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-					{active && <CodeCamera torch={torch} onCode={onCode} onError={onError} style={StyleSheet.absoluteFill} />}
+					{active && <Camera torch={torch} onShown={(text) => attempt(text).catch(onError)} onError={onError} />}
 					{size && <ScanFrame width={size.width} height={size.height} />}
 					<IconButton
 						icon="bolt"
@@ -52,7 +50,7 @@ const Viewfinder = ({ active, onScan, onError }) => {
 				<Strip tone="danger" message={wrong.message} />
 			) : (
 				<Text tone="soft" center style={styles.hint}>
-					Point the camera at your code.
+					{hint}
 				</Text>
 			)}
 		</Stack>

@@ -1,4 +1,5 @@
 import Button from '../../../ui/basics/Button'
+import Text from '../../../ui/basics/Text'
 import ErrorStrip from '../../../ui/ErrorStrip'
 import Page from '../../../ui/Page'
 import { useWrongKey } from '../useWrongKey'
@@ -6,7 +7,8 @@ import { useWrongKey } from '../useWrongKey'
 import TagStatus from './TagStatus'
 import { TAG_PROMPT, useTagReader } from './useTagReader'
 
-const NfcUnlock = ({ block, title, onScan, footer }) => {
+/** `KeyReader`'s page for a tag. Other props go to the page. */
+const TagReader = ({ hint, onScan, footer, children, ...page }) => {
 	const { wrong, attempt } = useWrongKey(onScan)
 	// iOS's sheet dims the page, so it repeats the refusal.
 	const reader = useTagReader(wrong.message ? `${wrong.message} ${TAG_PROMPT}` : TAG_PROMPT, attempt)
@@ -24,16 +26,23 @@ const NfcUnlock = ({ block, title, onScan, footer }) => {
 	)
 
 	return (
-		<Page title={title} subtitle={block.name} footer={actions}>
+		<Page {...page} footer={(reader.error || footer) && actions}>
+			{children}
 			<ErrorStrip error={fault ?? (wrong.message && wrong)} />
 			<TagStatus
 				title={reader.error ? 'The reader is closed' : TAG_PROMPT}
 				tone={reader.error ? 'soft' : 'accent'}
 				active={reader.open}
 				shakes={wrong.count}
-			/>
+			>
+				{hint && (
+					<Text tone="soft" center>
+						{hint}
+					</Text>
+				)}
+			</TagStatus>
 		</Page>
 	)
 }
 
-export default NfcUnlock
+export default TagReader

@@ -14,7 +14,7 @@ const Attempt = ({ onError, ...rest }) => {
 			<Notice
 				icon="camera"
 				title="Camera access is off"
-				message="Allow it to scan your code. No picture is kept."
+				message="Allow it to scan your key. No picture is kept."
 				settings
 			/>
 		)
@@ -23,7 +23,7 @@ const Attempt = ({ onError, ...rest }) => {
 }
 
 /** Fills a page with the camera. `onScan(text)` rejects with code `wrongKey` for a code that is not wanted. */
-const CodeScanner = ({ onScan }) => {
+const CodeScanner = ({ hint, onScan }) => {
 	const [error, setError] = useState(null)
 	return error ? (
 		<Notice
@@ -33,7 +33,7 @@ const CodeScanner = ({ onScan }) => {
 			action={{ title: 'Retry', icon: 'rotate-right', onPress: () => setError(null) }}
 		/>
 	) : (
-		<Attempt onScan={onScan} onError={setError} />
+		<Attempt hint={hint} onScan={onScan} onError={setError} />
 	)
 }
 

@@ -1,0 +1,92 @@
+import { BARCODE, LONG_NAME, NOW, OTHER_TAG, TAG, UNBROKEN_NAME } from '../scenery'
+
+const addKey = async (app, kind, present, name) => {
+	await app.press('Add a key')
+	await app.press(kind)
+	await present()
+	await present()
+	await app.type('Key name', name)
+}
+
+export const spares = async (app) => {
+	await app.open({ history: 0, now: NOW })
+	await app.press('Edit')
+	await app.stop('editor, one key', 'With a spare')
+	await app.press('Add a key')
+	await app.stop('key, kinds', 'Any one of its keys')
+	await app.press('Back')
+	await addKey(app, 'Barcode', () => app.phone.showCode(BARCODE), LONG_NAME)
+	await app.stop('key, naming', 'Your barcode works')
+	await app.press('Save')
+	await addKey(app, 'NFC tag', () => app.phone.tapTag(OTHER_TAG), 'Kitchen tag')
+	await app.press('Save')
+	await app.flip('Changes need the key')
+	await app.stop('editor, three keys', 'Any one of them unlocks')
+	await app.press(LONG_NAME)
+	await app.stop('key, details', 'Key name')
+	await app.press('Remove')
+	await app.stop('key, removing', 'It will no longer unlock')
+	await app.press('Cancel')
+	await app.press('Back')
+	await app.press('Save')
+
+	await app.press('Edit')
+	await app.stop('editor, guarded', 'asks for its key')
+	await app.press('Add a key')
+	await app.stop('key, kinds, locked', 'need its key')
+	await app.press('Back')
+	await app.press('Back')
+
+	await app.blockNow()
+	await app.press('Unlock')
+	await app.stop('unlock, named tags', 'Use your tag or')
+	await app.press('Use the camera')
+	await app.stop('unlock, named barcode', 'Point the camera at')
+	await app.press('Lost your key?')
+	await app.stop('lost key, with spares', 'Which one is lost?')
+	await app.choose(LONG_NAME)
+	await app.press('Use a spare key')
+	await app.stop('lost key, scanning a spare', 'your change goes ahead')
+	await app.phone.tapTag(OTHER_TAG)
+	await app.stop('lost key, replacing', 'takes the place of')
+}
+
+export const sharedKey = async (app) => {
+	await app.open({ history: 0, now: NOW })
+	for (const name of [UNBROKEN_NAME, 'Evening']) {
+		await app.createBlock({ name })
+		await app.blockNow(name)
+	}
+	await app.blockNow()
+	await app.press('Unlock', { row: 'Work' })
+	await app.press('Lost your key?')
+	await app.stop('lost key, no spare', 'has no spare')
+	await app.press('Back')
+	await app.phone.tapTag(TAG)
+	await app.stop('unlock, two more blocks', 'The same key opens these')
+	await app.press('Unlock “Evening”')
+	await app.stop('unlock, one more block', 'which is still blocking')
+}
+
+export const breaks = async (app) => {
+	await app.open({ history: 0, now: NOW })
+	await app.openTab('Schedules')
+	await app.press('Add schedule')
+	await app.saveSchedule({ block: 'Work', days: ['Mon'], start: '10:00', end: '13:00' })
+	await app.press('Add schedule')
+	await app.saveSchedule({ block: 'Work', days: ['Mon'], start: '12:00', end: '17:00' })
+	await app.openTab('Home')
+	await app.phone.setTime('2027-03-08T16:10:00-05:00')
+	await app.press('Unlock')
+	await app.stop('unlock, merged window', 'run as one')
+	await app.press('Back')
+	await app.press('Break')
+	await app.stop('break, lengths', 'Take a break')
+	await app.press('15 min')
+	await app.stop('break, scanning', 'from the scan')
+	await app.phone.tapTag(TAG)
+	await app.phone.advance(28)
+	await app.stop('home, on a break', '14:32 left')
+	await app.press('Unlock')
+	await app.stop('unlock, on a break', 'for good')
+}

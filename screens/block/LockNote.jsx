@@ -1,0 +1,18 @@
+import { hasKeys, isLocked, isOnBreak } from '../../rules/blocks/state'
+import Strip from '../../ui/Strip'
+
+const reasonOf = (block) => {
+	if (!isLocked(block)) return 'This block asks for its key before changes.'
+	return isOnBreak(block) ? 'This block is on a break, and still guarded.' : 'This block is on.'
+}
+
+const LockNote = ({ block }) => (
+	<Strip
+		icon="lock"
+		message={`${reasonOf(block)} You can rename it and add apps. Anything with a lock ${
+			hasKeys(block) ? 'needs a scan' : 'waits until you are back'
+		}.`}
+	/>
+)
+
+export default LockNote

@@ -1,0 +1,67 @@
+import { useEffect } from 'react'
+import { useIsFocused } from '@react-navigation/native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { usePresent } from '../../hooks/usePresent'
+import { Route } from '../../routes'
+import { BREAK_MINUTES } from '../../rules/blocks/breaks'
+import { isBlocking } from '../../rules/blocks/state'
+import { selectBlock, selectLive } from '../../store/selectors'
+import { takeBreak } from '../../store/unlocking'
+import Stack from '../../ui/basics/Stack'
+import Page from '../../ui/Page'
+import Row from '../../ui/Row'
+import RowGroup from '../../ui/RowGroup'
+import Strip from '../../ui/Strip'
+import KeyReader from '../keys/KeyReader'
+import { keysText } from '../keys/keyText'
+
+import { afterBreakText } from './breakText'
+
+/** A break's length, and then the scan that starts it. */
+const Break = ({ navigation, route }) => {
+	const { blockId, minutes } = route.params
+	const dispatch = useDispatch()
+	const focused = useIsFocused()
+	const moment = usePresent()
+	const live = useSelector(selectLive)
+	const block = useSelector((state) => selectBlock(state, blockId))
+
+	// The break has begun, or the block ended by itself meanwhile.
+	const isOver = !block || !isBlocking(block)
+	useEffect(() => {
+		if (focused && isOver) navigation.popToTop()
+	}, [focused, isOver, navigation])
+	if (!block) return null
+
+	if (minutes) {
+		return (
+			<KeyReader block={block} title="Scan for a break" onScan={(scan) => dispatch(takeBreak(blockId, minutes, scan))}>
+				<Strip
+					icon="mug-hot"
+					message={`${minutes} minutes, from the scan. ${afterBreakText(live, block, minutes, moment)}.`}
+				/>
+			</KeyReader>
+		)
+	}
+
+	return (
+		<Page title="Take a break" subtitle={`Choose a length, then scan ${keysText(block.keys)}.`}>
+			<Stack gap="sm">
+				{BREAK_MINUTES.map((length) => (
+					<RowGroup key={length}>
+						<Row
+							icon="mug-hot"
+							title={`${length} min`}
+							caption={afterBreakText(live, block, length, moment)}
+							onPress={() => navigation.push(Route.BREAK, { blockId, minutes: length })}
+						/>
+					</RowGroup>
+				))}
+			</Stack>
+			<Strip tone="soft" message={`You need not come back to the app: “${block.name}” keeps the time by itself.`} />
+		</Page>
+	)
+}
+
+export default Break

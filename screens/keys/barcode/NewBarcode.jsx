@@ -1,0 +1,44 @@
+import { useState } from 'react'
+
+import { steadyBarcode } from '../../../rules/keys/kinds'
+import { useAnnouncement } from '../../../ui/announce'
+import ErrorStrip from '../../../ui/ErrorStrip'
+import Page from '../../../ui/Page'
+import CodeScanner from '../camera/CodeScanner'
+import SaveFooter from '../SaveFooter'
+import { READS, useTwoReads } from '../useTwoReads'
+
+const FIRST = `Scan 1 of ${READS}. Point the camera at the barcode.`
+const SECOND = `Scan ${READS} of ${READS}. Move the barcode out of view, then show it again.`
+
+const NewBarcode = ({ onConfirm, onSwitch }) => {
+	const { count, add } = useTwoReads(steadyBarcode, onConfirm)
+	const [refusal, setRefusal] = useState(null)
+	useAnnouncement(count === 1 && SECOND)
+
+	const take = (text) => {
+		try {
+			// A pack often has a QR code beside its barcode, which must not start the count again.
+			steadyBarcode([text])
+			add(text)
+			setRefusal(null)
+		} catch (error) {
+			setRefusal(error)
+		}
+	}
+
+	return (
+		<Page
+			title="Scan a barcode"
+			subtitle="Choose something that you will keep, such as a book. Any copy of the same product unlocks too."
+			footer={
+				<SaveFooter step={{ title: 'Print a code instead', variant: 'outline', onPress: () => onSwitch('QR') }} />
+			}
+		>
+			<ErrorStrip error={refusal} />
+			<CodeScanner hint={count === 0 ? FIRST : SECOND} onScan={take} />
+		</Page>
+	)
+}
+
+export default NewBarcode

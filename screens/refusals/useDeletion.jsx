@@ -1,0 +1,20 @@
+import { useState } from 'react'
+
+import ErrorStrip from '../../ui/ErrorStrip'
+
+import { useChange } from './useChange'
+
+/** A deletion with its own question, in which any refusal shows. `dialog` goes to a `ConfirmDialog` that adds the words. */
+export const useDeletion = (work) => {
+	const [visible, setVisible] = useState(false)
+	const { run, busy, error, offer, cancel } = useChange()
+	const onCancel = () => {
+		setVisible(false)
+		cancel()
+	}
+	const children = <ErrorStrip error={error} action={offer} />
+	return {
+		ask: () => setVisible(true),
+		dialog: { visible, danger: true, icon: 'trash-can', busy, onConfirm: () => run(work), onCancel, children },
+	}
+}
