@@ -23,7 +23,7 @@ export const Route = {
 	UNLOCK: 'Unlock',
 	/** Params: as Unlock. */
 	EMERGENCY: 'Emergency',
-	/** Params: `{ scheduleId }` to edit, none to create. */
+	/** Params: `{ scheduleId }` to edit. To create, none or the `blockId` to start with. */
 	SCHEDULE_EDITOR: 'ScheduleEditor',
 	REPLACE_KEY: 'ReplaceKey',
 	EXPORT: 'Export',

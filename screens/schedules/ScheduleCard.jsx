@@ -1,71 +1,91 @@
-import { memo } from 'react'
 import { StyleSheet } from 'react-native'
 import { useNavigation } from '@react-navigation/native'
 import { useSelector } from 'react-redux'
 
 import { Route } from '../../routes'
-import { saveSchedule } from '../../store/schedules'
-import { selectBlock, selectUses24Hour } from '../../store/selectors'
+import { selectBlock, selectHasAccess, selectUses24Hour } from '../../store/selectors'
 import { SPACE } from '../../theme/metrics'
 import Badge from '../../ui/basics/Badge'
 import Card from '../../ui/basics/Card'
+import Icon from '../../ui/basics/Icon'
+import LineIcon from '../../ui/basics/LineIcon'
 import Press from '../../ui/basics/Press'
 import Stack from '../../ui/basics/Stack'
 import Text from '../../ui/basics/Text'
+import TextLink from '../../ui/basics/TextLink'
 import Toggle from '../../ui/basics/Toggle'
 
-import { daysText, isOvernight, windowText } from './scheduleText'
+import { daysText, timesText, traitOf } from './scheduleText'
+import { selectIsGuarded } from './useScheduleChange'
+import { useStanding } from './useStanding'
 
-const OVERNIGHT = 'Overnight'
-
-/** `run` is the screen's `useAction`, which shows any refusal. */
-const ScheduleCard = ({ schedule, run }) => {
+const ScheduleCard = ({ schedule, onFlip }) => {
+	const { id, blockId, enabled } = schedule
 	const navigation = useNavigation()
-	const name = useSelector((state) => selectBlock(state, schedule.blockId)?.name)
+	const block = useSelector((state) => selectBlock(state, blockId))
 	const uses24Hour = useSelector(selectUses24Hour)
+	const hasAccess = useSelector(selectHasAccess)
+	const isGuarded = useSelector((state) => selectIsGuarded(state, id))
+	const standing = useStanding(schedule)
 
-	const { id, enabled } = schedule
 	const days = daysText(schedule.weekdays)
-	const times = windowText(schedule, uses24Hour)
-	const overnight = isOvernight(schedule)
-	const label = [name, times, days, overnight && OVERNIGHT].filter(Boolean).join(', ')
-	const tone = enabled ? 'main' : 'soft'
+	const times = timesText(schedule, uses24Hour)
+	const trait = traitOf(schedule, block)
+	const label = `${block.name}, ${times}, ${days}`
 
 	return (
-		<Card row gap="sm">
-			<Press
-				aria-label={label}
-				accessibilityHint="Edits this schedule"
-				scaleTo={0.98}
-				onPress={() => navigation.navigate(Route.SCHEDULE_EDITOR, { scheduleId: id })}
-				style={styles.summary}
-				surfaceStyle={styles.lines}
-			>
-				<Text variant="detail" tone={enabled ? 'accent' : 'soft'}>
-					{name}
-				</Text>
-				<Text variant="item" tone={tone}>
-					{times}
-				</Text>
-				<Stack row wrap gap="sm">
-					<Text variant="caption" tone="soft">
-						{days}
+		<Card testID="schedule" gap="sm" tone={standing?.kind === 'running' ? 'accent' : undefined}>
+			<Stack row gap="sm">
+				<Press
+					overlay
+					aria-label={label}
+					accessibilityHint="Edits this schedule"
+					scaleTo={0.98}
+					onPress={() => navigation.navigate(Route.SCHEDULE_EDITOR, { scheduleId: id })}
+					style={styles.summary}
+					surfaceStyle={styles.lines}
+				>
+					<Text aria-hidden variant="detail" tone={enabled ? 'accent' : 'soft'}>
+						{block.name}
 					</Text>
-					{overnight && <Badge icon="moon" label={OVERNIGHT} />}
+					<Text aria-hidden variant="item" tone={enabled ? 'main' : 'soft'}>
+						{times}
+					</Text>
+					<Stack row wrap gap="sm">
+						<Text aria-hidden variant="caption" tone="soft">
+							{days}
+						</Text>
+						{trait && <Badge {...trait} />}
+					</Stack>
+				</Press>
+				<Press
+					role="switch"
+					aria-label={label}
+					aria-checked={enabled}
+					accessibilityHint={isGuarded ? 'Locked.' : undefined}
+					onPress={() => onFlip(schedule)}
+				>
+					<Stack row gap="sm">
+						{isGuarded && <Icon name="lock" size={14} tone="soft" />}
+						<Toggle on={enabled} />
+					</Stack>
+				</Press>
+			</Stack>
+			{standing && (
+				<Stack row gap="sm">
+					<LineIcon name={standing.icon} tone={standing.tone} />
+					<Text variant="detail" tone={standing.tone}>
+						{standing.message}
+					</Text>
 				</Stack>
-			</Press>
-			<Press
-				role="switch"
-				aria-label={label}
-				aria-checked={enabled}
-				onPress={() => run(saveSchedule({ ...schedule, enabled: !enabled }))}
-			>
-				<Toggle on={enabled} />
-			</Press>
+			)}
+			{standing?.kind === 'noApps' && hasAccess && (
+				<TextLink title="Go to its block" onPress={() => navigation.navigate(Route.BLOCK_EDITOR, { blockId })} />
+			)}
 		</Card>
 	)
 }
 
 const styles = StyleSheet.create({ summary: { flex: 1 }, lines: { gap: SPACE.xs } })
 
-export default memo(ScheduleCard)
+export default ScheduleCard

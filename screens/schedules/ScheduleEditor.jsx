@@ -1,11 +1,12 @@
-import { useEffect, useRef, useState } from 'react'
+import { useEffect, useRef } from 'react'
+import { useSelector } from 'react-redux'
 
 import { Route } from '../../routes'
+import { selectBlocks } from '../../store/selectors'
 import Button from '../../ui/basics/Button'
 import Field from '../../ui/basics/Field'
 import FieldError from '../../ui/basics/FieldError'
 import CheckRow from '../../ui/CheckRow'
-import ConfirmDialog from '../../ui/ConfirmDialog'
 import ErrorStrip from '../../ui/ErrorStrip'
 import Notice from '../../ui/Notice'
 import Page from '../../ui/Page'
@@ -13,21 +14,25 @@ import RadioGroup from '../../ui/RadioGroup'
 import RowGroup from '../../ui/RowGroup'
 import Strip from '../../ui/Strip'
 import SwitchRow from '../../ui/SwitchRow'
+import LeaveQuestion from '../block/LeaveQuestion'
 
+import DeleteSchedule from './DeleteSchedule'
+import Outlook from './Outlook'
 import ScheduleDays from './ScheduleDays'
+import { guardText } from './scheduleText'
 import ScheduleTimes from './ScheduleTimes'
 import { useScheduleForm } from './useScheduleForm'
 
-const ScheduleEditor = ({ navigation, route }) => {
-	const scheduleId = route.params?.scheduleId
-	const { form, blocks, startsAtOnce, busy, error, clearError, change, save, remove } = useScheduleForm(scheduleId)
-	const [askingToDelete, setAskingToDelete] = useState(false)
+const ScheduleEditor = ({ navigation, route: { params = {} } }) => {
+	const blocks = useSelector(selectBlocks)
+	const { first, form, unsaved, isGuarded, busy, error, offer, change, save, remove } = useScheduleForm(params)
 	const scroller = useRef(null)
+	const daysAt = useRef(0)
 
 	// A long list of blocks can leave the field at fault off screen.
 	useEffect(() => {
 		if (error?.field === 'block') scroller.current.scrollTo({ y: 0 })
-		else if (error?.field) scroller.current.scrollToEnd()
+		else if (error?.field) scroller.current.scrollTo({ y: daysAt.current })
 	}, [error])
 
 	if (blocks.length === 0) {
@@ -44,24 +49,20 @@ const ScheduleEditor = ({ navigation, route }) => {
 		)
 	}
 
+	const [owner, chosen] = [first, form].map(({ blockId }) => blocks.find(({ id }) => id === blockId))
 	const errorAt = (field) => (error?.field === field ? error.message : undefined)
-	const confirmDeletion = () => {
-		setAskingToDelete(false)
-		remove()
-	}
 
 	const footer = (
 		<>
-			<ErrorStrip error={error?.field ? null : error} onUnlock={clearError} />
-			{startsAtOnce && (
-				<Strip urgent tone="warning" message="These times include now, so saving starts blocking at once." />
-			)}
+			<ErrorStrip error={error?.field ? null : error} action={offer} />
+			<Outlook form={form} isRefused={Boolean(offer)} />
 			<Button title="Save" loading={busy} onPress={save} />
 		</>
 	)
 
 	return (
-		<Page title={scheduleId ? 'Edit schedule' : 'New schedule'} footer={footer} scrollRef={scroller}>
+		<Page title={params.scheduleId ? 'Edit schedule' : 'New schedule'} footer={footer} scrollRef={scroller}>
+			{isGuarded && !offer && <Strip icon="lock" message={guardText(owner)} />}
 			<Field label="Block">
 				<FieldError message={errorAt('block')} />
 				<RadioGroup label="Block">
@@ -72,6 +73,7 @@ const ScheduleEditor = ({ navigation, route }) => {
 								role="radio"
 								title={name}
 								checked={form.blockId === id}
+								locked={isGuarded && id !== first.blockId}
 								onPress={() => change({ blockId: id })}
 							/>
 						))}
@@ -79,31 +81,25 @@ const ScheduleEditor = ({ navigation, route }) => {
 				</RadioGroup>
 			</Field>
 
-			<ScheduleDays weekdays={form.weekdays} error={errorAt('weekdays')} onChange={change} />
-			<ScheduleTimes form={form} error={errorAt('times')} onChange={change} />
+			<ScheduleDays
+				weekdays={form.weekdays}
+				error={errorAt('weekdays')}
+				onChange={change}
+				onLayout={({ nativeEvent }) => (daysAt.current = nativeEvent.layout.y)}
+			/>
+			<ScheduleTimes form={form} block={chosen} error={errorAt('times')} onChange={change} />
 
 			<RowGroup>
-				<SwitchRow title="Enabled" value={form.enabled} onChange={(enabled) => change({ enabled })} />
+				<SwitchRow
+					title="Enabled"
+					value={form.enabled}
+					locked={isGuarded}
+					onChange={(enabled) => change({ enabled })}
+				/>
 			</RowGroup>
 
-			{scheduleId && (
-				<Button
-					title="Delete schedule"
-					icon="trash-can"
-					variant="dangerOutline"
-					onPress={() => setAskingToDelete(true)}
-				/>
-			)}
-			<ConfirmDialog
-				danger
-				visible={askingToDelete}
-				icon="trash-can"
-				title="Delete this schedule?"
-				message="Its block and its history stay."
-				verb="Delete"
-				onConfirm={confirmDeletion}
-				onCancel={() => setAskingToDelete(false)}
-			/>
+			{params.scheduleId && <DeleteSchedule block={owner} locked={isGuarded} onDelete={remove} />}
+			<LeaveQuestion unsaved={unsaved} />
 		</Page>
 	)
 }

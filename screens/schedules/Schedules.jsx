@@ -1,34 +1,53 @@
-import { useCallback } from 'react'
-import { useFocusEffect } from '@react-navigation/native'
-import { useSelector } from 'react-redux'
+import { useState } from 'react'
+import { useSelector, useStore } from 'react-redux'
 
-import { useAction } from '../../hooks/useAction'
+import { now } from '../../device/clock'
 import { Route } from '../../routes'
-import { requireRoomForSchedule } from '../../rules/schedules/edit'
-import { selectBlocks, selectSchedules, selectTrouble } from '../../store/selectors'
-import { check } from '../../store/transact'
+import { lockBySchedule } from '../../rules/schedules/forecast'
+import { saveSchedule } from '../../store/schedules'
+import { selectBlocks, selectLive, selectSchedules, selectZone } from '../../store/selectors'
 import IconButton from '../../ui/basics/IconButton'
 import Stack from '../../ui/basics/Stack'
 import EmptyState from '../../ui/EmptyState'
 import ErrorStrip from '../../ui/ErrorStrip'
 import Page from '../../ui/Page'
 
+import LockQuestion from './LockQuestion'
+import NeedsKeyOffer from './NeedsKeyOffer'
+import Obstacles from './Obstacles'
 import ScheduleCard from './ScheduleCard'
+import { useAddSchedule } from './useAddSchedule'
+import { useScheduleChange } from './useScheduleChange'
 
 const ADD = 'Add schedule'
 
 const Schedules = ({ navigation }) => {
+	const store = useStore()
 	const schedules = useSelector(selectSchedules)
 	const hasBlocks = useSelector((state) => selectBlocks(state).length > 0)
-	const wakeUpProblem = useSelector((state) => selectTrouble(state, 'wakeUps'))
-	const { run, error, clearError } = useAction()
-	useFocusEffect(useCallback(() => clearError, [clearError]))
+	const [flippedId, setFlippedId] = useState(null)
+	const [asked, setAsked] = useState(null)
+	const { run, error, offer } = useScheduleChange(flippedId)
+	const { add, firstFor } = useAddSchedule()
 
-	const add = async () => (await run(check(requireRoomForSchedule))) && navigation.navigate(Route.SCHEDULE_EDITOR)
+	const save = (schedule) => {
+		setAsked(null)
+		setFlippedId(schedule.id)
+		run(saveSchedule(schedule))
+	}
+	const flip = (schedule) => {
+		const state = store.getState()
+		const flipped = { ...schedule, enabled: !schedule.enabled }
+		const wouldLock = lockBySchedule(selectLive(state), flipped, { now: now(), zone: selectZone(state) })
+		return wouldLock ? setAsked(flipped) : save(flipped)
+	}
 
 	const isEmpty = schedules.length === 0
 	const invitation = hasBlocks
-		? { message: 'Have a block start and end by itself, on the days you choose.', action: { title: ADD, onPress: add } }
+		? {
+				message: 'Have a block start and end by itself, on the days you choose.',
+				action: { title: ADD, onPress: () => run(add) },
+			}
 		: {
 				message: 'A schedule turns a block on at set times, so you need a block first.',
 				action: { title: 'Create a block', onPress: () => navigation.navigate(Route.BLOCK_EDITOR) },
@@ -38,19 +57,23 @@ const Schedules = ({ navigation }) => {
 		<Page
 			kind="tab"
 			title="Schedules"
-			action={!(isEmpty && hasBlocks) && <IconButton icon="plus" variant="tinted" label={ADD} onPress={add} />}
-			footer={error && <ErrorStrip error={error} />}
+			action={
+				!(isEmpty && hasBlocks) && <IconButton icon="plus" variant="tinted" label={ADD} onPress={() => run(add)} />
+			}
+			footer={error && <ErrorStrip error={error} action={offer} />}
 		>
-			<ErrorStrip error={wakeUpProblem} />
+			<Obstacles />
+			{firstFor && <NeedsKeyOffer blockId={firstFor} />}
 			{isEmpty ? (
 				<EmptyState icon="calendar-days" title="No schedules." {...invitation} />
 			) : (
 				<Stack>
 					{schedules.map((schedule) => (
-						<ScheduleCard key={schedule.id} schedule={schedule} run={run} />
+						<ScheduleCard key={schedule.id} schedule={schedule} onFlip={flip} />
 					))}
 				</Stack>
 			)}
+			{asked && <LockQuestion schedule={asked} onConfirm={() => save(asked)} onCancel={() => setAsked(null)} />}
 		</Page>
 	)
 }

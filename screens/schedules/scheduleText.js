@@ -1,11 +1,80 @@
-import { clockText, WEEKDAYS } from '../../helpers/timeText'
+import { clockText, dayText, WEEKDAYS, whenText } from '../../helpers/timeText'
+import { untilText } from '../../helpers/untilText'
+import { hasKeys, isOnBreak } from '../../rules/blocks/state'
+import { DAY_MINUTES } from '../../rules/time/units'
+import { localDay } from '../../rules/time/zone'
 
-const NAMED_SETS = { '0123456': 'Every day', 12345: 'Weekdays', '06': 'Weekends' }
+export const DAY_SETS = { Weekdays: [1, 2, 3, 4, 5], 'Every day': [0, 1, 2, 3, 4, 5, 6] }
 
 /** @param {number[]} weekdays In order, as the rules save them. */
-export const daysText = (weekdays) => NAMED_SETS[weekdays.join('')] ?? weekdays.map((day) => WEEKDAYS[day]).join(', ')
+export const daysText = (weekdays) => {
+	const name = Object.keys(DAY_SETS).find((each) => DAY_SETS[each].join() === weekdays.join())
+	return name ?? (weekdays.join() === '0,6' ? 'Sat, Sun' : weekdays.map((day) => WEEKDAYS[day]).join(', '))
+}
 
-export const isOvernight = ({ startMin, endMin }) => startMin !== null && endMin !== null && endMin < startMin
+/** One that ends at midnight does not run into the next day. */
+export const isOvernight = ({ kind, startMin, endMin }) => kind === 'TIMED' && endMin > 0 && endMin < startMin
 
-export const windowText = ({ startMin, endMin }, uses24Hour) =>
-	`${clockText(startMin, uses24Hour)} – ${clockText(endMin, uses24Hour)}`
+const endText = (minute, uses24Hour) => (minute === 0 ? 'midnight' : clockText(minute, uses24Hour))
+
+export const timesText = ({ kind, startMin, endMin }, uses24Hour) => {
+	if (kind === 'ALL_DAY') return 'All day'
+	const start = clockText(startMin, uses24Hour)
+	return kind === 'UNTIL_KEY' ? `From ${start}` : `${start} – ${endText(endMin, uses24Hour)}`
+}
+
+/** What its times leave unsaid, as a badge's props, or null. */
+export const traitOf = (schedule, block) => {
+	if (schedule.kind !== 'UNTIL_KEY') return isOvernight(schedule) ? { icon: 'moon', label: 'Overnight' } : null
+	return hasKeys(block) ? { icon: 'key', label: 'Until your key' } : { icon: 'location-dot', label: 'Until you return' }
+}
+
+const mergedWindowText = ({ weekdays, startMin, minutes }, uses24Hour) => {
+	const start = clockText(startMin, uses24Hour)
+	const end = endText((startMin + minutes) % DAY_MINUTES, uses24Hour)
+	const daysLater = Math.floor((startMin + minutes - 1) / DAY_MINUTES)
+	if (daysLater > 1) {
+		return weekdays.map((day) => `${WEEKDAYS[day]} ${start} – ${WEEKDAYS[(day + daysLater) % 7]} ${end}`).join('; ')
+	}
+	return `${daysText(weekdays)}, ${start} – ${end}${daysLater === 1 ? ' the next day' : ''}`
+}
+
+/** For what `mergedWindowsOf` gives. */
+export const mergedText = (windows, uses24Hour) =>
+	`Overlapping schedules merge into one: ${windows.map((window) => mergedWindowText(window, uses24Hour)).join('; ')}.`
+
+/** For what `lockBySchedule` gives. */
+export const lockText = (block, { starts, endsAt }, moment) => {
+	const until = untilText(block, endsAt, moment)
+	if (isOnBreak(block)) return `“${block.name}” will block again after its break, until ${until}.`
+	return `“${block.name}” will ${starts ? 'start blocking now,' : 'keep blocking'} until ${until}.`
+}
+
+/** For what `standingOf` gives: `{ tone, icon, message }`. */
+export const standingNote = (block, { kind, until }, moment) => {
+	switch (kind) {
+		case 'noApps':
+			return { tone: 'warning', icon: 'triangle-exclamation', message: 'Cannot block until you choose its apps again.' }
+		case 'paused': {
+			const message = `Paused, so it will not block before ${dayText(localDay(moment.zone, until))}.`
+			return { tone: 'warning', icon: 'pause', message }
+		}
+		case 'released': {
+			const message = `You unlocked early, so this schedule will not block before ${whenText(until, moment)}.`
+			return { tone: 'soft', icon: 'lock-open', message }
+		}
+		default: {
+			const state = isOnBreak(block) ? 'On a break, then running' : 'Running now,'
+			const isOver = isOnBreak(block) && until !== null && until <= block.holds.breakEnd
+			const message = isOver ? 'On a break.' : `${state} until ${untilText(block, until, moment)}.`
+			return { tone: 'accent', icon: 'shield-halved', message }
+		}
+	}
+}
+
+/** Why a schedule can only be added to. */
+export const guardText = (block) => {
+	const reason = block.needsKey ? `Changes to “${block.name}” need its key.` : 'This schedule is running.'
+	const way = hasKeys(block) ? 'with the key' : 'once the block has ended'
+	return `${reason} You can add time, but take it away only ${way}.`
+}

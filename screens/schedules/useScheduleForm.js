@@ -1,50 +1,66 @@
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useNavigation } from '@react-navigation/native'
-import { useSelector } from 'react-redux'
+import { useStore } from 'react-redux'
 
-import { now } from '../../device/clock'
-import { useAction } from '../../hooks/useAction'
-import { lockBySchedule } from '../../rules/schedules/forecast'
+import { DAY_MINUTES } from '../../rules/time/units'
 import { deleteSchedule, saveSchedule } from '../../store/schedules'
-import { selectLive, selectZone } from '../../store/selectors'
+import { selectLive } from '../../store/selectors'
 import { showToast } from '../../ui/toast'
 
-const NEW_SCHEDULE = { blockId: null, kind: 'TIMED', weekdays: [], startMin: 9 * 60, endMin: 17 * 60, enabled: true }
+import { useScheduleChange } from './useScheduleChange'
 
-export const useScheduleForm = (scheduleId) => {
+const START = 9 * 60
+const LENGTH = 8 * 60
+
+/** A schedule that has no times of its own is given usable ones, for when its switch is turned off. */
+const formOf = ({ schedules, blocks }, { scheduleId, blockId }) => {
+	const schedule = schedules.find(({ id }) => id === scheduleId) ?? {
+		blockId: blockId ?? (blocks.length === 1 ? blocks[0].id : null),
+		kind: 'TIMED',
+		weekdays: [],
+		startMin: START,
+		endMin: START + LENGTH,
+		enabled: true,
+	}
+	const startMin = schedule.kind === 'ALL_DAY' ? START : schedule.startMin
+	return schedule.kind === 'TIMED' ? schedule : { ...schedule, startMin, endMin: (startMin + LENGTH) % DAY_MINUTES }
+}
+
+const gistOf = ({ blockId, kind, weekdays, startMin, endMin, enabled }) =>
+	[blockId, kind, [...weekdays].sort(), kind !== 'ALL_DAY' && startMin, kind === 'TIMED' && endMin, enabled].join()
+
+/** @param {object} params The editor's: a `scheduleId` to edit, or else perhaps the `blockId` to add one to. */
+export const useScheduleForm = (params) => {
 	const navigation = useNavigation()
-	const live = useSelector(selectLive)
-	const zone = useSelector(selectZone)
-	const { run, busy, error, clearError } = useAction()
-	const [form, setForm] = useState(
-		() =>
-			live.schedules.find(({ id }) => id === scheduleId) ?? {
-				...NEW_SCHEDULE,
-				blockId: live.blocks.length === 1 ? live.blocks[0].id : null,
-			},
-	)
+	const store = useStore()
+	const { run, clearError, ...outcome } = useScheduleChange(params.scheduleId)
+	const [first] = useState(() => formOf(selectLive(store.getState()), params))
+	const [form, setForm] = useState(first)
+	const [isDone, setDone] = useState(false)
 
-	const change = (fields) => {
-		setForm((old) => ({ ...old, ...fields }))
-		clearError()
-	}
+	// A render later, so that the question about unsaved changes has stood down.
+	useEffect(() => {
+		if (isDone) navigation.goBack()
+	}, [isDone, navigation])
 
-	const finish = async (thunk, news) => {
-		if (await run(thunk)) {
+	const finish = (thunk, news) =>
+		isDone ||
+		run(async (dispatch) => {
+			await dispatch(thunk)
 			showToast(news)
-			navigation.goBack()
-		}
-	}
+			setDone(true)
+		})
 
 	return {
+		...outcome,
+		first,
 		form,
-		blocks: live.blocks,
-		startsAtOnce: Boolean(lockBySchedule(live, form, { now: now(), zone })?.starts),
-		busy,
-		error,
-		clearError,
-		change,
+		unsaved: !isDone && gistOf(form) !== gistOf(first),
+		change: (fields) => {
+			setForm((old) => ({ ...old, ...fields }))
+			clearError()
+		},
 		save: () => finish(saveSchedule(form), 'Schedule saved'),
-		remove: () => finish(deleteSchedule(scheduleId), 'Schedule deleted'),
+		remove: () => finish(deleteSchedule(params.scheduleId), 'Schedule deleted'),
 	}
 }

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native'
+import { shallowEqual, useSelector } from 'react-redux'
+
+import { useAction } from '../../hooks/useAction'
+import { Route } from '../../routes'
+import { selectSchedules, selectUses24Hour } from '../../store/selectors'
+import ErrorStrip from '../../ui/ErrorStrip'
+import Row from '../../ui/Row'
+import RowGroup from '../../ui/RowGroup'
+import Section from '../../ui/Section'
+import Strip from '../../ui/Strip'
+
+import { daysText, timesText, traitOf } from './scheduleText'
+import { useAddSchedule } from './useAddSchedule'
+import { useStanding } from './useStanding'
+
+const ScheduleRow = ({ schedule, block }) => {
+	const navigation = useNavigation()
+	const uses24Hour = useSelector(selectUses24Hour)
+	const standing = useStanding(schedule)
+	const terms = [daysText(schedule.weekdays), traitOf(schedule, block)?.label, !schedule.enabled && 'Off']
+	return (
+		<Row
+			icon={standing?.icon ?? 'calendar-days'}
+			tone={standing?.tone ?? 'soft'}
+			title={timesText(schedule, uses24Hour)}
+			caption={[terms.filter(Boolean).join(' · '), standing?.message].filter(Boolean).join('\n')}
+			onPress={() => navigation.navigate(Route.SCHEDULE_EDITOR, { scheduleId: schedule.id })}
+		/>
+	)
+}
+
+/** A saved block's schedules, for its Edit page. */
+const BlockSchedules = ({ block }) => {
+	const schedules = useSelector(
+		(state) => selectSchedules(state).filter(({ blockId }) => blockId === block.id),
+		shallowEqual,
+	)
+	const { run, error } = useAction()
+	const { add, firstFor } = useAddSchedule(block.id)
+	return (
+		<Section title="Schedules">
+			<RowGroup>
+				{schedules.map((schedule) => (
+					<ScheduleRow key={schedule.id} schedule={schedule} block={block} />
+				))}
+				<Row icon="plus" title="Add a schedule" onPress={() => run(add)} />
+			</RowGroup>
+			<ErrorStrip error={error} />
+			{firstFor === block.id && (
+				<Strip
+					icon="key"
+					message="Tempted to switch a schedule off before it starts? Turn on “Changes need the key” on this page."
+				/>
+			)}
+		</Section>
+	)
+}
+
+export default BlockSchedules

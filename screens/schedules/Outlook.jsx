@@ -1,0 +1,50 @@
+import { useSelector } from 'react-redux'
+
+import { usePresent } from '../../hooks/usePresent'
+import { findBlock, hasKeys, isLocked } from '../../rules/blocks/state'
+import { needsKeyToReplace } from '../../rules/schedules/edit'
+import { lockBySchedule, trySchedule } from '../../rules/schedules/forecast'
+import { mergedWindowsOf } from '../../rules/schedules/merged'
+import { standingOf } from '../../rules/schedules/standing'
+import { selectLive, selectProofs } from '../../store/selectors'
+import Strip from '../../ui/Strip'
+
+import { lockText, mergedText, standingNote } from './scheduleText'
+
+const keyText = (block) => {
+	if (!hasKeys(block)) return `This change must wait until “${block.name}” has ended.`
+	return `This change needs the key${isLocked(block) ? `, which also unlocks “${block.name}”` : ''}.`
+}
+
+/**
+ * What saving the editor's form would come to, as one strip beside Save, or nothing if it holds no surprise.
+ *
+ * @param {boolean} props.isRefused The page already says that the key is needed.
+ */
+const Outlook = ({ form, isRefused }) => {
+	const live = useSelector(selectLive)
+	const proofs = useSelector(selectProofs)
+	const moment = usePresent()
+	const state = trySchedule(live, form, moment.now)
+	if (!state) return null
+
+	const [saved, next] = [live, state].map(({ schedules }) => schedules.find(({ id }) => id === form.id))
+	const [owner, block] = [saved ?? next, next].map(({ blockId }) => findBlock(live, blockId))
+	const needsKey = needsKeyToReplace(owner, saved, next, proofs)
+	// The key would end the session first, so there would be none to lengthen.
+	const lock = needsKey && owner === block && isLocked(block) ? null : lockBySchedule(live, form, moment)
+	const standing = standingOf(state, next, moment)
+	const merged = mergedWindowsOf(state.schedules, next)
+
+	const warnings = [
+		needsKey && !isRefused && keyText(owner),
+		lock && `If you save, ${lockText(block, lock, moment)}`,
+		!lock && standing && standing.kind !== 'running' && standingNote(block, standing, moment).message,
+	].filter(Boolean)
+	const message = [...warnings, ...(merged.length > 0 ? [mergedText(merged, moment.uses24Hour)] : [])].join(' ')
+	return message ? (
+		<Strip urgent={Boolean(lock)} tone={warnings.length > 0 ? 'warning' : 'accent'} message={message} />
+	) : null
+}
+
+export default Outlook
