@@ -1,10 +1,12 @@
 import { act, screen } from '@testing-library/react-native'
 
-import { DAY } from '../../rules/time/units'
-import { blockNow } from '../../store/blocks'
-import { unlockInEmergency } from '../../store/unlocking'
-import { blockRow, confirm, phone, press, settle, startApp, type } from '../../testing/startApp'
-import { addBlock, addSchedule, startOnboarded } from '../../testing/storeSteps'
+import { DAY, MINUTE } from '../../rules/time/units'
+import { requestLocation } from '../../store/access'
+import { blockNow, saveNeedsKey } from '../../store/blocks'
+import { savePlace } from '../../store/places'
+import { takeBreak, unlockInEmergency } from '../../store/unlocking'
+import { blockRow, confirm, flip, phone, press, settle, startApp, type } from '../../testing/startApp'
+import { addBlock, addSchedule, HOME, metresFrom, scanOf, startOnboarded, TAG } from '../../testing/storeSteps'
 
 const NONE_LEFT = 'No emergency unblocks until Mar 22, 2027.'
 
@@ -13,19 +15,41 @@ const goToEmergency = async () => {
 	await press(/^Emergency unblock/)
 }
 
-/** Opens Emergency for a blocking block, after `spent` unblocks. Blocking is by hand unless `window` is given. */
-const openEmergency = async ({ spent = 0, window } = {}) => {
+/** Starts the app with a block "Work", after `spent` unblocks. It blocks by hand, unless `prepare` sees to that. */
+const startWith = async ({ spent = 0, prepare = (app, id) => app.dispatch(blockNow(id)), ...block } = {}) => {
 	const app = await startOnboarded()
-	const { id } = await addBlock(app)
+	const { id } = await addBlock(app, block)
 	for (let count = 0; count < spent; count += 1) {
 		await app.dispatch(blockNow(id))
 		await app.dispatch(unlockInEmergency(id, 'UNLOCK'))
 	}
-	await (window ? addSchedule(app, id, window) : app.dispatch(blockNow(id)))
+	await prepare(app, id)
 	await phone.quitApp()
 	await startApp()
+}
+
+const openEmergency = async (scene) => {
+	await startWith(scene)
 	await goToEmergency()
 }
+
+const scheduled =
+	(...windows) =>
+	async (app, id) => {
+		for (const window of windows) await addSchedule(app, id, window)
+	}
+
+/** Meets a refusal on Schedules, and goes on to Emergency. */
+const openFromRefusal = async (scene) => {
+	await startWith(scene)
+	await press('Schedules')
+	await flip(/^Work/)
+	await press('Use key')
+	await press(/^Emergency unblock/)
+}
+
+const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen()
+const WARNING = /would free|may not free|blocked again|starts again|ends by itself/
 
 const spend = async (word = 'UNLOCK') => {
 	await type('Type UNLOCK', word)
@@ -88,7 +112,7 @@ test('a trip 14 days forward and back refills nothing', async () => {
 })
 
 test('a session that ends by itself closes the screen and costs nothing', async () => {
-	await openEmergency({ window: '09:00-10:00' })
+	await openEmergency({ prepare: scheduled('09:00-10:00') })
 	await type('Type UNLOCK', 'UNLOCK')
 	await phone.setTime('2027-03-08T10:00:00-05:00')
 	await blockAgain()
@@ -115,4 +139,123 @@ test.each([
 	expect(await phone.shielded()).toEqual(shielded)
 	await (shielded.length > 0 ? goToEmergency() : blockAgain())
 	expectLeft(left)
+})
+
+describe('before one is spent', () => {
+	const withOther = (apps, start) => async (app, id) => {
+		await app.dispatch(blockNow(id))
+		const other = await addBlock(app, { name: 'Sleep', apps })
+		await (start ? addSchedule(app, other.id, start) : app.dispatch(blockNow(other.id)))
+	}
+
+	test.each([
+		[['Clips', 'News'], 'This would free nothing: all of its apps are also blocked by “Sleep”.'],
+		[['Clips'], 'This would free only some of its apps: the rest are also blocked by “Sleep”.'],
+	])('another block that holds %j is named', async (apps, warning) => {
+		await openEmergency({ apps: ['Clips', 'News'], prepare: withOther(apps) })
+		expectText(warning)
+	})
+
+	test('a block with other apps is no cause for a warning', async () => {
+		await openEmergency({ prepare: withOther(['News']) })
+		expect(screen.queryByText(WARNING)).toBeNull()
+	})
+
+	test('the warnings follow another block as it nears, starts and ends', async () => {
+		await openEmergency({ prepare: withOther(['Clips'], '10:30-11:00') })
+		expect(screen.queryByText(WARNING)).toBeNull()
+		await phone.advance(30 * MINUTE)
+		expectText('All of its apps will be blocked again by 10:30 AM, under “Sleep”.')
+		await phone.advance(60 * MINUTE)
+		expect(screen.getByText(WARNING)).toHaveTextContent(/would free nothing/)
+		await phone.advance(30 * MINUTE)
+		expect(screen.queryByText(WARNING)).toBeNull()
+	})
+
+	test('two minutes before the next window it says so, and that is what happens', async () => {
+		await openEmergency({ prepare: scheduled('09:00-12:00', '12:00-17:00') })
+		expect(screen.queryByText(WARNING)).toBeNull()
+		await phone.setTime('2027-03-08T11:58:00-05:00')
+		expect(screen.getByText(WARNING)).toHaveTextContent(
+			'“Work” starts again at 12:00 PM, so its apps would be free for 2 min only.',
+		)
+		await spend()
+		expect(await phone.shielded()).toEqual([])
+		await phone.advance(2 * MINUTE)
+		expect(await phone.shielded()).toEqual(['Clips'])
+	})
+
+	test('a block that soon ends by itself says so', async () => {
+		await openEmergency({ prepare: scheduled('09:00-09:12') })
+		expectText('“Work” ends by itself at 9:12 AM, in 12 min. Waiting costs nothing.')
+		await phone.advance(MINUTE)
+		expectText(/in 11 min/)
+	})
+})
+
+describe('with none left', () => {
+	const atItsPlace = async (app, id) => {
+		await app.dispatch(requestLocation())
+		await phone.moveTo(HOME)
+		await app.dispatch(savePlace(id, { radius: 150, fix: { ...HOME, accuracy: 10, at: await phone.now() } }))
+	}
+	const atItsPlaceOnSchedule = async (app, id) => {
+		await atItsPlace(app, id)
+		await addSchedule(app, id, '09:00-17:00')
+	}
+
+	test.each([
+		['ends by itself tomorrow at 6:00 AM', { prepare: scheduled('09:00-17:00', '16:00-06:00') }],
+		['stays on until you use its key', {}],
+		['stays on until you have left its place and come back', { method: 'LOCATION' }],
+		[
+			'stays on until you come back to its place',
+			{ method: 'LOCATION', prepare: () => phone.moveTo(metresFrom(HOME, 2000)) },
+		],
+		['ends by itself when you leave its place', { prepare: atItsPlace }],
+		['ends by itself when you leave its place, but not before 5:00 PM', { prepare: atItsPlaceOnSchedule }],
+	])('it says that the block %s', async (ending, scene) => {
+		await openEmergency({ spent: 3, ...scene })
+		expectText(`You have used all 3. “Work” ${ending}.`)
+	})
+})
+
+describe('in place of the key', () => {
+	const guarded = async (app, id) => {
+		await addSchedule(app, id, '22:00-06:00')
+		await app.dispatch(saveNeedsKey(id, true))
+	}
+
+	test('during a break it ends the session for good', async () => {
+		await openFromRefusal({
+			prepare: async (app, id) => {
+				await addSchedule(app, id, '09:00-17:00')
+				await app.dispatch(takeBreak(id, 15, scanOf(TAG)))
+			},
+		})
+		expectText(/^“Work” is on a break until 9:15 AM. This ends its session for good, and lets you make the change/)
+		expect(screen.queryByText(WARNING)).toBeNull()
+		await spend()
+		expect(screen.getByRole('switch')).not.toBeChecked()
+		await phone.advance(20 * MINUTE)
+		expect(await phone.shielded()).toEqual([])
+	})
+
+	test('on an idle block whose changes need the key, it buys that one change', async () => {
+		await openFromRefusal({ prepare: guarded })
+		expectText(/^“Work” is not blocking. This stands in for its key, once, so that you can make the change/)
+		expect(screen.getByTestId('confirm')).toHaveAccessibleName('Allow the change')
+		await spend()
+		expect(screen.getByRole('switch')).not.toBeChecked()
+
+		await flip(/^Work/)
+		await flip(/^Work/)
+		await press('Use key')
+		expect(screen.getByRole('button', { name: 'Emergency unblock (2 left)' })).toBeOnTheScreen()
+	})
+
+	test('with none left, only the key will do', async () => {
+		await openFromRefusal({ spent: 3, prepare: guarded })
+		expectText('You have used all 3. Only the key of “Work” can let this change through.')
+	})
 })

@@ -1,4 +1,4 @@
-import { NOW } from '../scenery'
+import { LONG_NAME, NOW, OTHER_TAG } from '../scenery'
 
 export const emergencies = async (app) => {
 	await app.open({ history: 0, now: NOW })
@@ -19,4 +19,34 @@ export const emergencies = async (app) => {
 	await app.confirm()
 	await app.openEmergency()
 	await app.stop('emergency, none left', 'You have used all')
+}
+
+export const poorBuys = async (app) => {
+	await app.open({ history: 0, now: NOW })
+	await app.createBlock({ name: LONG_NAME, tag: OTHER_TAG })
+	await app.blockNow(LONG_NAME)
+	await app.openTab('Schedules')
+	for (const [start, end] of [
+		['08:00', '09:10'],
+		['09:20', '12:00'],
+	]) {
+		await app.press('Add schedule')
+		await app.saveSchedule({ block: 'Work', days: ['Mon'], start, end })
+	}
+	await app.openTab('Home')
+	await app.openEmergency()
+	await app.stop('emergency, with warnings', 'would free only some')
+}
+
+export const forAChange = async (app) => {
+	await app.open({ history: 0, now: NOW })
+	await app.openTab('Schedules')
+	await app.press('Add schedule')
+	await app.saveSchedule({ block: 'Work', days: ['Mon'], start: '22:00', end: '06:00' })
+	await app.press('Turn it on')
+	await app.see('now need its key')
+	await app.flip(/^Work/)
+	await app.press('Use key')
+	await app.press(/^Emergency unblock/)
+	await app.stop('emergency, in place of the key', 'stands in for its key')
 }

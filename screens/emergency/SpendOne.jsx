@@ -1,0 +1,89 @@
+import { useEffect, useRef, useState } from 'react'
+import { Keyboard } from 'react-native'
+
+import { useAction } from '../../hooks/useAction'
+import { EMERGENCY_WORD } from '../../rules/blocks/blocking'
+import { isLocked } from '../../rules/blocks/state'
+import { unlockInEmergency } from '../../store/unlocking'
+import Button from '../../ui/basics/Button'
+import Card from '../../ui/basics/Card'
+import IconCircle from '../../ui/basics/IconCircle'
+import Input from '../../ui/basics/Input'
+import Stack from '../../ui/basics/Stack'
+import Text from '../../ui/basics/Text'
+import ErrorStrip from '../../ui/ErrorStrip'
+import Page from '../../ui/Page'
+import Strip from '../../ui/Strip'
+
+import { effectText } from './emergencyText'
+import { useAllowance } from './useAllowance'
+import { useWarnings } from './useWarnings'
+
+const SpendOne = ({ block, purpose, moment }) => {
+	const { left, refreshDate } = useAllowance()
+	const warnings = useWarnings(block, purpose, moment)
+	const { run, busy, error, clearError } = useAction()
+	const [typed, setTyped] = useState('')
+	const scroll = useRef(null)
+
+	// The field comes last, so on a small phone the keyboard would cover it and its error.
+	useEffect(() => {
+		const showField = () => scroll.current?.scrollToEnd()
+		if (error?.field) showField()
+		const shown = Keyboard.addListener('keyboardDidShow', showField)
+		return () => shown.remove()
+	}, [error])
+
+	const confirm = () => run(unlockInEmergency(block.id, typed, purpose))
+	const edit = (text) => {
+		setTyped(text)
+		clearError()
+	}
+
+	const footer = (
+		<>
+			<ErrorStrip error={error?.field ? null : error} />
+			<Button
+				testID="confirm"
+				title={isLocked(block) ? 'Unblock' : 'Allow the change'}
+				variant="danger"
+				loading={busy}
+				onPress={confirm}
+			/>
+		</>
+	)
+
+	return (
+		<Page title="Emergency" subtitle={effectText(block, purpose, moment)} footer={footer} scrollRef={scroll}>
+			<Card row accessible gap="lg">
+				<IconCircle name="life-ring" tone="warning" size={56} />
+				<Stack fill gap="xs">
+					<Text variant="figure">{`${left} left`}</Text>
+					<Text variant="caption" tone="soft">{`Refreshes on ${refreshDate}`}</Text>
+				</Stack>
+			</Card>
+			{warnings.length > 0 && (
+				<Stack gap="sm">
+					{warnings.map((message, index) => (
+						<Strip key={index} tone="warning" message={message} />
+					))}
+				</Stack>
+			)}
+			<Input
+				label={`Type ${EMERGENCY_WORD}`}
+				hint="It uses one unblock, and today will not count toward your streak."
+				error={error?.field && error.message}
+				value={typed}
+				onChangeText={edit}
+				onSubmitEditing={confirm}
+				autoCapitalize="characters"
+				autoCorrect={false}
+				autoComplete="off"
+				spellCheck={false}
+				returnKeyType="done"
+			/>
+		</Page>
+	)
+}
+
+export default SpendOne

@@ -1,0 +1,77 @@
+import { atText, lengthText, whenText } from '../../helpers/timeText'
+import { untilText } from '../../helpers/untilText'
+import { releasedHolds } from '../../rules/blocks/blocking'
+import { isLocked, isOnBreak, isStay } from '../../rules/blocks/state'
+import { forecastOf } from '../../rules/schedules/forecast'
+import { HOUR, MINUTE } from '../../rules/time/units'
+
+const ALLOWS = { change: 'make the change that you asked for', keys: 'change its keys' }
+
+/** What one unblock buys. The `purpose` is a refusal's, if the user came from one. */
+export const effectText = (block, purpose, moment) => {
+	const name = `“${block.name}”`
+	if (!isLocked(block)) {
+		return `${name} is not blocking. This stands in for its key, once, so that you can ${ALLOWS[purpose]}.`
+	}
+	const then = purpose ? `, and lets you ${ALLOWS[purpose]}` : ''
+	return isOnBreak(block)
+		? `${name} is on a break until ${whenText(block.holds.breakEnd, moment)}. This ends its session for good${then}.`
+		: `This ends the current session of ${name}${then}.`
+}
+
+/** When a locked block ends if the user does nothing, or null if it does not. */
+const endOf = (state, block, moment, changes) => {
+	const { isOn, endsAt } = forecastOf(state, block, moment, { breakEnd: null, ...changes })
+	const { breakEnd } = block.holds
+	return isOn ? endsAt && Math.max(endsAt, breakEnd) : (breakEnd ?? moment.now)
+}
+
+/** How the block ends, or lets a change through, with no unblock. */
+export const ownEndText = (state, block, moment) => {
+	const name = `“${block.name}”`
+	if (!isLocked(block)) return `Only the key of ${name} can let this change through.`
+	const endsAt = endOf(state, block, moment)
+	if (endsAt !== null) return `${name} ends by itself ${atText(endsAt, moment)}.`
+	const onceLeft = isStay(block) ? endOf(state, block, moment, { place: false }) : null
+	if (onceLeft === null) return `${name} stays on until ${untilText(block, null)}.`
+	const notBefore = onceLeft > moment.now ? `, but not before ${whenText(onceLeft, moment)}` : ''
+	return `${name} ends by itself when you leave its place${notBefore}.`
+}
+
+export const isSoon = (at, { now }) => at !== null && at <= now + HOUR
+
+const waitText = (at, { now }) => (at - now < MINUTE ? 'under a minute' : lengthText(at - now))
+
+/** Why the time makes an unblock of a locked block a poor buy: none, one or two sentences. */
+export const timeWarnings = (state, block, purpose, moment) => {
+	// Waiting would not let a change through if changes need the key.
+	const endsAt = purpose && block.needsKey ? null : endOf(state, block, moment)
+	const { startsAt } = forecastOf(state, block, moment, releasedHolds(state, block, moment))
+	return [
+		isSoon(endsAt, moment) &&
+			`“${block.name}” ends by itself ${atText(endsAt, moment)}, in ${waitText(endsAt, moment)}. Waiting costs nothing.`,
+		isSoon(startsAt, moment) &&
+			`“${block.name}” starts again ${atText(startsAt, moment)}, so its apps would be free for ${waitText(startsAt, moment)} only.`,
+	].filter(Boolean)
+}
+
+const namesText = (blocks) => {
+	const names = blocks.map(({ name }) => `“${name}”`)
+	return names.length === 1 ? names[0] : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`
+}
+
+/** For what `findOverlap` gives of the blocks that are blocking. */
+export const heldText = ({ overlap, blocks }) => {
+	const names = namesText(blocks)
+	return {
+		all: `This would free nothing: all of its apps are also blocked by ${names}.`,
+		some: `This would free only some of its apps: the rest are also blocked by ${names}.`,
+		perhaps: `This may not free all of its apps: ${names} could be blocking them too, through a category.`,
+	}[overlap]
+}
+
+const SHARES = { all: 'All of its apps will', some: 'Some of its apps will', perhaps: 'Some of its apps may' }
+
+/** The same for blocks that start soon, the last of them at `startsAt`. */
+export const comingText = ({ overlap, blocks }, startsAt, moment) =>
+	`${SHARES[overlap]} be blocked again by ${whenText(startsAt, moment)}, under ${namesText(blocks)}.`
