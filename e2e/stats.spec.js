@@ -33,7 +33,10 @@ test('acceptance check 10: two days of 45 minutes make a streak of 2, and an eme
 	await expect(page.getByTestId('streak-best')).toHaveText('2')
 })
 
-test('ten years of history open with a few rows, and older days load on scrolling', async ({ page, open }) => {
+test('ten years of history open with a few rows, load on scrolling, and mount no more when hidden', async ({
+	page,
+	open,
+}) => {
 	await open({ history: 36500, now: NOW })
 	await openTab(page, 'Stats')
 	await expect(page.getByTestId('streak-current')).toHaveText('3650')
@@ -43,4 +46,21 @@ test('ten years of history open with a few rows, and older days load on scrollin
 		await expect(page.getByText('Thu, Feb 18, 2027')).toBeAttached({ timeout: 100 })
 	}).toPass({ intervals: [0], timeout: 60_000 })
 	expect(await page.getByTestId('session').count()).toBeLessThan(60)
+
+	await openTab(page, 'Settings')
+	await expect(page.getByTestId('session')).toHaveCount(0)
+	await openTab(page, 'Stats')
+	await expect(page.getByText('Yesterday')).toBeInViewport()
+	expect(await page.getByTestId('session').count()).toBeLessThan(60)
+})
+
+test('the chart has a named bar for each of 7 or 30 days', async ({ page, open }) => {
+	await open({ history: 100, now: NOW })
+	await openTab(page, 'Stats')
+	const chart = page.getByTestId('chart')
+	await expect(chart.getByRole('img')).toHaveCount(7)
+	await chart.getByRole('radio', { name: '30 days' }).click()
+	await expect(chart.getByRole('img')).toHaveCount(30)
+	await expect(chart.getByRole('img', { name: /counted$/ })).toHaveCount(10)
+	await expect(chart.locator('circle')).toHaveCount(10)
 })

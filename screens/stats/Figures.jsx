@@ -1,26 +1,24 @@
 import { hoursText } from '../../helpers/timeText'
-import Stack from '../../ui/basics/Stack'
-import Text from '../../ui/basics/Text'
 import StatStrip from '../../ui/StatStrip'
 
 const FIGURES = [
-	{ label: 'Current streak', testID: 'streak-current', tone: 'accent', read: (stats) => stats.current },
-	{ label: 'Best streak', testID: 'streak-best', read: (stats) => stats.best },
-	{ label: 'Focus hours', testID: 'focus-hours', read: (stats) => hoursText(stats.focusSeconds) },
+	{ label: 'Current streak', testID: 'streak-current', tone: 'accent', unit: 'day', read: (stats) => stats.current },
+	{ label: 'Best streak', testID: 'streak-best', unit: 'day', read: (stats) => stats.best },
+	{ label: 'Total focus', testID: 'focus-hours', unit: 'hour', read: (stats) => hoursText(stats.focusSeconds) },
 ]
+
+const figureOf = ({ read, unit, ...figure }, stats) => {
+	const value = read(stats)
+	return { ...figure, value, unit: Number(value) === 1 ? unit : `${unit}s` }
+}
 
 /** Without `stats` it shows dashes, since a 0 would read as a lost streak. */
 const Figures = ({ stats }) => (
-	<Stack gap="sm">
-		<StatStrip
-			stats={FIGURES.map(({ read, ...figure }) =>
-				stats ? { ...figure, value: read(stats) } : { label: figure.label, value: '–', tone: 'soft' },
-			)}
-		/>
-		<Text variant="caption" tone="soft">
-			A day counts toward a streak when it has a session of at least half an hour and no emergency unblock.
-		</Text>
-	</Stack>
+	<StatStrip
+		stats={FIGURES.map((figure) =>
+			stats ? figureOf(figure, stats) : { label: figure.label, value: '–', tone: 'soft' },
+		)}
+	/>
 )
 
 export default Figures

@@ -1,26 +1,26 @@
-import { useMemo } from 'react'
+import { useMemo, useState } from 'react'
 import { StyleSheet } from 'react-native'
+import { useIsFocused } from '@react-navigation/native'
 import { FlashList } from '@shopify/flash-list'
 import { useSelector } from 'react-redux'
 
 import { Route } from '../../routes'
 import { NO_GAPS, withGap } from '../../rules/history/weeks'
-import { dayOf } from '../../rules/time/units'
-import { offsetAt } from '../../rules/time/zone'
-import { selectUses24Hour, selectZone } from '../../store/selectors'
+import { selectUses24Hour } from '../../store/selectors'
 import { SPACE } from '../../theme/metrics'
 import IconButton from '../../ui/basics/IconButton'
 import Stack from '../../ui/basics/Stack'
-import Text from '../../ui/basics/Text'
 import EmptyState from '../../ui/EmptyState'
 import Page from '../../ui/Page'
 import Skeleton from '../../ui/Skeleton'
 import Strip from '../../ui/Strip'
 
+import DayHeading from './DayHeading'
 import Figures from './Figures'
+import FocusChart, { RANGES } from './FocusChart'
 import { historyItems } from './historyItems'
 import SessionRow from './SessionRow'
-import { dayHeading, gapText } from './sessionText'
+import { gapText } from './sessionText'
 import { useStats } from './useStats'
 
 // By default the list would hold on to its first row, and push the figures out of view when a newer one arrives.
@@ -30,16 +30,15 @@ const keyOf = (item) => item.key
 const typeOf = (item) => item.type
 
 const Stats = ({ navigation }) => {
-	const { at, stats, weeks, hasOlder, error, loadOlder, retry } = useStats()
-	const zone = useSelector(selectZone)
+	const focused = useIsFocused()
+	const [range, setRange] = useState(RANGES[0].value)
+	const { at, today, stats, days, weeks, isPartial, error, loadOlder, retry } = useStats(range)
 	const uses24Hour = useSelector(selectUses24Hour)
 	const items = useMemo(() => historyItems(weeks ?? []), [weeks])
 
-	const renderItem = ({ item: { type, day, session, first, last } }) =>
+	const renderItem = ({ item: { type, day, seconds, session, first, last } }) =>
 		type === 'day' ? (
-			<Text variant="label" tone="soft" level={2} style={styles.day}>
-				{dayHeading(day, dayOf(at, offsetAt(zone, at)))}
-			</Text>
+			<DayHeading day={day} today={today} seconds={seconds} />
 		) : (
 			<SessionRow session={session} first={first} last={last} at={at} uses24Hour={uses24Hour} />
 		)
@@ -47,18 +46,27 @@ const Stats = ({ navigation }) => {
 	// Damage to an old week comes to light only when the list reaches it.
 	const gaps = (weeks ?? []).reduce(withGap, stats ?? NO_GAPS)
 
+	const isEmpty = weeks !== null && items.length === 0
+
 	const header = (
 		<Stack gap="lg">
 			<Figures stats={stats} />
 			{gaps.incompleteWeeks.length > 0 && <Strip tone="warning" message={gapText(gaps)} />}
+			{!isEmpty && <FocusChart days={days} range={range} onRange={setRange} />}
 		</Stack>
 	)
 
 	const end = (
 		<Stack style={styles.end}>
-			{!error && (weeks === null || hasOlder) && <Skeleton label="Loading history" rows={hasOlder ? 1 : 3} />}
-			{weeks !== null && items.length === 0 && (
-				<EmptyState icon="chart-simple" title="No sessions yet" message="Each time a block runs, it shows up here." />
+			{focused && !error && (weeks === null || isPartial) && (
+				<Skeleton label="Loading history" rows={isPartial ? 1 : 3} />
+			)}
+			{isEmpty && (
+				<EmptyState
+					icon="chart-simple"
+					title="No sessions yet"
+					message="Each time a block runs, it shows up here. Half an hour starts a streak."
+				/>
 			)}
 		</Stack>
 	)
@@ -78,6 +86,8 @@ const Stats = ({ navigation }) => {
 	return (
 		<Page kind="tab" title="Stats" action={exportLink} scroll={false} footer={failure}>
 			<FlashList
+				// A hidden list measures its rows as nothing and mounts them all, so each visit gets a new one, at the top.
+				key={focused}
 				testID="history"
 				tabIndex={0}
 				data={items}
@@ -95,9 +105,6 @@ const Stats = ({ navigation }) => {
 	)
 }
 
-const styles = StyleSheet.create({
-	day: { paddingTop: SPACE.xl, paddingBottom: SPACE.sm },
-	end: { paddingVertical: SPACE.xl },
-})
+const styles = StyleSheet.create({ end: { paddingVertical: SPACE.xl } })
 
 export default Stats

@@ -1,21 +1,23 @@
 import { countText } from '../../helpers/countText'
-import { dayText, timeText, weekdayText } from '../../helpers/timeText'
+import { dayText, lengthText, timeText, weekdayText } from '../../helpers/timeText'
+import { secondsOf } from '../../rules/history/length'
 import { dayOf } from '../../rules/time/units'
 
-const STARTS = { MANUAL: 'Started by hand', SCHEDULE: 'Started on schedule', LOCATION: 'Started on leaving' }
+const STARTS = { MANUAL: 'Started by hand', SCHEDULE: 'Started on schedule', LOCATION: 'Started by its place' }
 const ENDS = {
 	KEY: 'ended by key',
-	SCHEDULE_END: 'ran to its end',
+	SCHEDULE_END: 'ended on schedule',
 	RETURNED: 'ended on return',
 	LEFT: 'ended on leaving',
-	EMERGENCY: 'emergency unblock',
 }
+/** These go without saying. */
+const USUAL_ENDS = { MANUAL: 'KEY', SCHEDULE: 'SCHEDULE_END', LOCATION: 'RETURNED' }
 
 export const dayHeading = (day, today) =>
 	({ 0: 'Today', 1: 'Yesterday' })[today - day] ?? `${weekdayText(day)}, ${dayText(day)}`
 
 /** The times that the clock showed then, wherever the phone is now. */
-export const spanText = ({ startedAt, startOffset, endedAt, endOffset }, uses24Hour) => {
+const spanText = ({ startedAt, startOffset, endedAt, endOffset }, uses24Hour) => {
 	const start = timeText(startedAt, startOffset, uses24Hour)
 	if (endedAt === null) return `Since ${start}`
 	const endDay = dayOf(endedAt, endOffset)
@@ -23,11 +25,25 @@ export const spanText = ({ startedAt, startOffset, endedAt, endOffset }, uses24H
 	return `${start} – ${timeText(endedAt, endOffset, uses24Hour)}${when}`
 }
 
-/** Another app's file tells neither how a session started nor how it ended. */
-export const causesText = ({ source, endedAt, endReason }) => {
-	if (!source) return ['Imported', ENDS[endReason]].filter(Boolean).join(', ')
-	const start = endReason === 'LEFT' && source === 'LOCATION' ? 'Started on arriving' : STARTS[source]
-	return `${start}, ${endedAt === null ? 'still running' : (ENDS[endReason] ?? 'access lost')}`
+/** A row's words: `{ length, times, warning, origin }`. Any but `times` may be missing. */
+export const sessionWords = (session, at, uses24Hour) => {
+	const { source, startedAt, startOffset, endedAt, endReason } = session
+	const origin = STARTS[source] ?? 'Imported'
+	const length = lengthText(secondsOf(session, at))
+	const times = spanText(session, uses24Hour)
+	if (endReason === 'EMERGENCY') {
+		const warning = 'Emergency unblock'
+		// One that was spent with nothing blocking is recorded as a session of no length.
+		return endedAt === startedAt
+			? { times: timeText(startedAt, startOffset, uses24Hour), warning }
+			: { length, times, warning, origin }
+	}
+	// Another app's file gives neither a source nor a reason, but its times are exact.
+	if (source && endedAt !== null && endReason === null) {
+		return { length: `at least ${length}`, times, warning: 'Screen Time access was lost', origin }
+	}
+	const ending = endReason !== USUAL_ENDS[source] && ENDS[endReason]
+	return { length, times: ending ? `${times}, ${ending}` : times, origin }
 }
 
 export const gapText = ({ incompleteWeeks, needsUpdate }) =>

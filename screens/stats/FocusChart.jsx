@@ -1,0 +1,32 @@
+import { memo } from 'react'
+
+import { lengthText } from '../../helpers/timeText'
+import Card from '../../ui/basics/Card'
+import LineIcon from '../../ui/basics/LineIcon'
+import Stack from '../../ui/basics/Stack'
+import Text from '../../ui/basics/Text'
+import Segments from '../../ui/Segments'
+
+import Bars from './Bars'
+
+export const RANGES = [7, 30].map((value) => ({ value, title: `${value} days` }))
+
+const totalText = (days) =>
+	`${lengthText(days.reduce((sum, { seconds }) => sum + seconds, 0))} in the last ${days.length} days`
+
+/** @param {object[]} [props.days] As `readDays` gives them, once they have been read. */
+const FocusChart = ({ days, range, onRange }) => (
+	<Card testID="chart">
+		<Segments label="Days in the chart" options={RANGES} value={range} onChange={onRange} />
+		<Text variant="label">{days ? totalText(days) : '–'}</Text>
+		<Bars days={days ?? []} />
+		<Stack row gap="xs">
+			<LineIcon name="circle" size={6} tone="accent" />
+			<Text variant="caption" tone="soft">
+				Counts for a streak: a session of half an hour, and no emergency unblock.
+			</Text>
+		</Stack>
+	</Card>
+)
+
+export default memo(FocusChart)
