@@ -59,7 +59,7 @@ test('imported sessions count in Stats, and Export lists them with the block of 
 	await press('Import')
 	await press('See your history')
 	expect([figure('streak-current'), figure('focus-hours')]).toEqual(['3', '3'])
-	expect(screen.getAllByText('Imported')).toHaveLength(3)
+	expect(screen.getAllByHintText('Imported')).toHaveLength(3)
 
 	await press('Export history')
 	expect(screen.getByHintText('Mar 6, 2027 to Mar 8, 2027')).toHaveAccessibleName('Work')
