@@ -100,6 +100,17 @@ describe('a break', () => {
 		expect([await phone.shielded(), rowState(app, id)]).toEqual([['Clips'], 'BLOCKING'])
 	})
 
+	test('never makes another block’s key wait for iOS to register an activity', async () => {
+		const other = await addBlock(app, { apps: ['News'] })
+		await app.dispatch(blockNow(id))
+		await app.dispatch(blockNow(other.id))
+		await breakOf(60)
+		await phone.setFault('wakeUps', true)
+		await phone.setZone('Europe/Paris')
+		await app.dispatch(unlockWithKey(other.id))
+		expect(await phone.shielded()).toEqual([])
+	})
+
 	describe.each([
 		['open', () => {}],
 		['closed', phone.quitApp],

@@ -177,6 +177,7 @@
  *   The activities to register, with seconds into the day or hour.
  * @property {{ denyAppRemoval: boolean, automaticClock: boolean }} switches
  * @property {boolean} [erasing] Delete all data is under way, so a damaged plan that was set aside goes too.
+ * @property {boolean} [erasing] The enforcer removes what it has set aside.
  * @property {object} app The rest of the live state, with its own `version`. The enforcer does not read it.
  */
 
@@ -190,6 +191,7 @@
  * @property {string} zone
  * @property {number} [stoodAt] When access was last known to stand.
  * @property {number} [stoodSeq] The last journal entry by then. The step does not use it.
+ * @property {number} [stoodSeq] The last entry by then.
  * @property {number} seq
  * @property {JournalEntry[]} journal
  */

@@ -41,7 +41,7 @@ export const transactInTurn = (change, fix) => async (dispatch, getState) => {
 				return
 			}
 			const live = { ...next, rev: next.rev + 1 }
-			const { written, problems } = await writePlan(JSON.stringify(planOf(live, moment.zone)))
+			const { written, problems } = await writePlan(JSON.stringify(planOf(live, moment.zone, current)))
 			if (written) {
 				outcome = { live, report: { ...report, problems }, isStored: true }
 				return

@@ -1,4 +1,4 @@
-import { hasApps, isStay, termsOf } from '../blocks/state'
+import { findBlock, hasApps, isStay, termsOf } from '../blocks/state'
 import { LIVE_VERSION } from '../liveState'
 import { DAY, MINUTE } from '../time/units'
 import { offsetAt } from '../time/zone'
@@ -19,18 +19,23 @@ const edgesOf = ({ windows, starts, holds }, zone) => {
 	return minutes.map((minute) => (minute * MINUTE) % DAY)
 }
 
-const activitiesOf = (blocks, zone) =>
-	activitiesFor(
+/** Only a new break waits for its activities. Any other change, a key above all, must not fail for want of one. */
+const activitiesOf = (blocks, zone, before) => {
+	const startsBreak = blocks.some(({ id, holds }) => holds.breakEnd > (findBlock(before, id)?.holds.breakEnd ?? 0))
+	const activities = activitiesFor(
 		[...new Set(blocks.flatMap((block) => edgesOf(block, zone)))],
 		blocks.filter(({ holds }) => holds.breakEnd !== null).map(({ holds }) => secondOfDay(holds.breakEnd, zone)),
 	)
+	return startsBreak ? activities : activities.map(({ required, ...activity }) => activity)
+}
 
 /**
  * What the enforcer needs, and with it the rest of the live state, so that one write stores a change.
  *
+ * @param {object} [before] - The state without the change that is being stored.
  * @returns {import('../shapes').Plan}
  */
-export const planOf = (state, zone) => {
+export const planOf = (state, zone, before = state) => {
 	const { rev, ack, at, zoneName, ...rest } = state
 	const blocks = state.blocks.filter(hasApps).map((block) => ({
 		id: block.id,
@@ -51,7 +56,7 @@ export const planOf = (state, zone) => {
 		blocks,
 		accessNotice: ACCESS_NOTICE,
 		caveats: CAVEATS,
-		wakeUps: blocks.length > 0 ? activitiesOf(blocks, zone) : [],
+		wakeUps: blocks.length > 0 ? activitiesOf(blocks, zone, before) : [],
 		switches: { denyAppRemoval: state.prefs.denyAppRemoval, automaticClock: state.prefs.automaticClock },
 		erasing: state.erasing,
 		// It comes last, because the enforcer stops reading here.

@@ -88,11 +88,8 @@ const ENTRIES = {
 
 const replayJournal = (before, { journal, zones }) => {
 	const entries = journal.filter(({ seq }) => seq > before.ack)
-	// What the enforcer saw between losing access and knowing of it blocked nothing.
-	const loss = entries.find(({ type }) => type === 'accessLost')
-	const counts = (entry) => entry.type in ENTRIES && !(entry.seq < loss?.seq && entry.at > loss.after)
 	return entries
-		.filter(counts)
+		.filter(({ type }) => type in ENTRIES)
 		.reduce((replay, entry) => ENTRIES[entry.type](replay, entry, zones[replay.state.zoneName], zones), {
 			state: { ...before, ack: entries.at(-1)?.seq ?? before.ack },
 			reached: {},
