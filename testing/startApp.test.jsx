@@ -26,7 +26,7 @@ const Probe = () => {
 			<Text testID="seen">{seen}</Text>
 			<Pressable role="button" aria-label="Choose apps" onPress={() => presentPicker(null).then(setSeen)} />
 			<TimeField label="Start" minutes={0} onChange={setSeen} />
-			{canScan && <CodeCamera onCode={setSeen} onError={() => setSeen('error')} />}
+			{canScan && <CodeCamera onCode={setSeen} onGone={() => {}} onError={() => setSeen('error')} />}
 		</>
 	)
 }
