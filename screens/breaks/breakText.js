@@ -8,7 +8,7 @@ import { MINUTE } from '../../rules/time/units'
 export const breakEndText = (state, block, breakEnd, moment) =>
 	forecastOf(state, block, moment, { breakEnd }).startsAt === breakEnd
 		? `Locks again ${atText(breakEnd, moment)}`
-		: 'Nothing is left to block after it'
+		: 'Its schedule is over by then'
 
 /** The same for a break that would start now. */
 export const afterBreakText = (state, block, minutes, moment) =>

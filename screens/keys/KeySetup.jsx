@@ -48,7 +48,9 @@ const KeySetup = ({ navigation, route }) => {
 			clearError()
 			setEvidence(null)
 		}
-		const saving = { busy, error, offer }
+		// The editor lies beneath, and has the field at fault.
+		const fix = form && error?.field && { title: 'Edit the block', onPress: () => closeKeyScreens(navigation) }
+		const saving = { busy, error, offer: offer ?? fix }
 		return <ConfirmedKey {...{ target, evidence, code, saving }} onSave={save} onRestart={restart} />
 	}
 

@@ -1,0 +1,173 @@
+import { screen } from '@testing-library/react-native'
+
+import {
+	BARCODE,
+	button,
+	expectState,
+	expectText,
+	expectTitle,
+	OTHER_TAG,
+	relaunchApp,
+	saveNewKey,
+	scan,
+	spendEmergency,
+	startWithBlocks,
+	unlockWith,
+	WRONG_KEY,
+} from '../../testing/keySteps'
+import { blockRow, flip, phone, press } from '../../testing/startApp'
+import { TAG } from '../../testing/storeSteps'
+
+const JAR = { kind: 'BARCODE', name: 'Coffee jar' }
+
+test('Unlock opens the reader that was last used, and offers the other', async () => {
+	await startWithBlocks({ spares: [JAR], blocking: true })
+	await press('Unlock')
+	expect(await phone.running()).toMatchObject({ reader: true, camera: false })
+	await press('Use the camera')
+	expect(await phone.running()).toMatchObject({ reader: false, camera: true })
+	await scan(BARCODE)
+
+	await press('Block Now')
+	await relaunchApp()
+	await press('Unlock')
+	expect(await phone.running()).toMatchObject({ reader: false, camera: true })
+	await press('Use a tag')
+	await scan(TAG)
+	expectState('Work', 'Unlocked')
+})
+
+test('with one kind of key, no other reader is offered', async () => {
+	await startWithBlocks({ blocking: true })
+	await press('Unlock')
+	expect([button('Use the camera'), button('Use a tag')]).toEqual([null, null])
+})
+
+describe('what else ends the block', () => {
+	const open = async (block) => {
+		await startWithBlocks(block)
+		await phone.set24Hour(true)
+		await press('Unlock')
+	}
+
+	test.each([
+		[['08:00-10:00', '14:00-15:00'], 'It ends by itself at 10:00.'],
+		[['08:00-17:00', '08:30-12:00'], 'It ends by itself at 17:00.'],
+		[
+			['08:00-13:00', '12:00-21:00'],
+			'It ends by itself at 21:00. Its schedules overlap, and run as one from 08:00 to 21:00. Unlocking frees all of that.',
+		],
+		[['08:00-12:00', '12:00-17:00'], 'It ends by itself at 17:00. After an unlock it starts again at 12:00.'],
+	])('under %j', async (schedule, words) => {
+		await open({ schedule })
+		expectText(words)
+	})
+
+	test('after Block Now, nothing does', async () => {
+		await open({ blocking: true })
+		expect(screen.queryByText(/by itself/)).toBeNull()
+	})
+})
+
+describe('a key that several blocks share', () => {
+	const open = async (...more) => {
+		await startWithBlocks({ blocking: true }, { name: 'Evening', apps: ['News'], blocking: true }, ...more)
+		await unlockWith('Work', TAG)
+	}
+
+	test('unlocks the block on screen, and the others one at a time or all at once', async () => {
+		await open(
+			{ name: 'Study', apps: ['Maps'], blocking: true },
+			{ name: 'Gym', apps: ['Radio'], blocking: true },
+			{ name: 'Other', apps: ['Chatter'], tag: OTHER_TAG, blocking: true },
+		)
+		expect(await phone.shielded()).toEqual(['Chatter', 'Maps', 'News', 'Radio'])
+		await press('Unlock “Study”')
+		expect(await phone.shielded()).toEqual(['Chatter', 'News', 'Radio'])
+		await press('Unlock all 2 too')
+		expect(await phone.shielded()).toEqual(['Chatter'])
+		expectState('Gym', 'Unlocked')
+	})
+
+	test.each([
+		['Done', () => press('Done')],
+		['Back', () => press('Back')],
+		['leaving the app', () => phone.leaveApp().then(() => phone.openApp())],
+	])('is forgotten on %s', async (_, leave) => {
+		await open()
+		expect(button('Unlock “Evening” too')).toBeOnTheScreen()
+		await leave()
+		await press('Unlock', blockRow('Evening'))
+		expect(await phone.shielded()).toEqual(['News'])
+	})
+
+	test('does not reach a block that starts after the scan', async () => {
+		await open({ name: 'Study', apps: ['Maps'], schedule: '10:00-11:00' })
+		await phone.setTime('2027-03-08T10:00:00-05:00')
+		await press('Unlock “Evening” too')
+		expect(await phone.shielded()).toEqual(['Maps'])
+	})
+})
+
+describe('Lost your key?', () => {
+	const open = async (block) => {
+		await startWithBlocks({ blocking: true, ...block })
+		await press('Unlock')
+		await press('Lost your key?')
+	}
+
+	const expectReplaced = async () => {
+		await press('NFC tag')
+		await saveNewKey(OTHER_TAG)
+		expectTitle('Home')
+		await press('Block Now')
+		await press('Unlock')
+		if (button('Use a tag')) await press('Use a tag')
+		await scan(TAG)
+		expectText(WRONG_KEY)
+		await scan(OTHER_TAG)
+		expectState('Work', 'Unlocked')
+	}
+
+	test.each([false, true])(
+		'a spare unlocks, and the key is replaced with no other scan (guarded: %s)',
+		async (needsKey) => {
+			await open({ spares: [JAR], needsKey })
+			expect(screen.getByRole('radio', { name: 'Tag' })).toBeChecked()
+			await press('Use a spare key')
+			expectText('Point the camera at “Coffee jar”.')
+			await scan(BARCODE)
+			expect(await phone.shielded()).toEqual([])
+			await expectReplaced()
+		},
+	)
+
+	test('with no spare, one emergency unblock does both', async () => {
+		await open({ needsKey: true })
+		expect(button('Use a spare key')).toBeNull()
+		await spendEmergency()
+		await expectReplaced()
+	})
+
+	test('leaving before the new key is saved leaves the block guarded again', async () => {
+		await open({ spares: [JAR], needsKey: true })
+		await press('Use a spare key')
+		await scan(BARCODE)
+		await press('Back')
+		await press('Settings')
+		await flip('Prevent deleting apps')
+		expectText(/need its key/)
+	})
+
+	test('reached from a refusal, it replaces the key and then makes the change', async () => {
+		await startWithBlocks({ blocking: true })
+		await press('Settings')
+		await flip('Prevent deleting apps')
+		await press('Use key')
+		await press('Lost your key?')
+		await spendEmergency()
+		await press('NFC tag')
+		await saveNewKey(OTHER_TAG)
+		expect(screen.getByRole('switch', { name: 'Prevent deleting apps' })).not.toBeChecked()
+	})
+})
