@@ -59,7 +59,7 @@ const Break = ({ navigation, route }) => {
 					</RowGroup>
 				))}
 			</Stack>
-			<Strip tone="soft" message={`You need not come back to the app: “${block.name}” keeps the time by itself.`} />
+			<Strip tone="soft" message={`“${block.name}” keeps the time by itself, also with this app closed.`} />
 		</Page>
 	)
 }

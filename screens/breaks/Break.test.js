@@ -102,7 +102,7 @@ test('a break that outlasts its schedule says so, and nothing locks after it', a
 test('the key ends a break for good', async () => {
 	await takeBreak({ schedule: '08:00-17:00' })
 	await press('Unlock')
-	expectText('It is on a break until 09:15. A scan now ends this session for good.')
+	expectText('“Work” is on a break until 09:15. A scan now ends this session for good.')
 	await scan(TAG)
 	await phone.setTime(at('09:20'))
 	expectState('Work', 'Unlocked')

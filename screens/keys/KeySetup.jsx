@@ -20,7 +20,7 @@ import { useWaitingCode } from './qr/useWaitingCode'
 const guardOf = ({ form, replaces }) =>
 	form ? ['change its unlock method', 'change'] : [replaces ? 'replace a key' : 'add a key', 'keys']
 
-/** Gathers and saves a key or a place: with a `form`, for a new block or method, and otherwise a further or new key. */
+/** Gathers and saves a key or a place: with a `form`, for a new block or method, and otherwise a spare or a replacement. */
 const KeySetup = ({ navigation, route }) => {
 	const { form, replaces } = route.params
 	const target = { blockId: form?.id ?? route.params.blockId, form, replaces }

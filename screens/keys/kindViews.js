@@ -7,8 +7,8 @@ import NewCode from './qr/NewCode'
 /**
  * All that differs between kinds of key on screen.
  *
- * - `title`, `icon`, `summary` and `isAvailable()` offer it. `label` names a key that has no name, and `noun` is its
- *   word in a sentence.
+ * - `title`, `icon`, `summary` and `isAvailable()` offer it. `label` names a key that has no name, `example` suggests
+ *   one, and `noun` is its word in a sentence.
  * - `getSetup()` gives the page that gathers a new key and passes it to `onConfirm(evidence)`. It is a function so that
  *   Home does not load the readers' libraries. `again` leads back to it.
  */

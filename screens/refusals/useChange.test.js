@@ -59,7 +59,7 @@ test('a refusal goes when its screen is left', async () => {
 test('a paid emergency unblock stands in for the key of an idle block', async () => {
 	await refuseSwitch({ needsKey: true })
 	await press('Use key')
-	expectText('This scan lets your change go ahead.')
+	expectText('After this scan, your change goes ahead.')
 	await spendEmergency()
 	expect(tamperSwitch()).not.toBeChecked()
 	await flip('Keep the clock automatic')

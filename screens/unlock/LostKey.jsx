@@ -3,7 +3,6 @@ import { useIsFocused } from '@react-navigation/native'
 import { useSelector } from 'react-redux'
 
 import { Route } from '../../routes'
-import { isLocked } from '../../rules/blocks/state'
 import { readerOf, readersOf } from '../../rules/keys/kinds'
 import { selectBlock, selectIsLetThrough, selectZone } from '../../store/selectors'
 import Button from '../../ui/basics/Button'
@@ -11,6 +10,8 @@ import Field from '../../ui/basics/Field'
 import OptionCard from '../../ui/OptionCard'
 import Page from '../../ui/Page'
 import RadioGroup from '../../ui/RadioGroup'
+import Row from '../../ui/Row'
+import RowGroup from '../../ui/RowGroup'
 import Strip from '../../ui/Strip'
 import { useAllowance } from '../emergency/useAllowance'
 import { keyCaption, keyTitle } from '../keys/keyText'
@@ -18,6 +19,12 @@ import { KIND_VIEWS } from '../keys/kindViews'
 
 const QUESTION = 'Which one is lost?'
 const PURPOSE = 'change'
+
+const STEPS = [
+	{ icon: 'life-ring', title: 'Use an emergency unblock', caption: 'It stands in for the key, once.' },
+	{ icon: 'arrows-rotate', title: 'Replace the lost key', caption: 'Any barcode in the house will do for now.' },
+	{ icon: 'key', title: 'Add a spare', caption: 'On the block’s Edit page, so that the next loss costs nothing.' },
+]
 
 /** With one key there may still be another copy of it. */
 const COPIES = {
@@ -48,7 +55,6 @@ const LostKey = ({ navigation, route }) => {
 
 	const hasSpare = block.keys.length > 1
 	const open = (name) => () => navigation.navigate(name, { blockId, purpose: PURPOSE, lost })
-	const effect = isLocked(block) ? `unlocks “${block.name}”, and then you replace` : 'lets you replace'
 	const copy = !hasSpare && COPIES[block.keys[0].kind]
 
 	const footer = (
@@ -66,7 +72,7 @@ const LostKey = ({ navigation, route }) => {
 	return (
 		<Page
 			title="Lost your key?"
-			subtitle={`${hasSpare ? 'A spare' : 'This block has no spare. An emergency unblock'} ${effect} the lost key.`}
+			subtitle={hasSpare ? 'Use a spare, and then replace the lost one.' : `“${block.name}” has no spare.`}
 			footer={footer}
 		>
 			{hasSpare && (
@@ -87,7 +93,13 @@ const LostKey = ({ navigation, route }) => {
 			)}
 			{copy && <Strip message={copy} />}
 			{!hasSpare && left <= 0 && <Strip tone="warning" message={`No emergency unblocks until ${refreshDate}.`} />}
-			{!hasSpare && <Strip tone="soft" icon="key" message="Afterwards, add a spare on the block’s Edit page." />}
+			{!hasSpare && (
+				<RowGroup>
+					{STEPS.map((step) => (
+						<Row key={step.title} {...step} />
+					))}
+				</RowGroup>
+			)}
 		</Page>
 	)
 }

@@ -27,7 +27,7 @@ const OtherBlocks = ({ block, scan, others }) => {
 		<>
 			<ErrorStrip error={error} />
 			<Button
-				title={isOne ? `Unlock “${others[0].name}” too` : `Unlock all ${others.length} too`}
+				title={isOne ? `Unlock “${others[0].name}” too` : 'Unlock them all'}
 				icon="lock-open"
 				loading={busy}
 				onPress={() => free(others)}

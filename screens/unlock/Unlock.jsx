@@ -25,7 +25,7 @@ const Unlock = ({ navigation, route }) => {
 	if (!block) return null
 	if (offer) return <OtherBlocks block={block} {...offer} />
 
-	const message = purpose ? purposeText(block, purpose) : endText(live, block, moment)
+	const message = purpose ? purposeText(block, route.params) : endText(live, block, moment)
 	const note = message && <Strip tone={purpose ? 'accent' : 'soft'} message={message} />
 	const links = (
 		<LinkRow

@@ -51,13 +51,13 @@ describe('what else ends the block', () => {
 	}
 
 	test.each([
-		[['08:00-10:00', '14:00-15:00'], 'It ends by itself at 10:00.'],
-		[['08:00-17:00', '08:30-12:00'], 'It ends by itself at 17:00.'],
+		[['08:00-10:00', '14:00-15:00'], '“Work” ends by itself at 10:00.'],
+		[['08:00-17:00', '08:30-12:00'], '“Work” ends by itself at 17:00.'],
 		[
 			['08:00-13:00', '12:00-21:00'],
-			'It ends by itself at 21:00. Its schedules overlap, and run as one from 08:00 to 21:00. Unlocking frees all of that.',
+			'“Work” ends by itself at 21:00. Its schedules overlap, and run as one from 08:00 to 21:00. Unlocking frees all of that.',
 		],
-		[['08:00-12:00', '12:00-17:00'], 'It ends by itself at 17:00. After an unlock it starts again at 12:00.'],
+		[['08:00-12:00', '12:00-17:00'], '“Work” ends by itself at 17:00. After an unlock it starts again at 12:00.'],
 	])('under %j', async (schedule, words) => {
 		await open({ schedule })
 		expectText(words)
@@ -65,7 +65,7 @@ describe('what else ends the block', () => {
 
 	test('after Block Now, nothing does', async () => {
 		await open({ blocking: true })
-		expect(screen.queryByText(/by itself/)).toBeNull()
+		expectText('“Work” stays on until you use its key.')
 	})
 })
 
@@ -84,7 +84,7 @@ describe('a key that several blocks share', () => {
 		expect(await phone.shielded()).toEqual(['Chatter', 'Maps', 'News', 'Radio'])
 		await press('Unlock “Study”')
 		expect(await phone.shielded()).toEqual(['Chatter', 'News', 'Radio'])
-		await press('Unlock all 2 too')
+		await press('Unlock them all')
 		expect(await phone.shielded()).toEqual(['Chatter'])
 		expectState('Gym', 'Unlocked')
 	})

@@ -1,18 +1,20 @@
 import { atText, timeText, weekdayText, whenText } from '../../helpers/timeText'
 import { releasedHolds } from '../../rules/blocks/blocking'
-import { hasKeys, isBlocking, isLocked, isOnBreak, isStay } from '../../rules/blocks/state'
+import { hasKeys, isLocked, isOnBreak } from '../../rules/blocks/state'
 import { lastCame } from '../../rules/enforcer/windows'
 import { forecastOf } from '../../rules/schedules/forecast'
 import { enabledFor, ownWindows } from '../../rules/schedules/weeklyWindows'
-import { dayOf, HOUR, MINUTE } from '../../rules/time/units'
+import { dayOf, MINUTE } from '../../rules/time/units'
 import { localDay } from '../../rules/time/zone'
+import { isSoon, ownEndText } from '../emergency/emergencyText'
 
-/** What the key will do for a refused change. */
-export const purposeText = (block, purpose) => {
-	if (!hasKeys(block)) return 'Being back at its place ends this block, and then your change goes ahead.'
-	if (!isLocked(block)) return 'This scan lets your change go ahead.'
+/** What the key will do for a refused change, or for a key that is `lost`. */
+export const purposeText = (block, { purpose, lost }) => {
+	const next = lost ? 'you replace the lost key' : 'your change goes ahead'
+	if (!hasKeys(block)) return `Being back at its place ends this block, and then ${next}.`
+	if (!isLocked(block)) return `After this scan, ${next}.`
 	if (purpose === 'keys') return 'This scan lets you change its keys. It does not end the block.'
-	return `This scan ends the block${isOnBreak(block) ? ' and its break' : ''}, and then your change goes ahead.`
+	return `This scan ends the block${isOnBreak(block) ? ' and its break' : ''}, and then ${next}.`
 }
 
 const localText = (local, { now, zone, uses24Hour }) => {
@@ -31,25 +33,22 @@ const mergedText = (state, block, moment) => {
 	return `Its schedules overlap, and run as one from ${localText(start, moment)} to ${localText(end, moment)}. Unlocking frees all of that.`
 }
 
-const ownEndText = (state, block, endsAt, moment) => {
-	if (isOnBreak(block)) {
-		return `It is on a break until ${whenText(block.holds.breakEnd, moment)}. A scan now ends this session for good.`
-	}
-	if (endsAt !== null) return `It ends by itself ${atText(endsAt, moment)}.`
-	const endsOnLeaving = isStay(block) && !forecastOf(state, block, moment, { place: false }).isOn
-	return endsOnLeaving && 'It ends by itself when you leave its place.'
-}
+const breakText = (block, moment) =>
+	`“${block.name}” is on a break until ${whenText(block.holds.breakEnd, moment)}. A scan now ends this session for good.`
 
-/** What ends the block besides its key, and how long an unlock would last. Empty if there is nothing to add. */
+/** What ends the block, and how long an unlock would last. */
 export const endText = (state, block, moment) => {
 	if (!isLocked(block)) return ''
-	const endsAt = isBlocking(block) ? forecastOf(state, block, moment).endsAt : null
+	const { endsAt } = forecastOf(state, block, moment, { breakEnd: null })
 	const { startsAt } = forecastOf(state, block, moment, releasedHolds(state, block, moment))
-	const isBackSoon = startsAt !== null && startsAt <= Math.max(moment.now + HOUR, endsAt ?? 0)
+	// Windows that only touch are freed one at a time.
+	const isBackEarly = isSoon(startsAt, moment) || (startsAt !== null && endsAt !== null && startsAt < endsAt)
+	// A Location block's own page says that returning ends it.
+	const isKnown = !hasKeys(block) && endsAt === null
 	return [
-		ownEndText(state, block, endsAt, moment),
+		isOnBreak(block) ? breakText(block, moment) : !isKnown && ownEndText(state, block, moment),
 		mergedText(state, block, moment),
-		isBackSoon && `After an unlock it starts again ${atText(startsAt, moment)}.`,
+		isBackEarly && `After an unlock it starts again ${atText(startsAt, moment)}.`,
 	]
 		.filter(Boolean)
 		.join(' ')

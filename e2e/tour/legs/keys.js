@@ -46,7 +46,7 @@ export const spares = async (app) => {
 	await app.stop('lost key, with spares', 'Which one is lost?')
 	await app.choose(LONG_NAME)
 	await app.press('Use a spare key')
-	await app.stop('lost key, scanning a spare', 'your change goes ahead')
+	await app.stop('lost key, scanning a spare', 'you replace the lost key')
 	await app.phone.tapTag(OTHER_TAG)
 	await app.stop('lost key, replacing', 'takes the place of')
 }

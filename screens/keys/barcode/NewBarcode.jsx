@@ -1,20 +1,20 @@
 import { useState } from 'react'
 
 import { steadyBarcode } from '../../../rules/keys/kinds'
-import { useAnnouncement } from '../../../ui/announce'
 import ErrorStrip from '../../../ui/ErrorStrip'
 import Page from '../../../ui/Page'
+import Strip from '../../../ui/Strip'
 import CodeScanner from '../camera/CodeScanner'
 import SaveFooter from '../SaveFooter'
 import { READS, useTwoReads } from '../useTwoReads'
 
 const FIRST = `Scan 1 of ${READS}. Point the camera at the barcode.`
-const SECOND = `Scan ${READS} of ${READS}. Move the barcode out of view, then show it again.`
+const SECOND = `Scan ${READS} of ${READS}. Point the camera at it again.`
+const READ_ONCE = 'Got it. Now move it out of view for a moment.'
 
 const NewBarcode = ({ onConfirm, onSwitch }) => {
 	const { count, add } = useTwoReads(steadyBarcode, onConfirm)
 	const [refusal, setRefusal] = useState(null)
-	useAnnouncement(count === 1 && SECOND)
 
 	const take = (text) => {
 		try {
@@ -30,12 +30,13 @@ const NewBarcode = ({ onConfirm, onSwitch }) => {
 	return (
 		<Page
 			title="Scan a barcode"
-			subtitle="Choose something that you will keep, such as a book. Any copy of the same product unlocks too."
+			subtitle="Choose something that you will keep. Any copy of the same product unlocks too."
 			footer={
 				<SaveFooter step={{ title: 'Print a code instead', variant: 'outline', onPress: () => onSwitch('QR') }} />
 			}
 		>
 			<ErrorStrip error={refusal} />
+			{count === 1 && !refusal && <Strip urgent tone="success" message={READ_ONCE} />}
 			<CodeScanner hint={count === 0 ? FIRST : SECOND} onScan={take} />
 		</Page>
 	)

@@ -10,8 +10,8 @@ import { TAG_PROMPT, useTagReader } from './useTagReader'
 /** `KeyReader`'s page for a tag. Other props go to the page. */
 const TagReader = ({ hint, onScan, footer, children, ...page }) => {
 	const { wrong, attempt } = useWrongKey(onScan)
-	// iOS's sheet dims the page, so it repeats the refusal.
-	const reader = useTagReader(wrong.message ? `${wrong.message} ${TAG_PROMPT}` : TAG_PROMPT, attempt)
+	// iOS's sheet dims the page, so it repeats the refusal and the hint.
+	const reader = useTagReader([wrong.message, TAG_PROMPT, hint].filter(Boolean).join(' '), attempt)
 
 	const cancelled = reader.error?.code === 'cancelled'
 	const fault = cancelled ? null : reader.error
