@@ -28,4 +28,5 @@ export const Route = {
 	REPLACE_KEY: 'ReplaceKey',
 	EXPORT: 'Export',
 	IMPORT: 'Import',
+	HELP: 'Help',
 }

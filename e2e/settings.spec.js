@@ -37,7 +37,7 @@ test('acceptance check 12: Dark holds on every screen, and System follows the de
 	await expectScheme(page.getByRole('tablist'), 'dark')
 	expect(await phone.appScheme()).toBe('dark')
 
-	await visit('Export CSV', 'Back', 'Re-register key', 'Back', 'Delete all data', 'Cancel')
+	await visit('Export CSV', 'Back', 'Re-register key', 'Back', 'Help', 'Back', 'Delete all data', 'Cancel')
 	await visit('Stats', 'Schedules', 'Add schedule')
 	await page.getByRole('checkbox', { name: 'Tue' }).click()
 	await press(page, 'Save')

@@ -12,6 +12,7 @@ import BlockEditor from './block/BlockEditor'
 import Break from './breaks/Break'
 import Emergency from './emergency/Emergency'
 import Export from './export/Export'
+import Help from './help/Help'
 import Import from './import/Import'
 import KeyChoice from './keys/KeyChoice'
 import KeyDetails from './keys/KeyDetails'
@@ -52,6 +53,7 @@ const SCREENS = [
 	{ name: Route.REPLACE_KEY, getComponent: () => ReplaceKey },
 	{ name: Route.EXPORT, getComponent: () => Export },
 	{ name: Route.IMPORT, getComponent: () => Import },
+	{ name: Route.HELP, getComponent: () => Help },
 ]
 
 const RootStack = () => {

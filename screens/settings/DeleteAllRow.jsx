@@ -9,7 +9,7 @@ import Text from '../../ui/basics/Text'
 import ConfirmDialog from '../../ui/ConfirmDialog'
 import Row from '../../ui/Row'
 
-const LOSSES = ['Every block and its keys', 'Every schedule', 'History and streaks', 'Your preferences']
+const LOSSES = ['Every block and its keys', 'Every schedule', 'History and streaks', 'Your settings']
 
 /** @param {object} props.change The screen's `useChange`, which shows any refusal. Each block's key comes before the question. */
 const DeleteAllRow = ({ change: { run, busy, cancel } }) => {

@@ -4,8 +4,7 @@ import { version } from '../../package.json'
 import { Route } from '../../routes'
 import { Entitlements } from '../../rules/entitlements'
 import { setPref } from '../../store/prefs'
-import { selectPrefs } from '../../store/selectors'
-import Field from '../../ui/basics/Field'
+import { selectBlocks, selectMayChange, selectPrefs } from '../../store/selectors'
 import Stack from '../../ui/basics/Stack'
 import Text from '../../ui/basics/Text'
 import ErrorStrip from '../../ui/ErrorStrip'
@@ -17,6 +16,7 @@ import Segments from '../../ui/Segments'
 import SwitchRow from '../../ui/SwitchRow'
 import { useChange } from '../refusals/useChange'
 
+import AllowanceRow from './AllowanceRow'
 import DeleteAllRow from './DeleteAllRow'
 
 const THEME_CHOICES = [
@@ -29,19 +29,21 @@ const TAMPER_SWITCHES = [
 	{
 		pref: 'denyAppRemoval',
 		title: 'Prevent deleting apps',
-		hint: 'Stops this app from being removed during a block. iOS applies it to every app on the device.',
+		caption: 'Keeps this app installed. iOS applies it to every app.',
 	},
 	{
 		pref: 'automaticClock',
 		title: 'Keep the clock automatic',
-		hint: 'Stops the time from being moved during a block, to skip a schedule or refill emergency unblocks.',
+		caption: 'The date and time cannot be set by hand.',
 	},
 ]
 
 const Settings = ({ navigation }) => {
 	const prefs = useSelector(selectPrefs)
+	const isGuarded = useSelector((state) => selectBlocks(state).some((block) => !selectMayChange(state, block)))
 	const change = useChange()
 	const { run, error, offer } = change
+	const open = (route) => () => navigation.navigate(route)
 
 	return (
 		<Page kind="tab" title="Settings" footer={error && <ErrorStrip error={error} action={offer} />}>
@@ -54,24 +56,33 @@ const Settings = ({ navigation }) => {
 				/>
 			</Section>
 
-			<Section title="Tamper protection">
-				<Stack gap="lg">
-					{TAMPER_SWITCHES.map(({ pref, title, hint }) => (
-						<Field key={pref} hint={hint}>
-							<RowGroup>
-								<SwitchRow title={title} value={prefs[pref]} onChange={(on) => run(setPref(pref, on))} />
-							</RowGroup>
-						</Field>
-					))}
-				</Stack>
-			</Section>
-
 			<Section title="Keys and data">
 				<RowGroup>
-					<Row icon="key" title="Re-register key" onPress={() => navigation.navigate(Route.REPLACE_KEY)} />
-					<Row icon="file-export" title="Export CSV" onPress={() => navigation.navigate(Route.EXPORT)} />
-					<Row icon="file-import" title="Import CSV" onPress={() => navigation.navigate(Route.IMPORT)} />
+					<Row icon="key" title="Re-register key" onPress={open(Route.REPLACE_KEY)} />
+					<Row icon="file-export" title="Export CSV" onPress={open(Route.EXPORT)} />
+					<Row icon="file-import" title="Import CSV" onPress={open(Route.IMPORT)} />
 					<DeleteAllRow change={change} />
+				</RowGroup>
+			</Section>
+
+			<Section title="If you get stuck">
+				<RowGroup>
+					<AllowanceRow />
+					<Row icon="circle-question" title="Help" onPress={open(Route.HELP)} />
+				</RowGroup>
+			</Section>
+
+			<Section title="While a block is on">
+				<RowGroup>
+					{TAMPER_SWITCHES.map(({ pref, ...words }) => (
+						<SwitchRow
+							key={pref}
+							{...words}
+							value={prefs[pref]}
+							locked={isGuarded && prefs[pref]}
+							onChange={(on) => run(setPref(pref, on))}
+						/>
+					))}
 				</RowGroup>
 			</Section>
 

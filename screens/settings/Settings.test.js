@@ -3,6 +3,8 @@ import { StatusBar, StyleSheet } from 'react-native'
 
 import { version } from '../../package.json'
 import { blockNow } from '../../store/blocks'
+import { unlockInEmergency } from '../../store/unlocking'
+import { button, expectText, relaunchApp } from '../../testing/keySteps'
 import { confirm, flip, phone, press, startApp } from '../../testing/startApp'
 import { addBlock, addSchedule, startOnboarded, unlockWithKey } from '../../testing/storeSteps'
 import { PALETTES } from '../../theme/palettes'
@@ -29,7 +31,18 @@ test('acceptance check 12: Dark holds on every screen and after a restart, and S
 
 	await press('Dark')
 	expect(await phone.appScheme()).toBe('dark')
-	for (const step of ['Export CSV', 'Back', 'Re-register key', 'Back', 'Stats', 'Schedules', 'Add schedule', 'Back']) {
+	for (const step of [
+		'Export CSV',
+		'Back',
+		'Re-register key',
+		'Back',
+		'Help',
+		'Back',
+		'Stats',
+		'Schedules',
+		'Add schedule',
+		'Back',
+	]) {
 		await press(step)
 		expectScheme('dark')
 	}
@@ -61,6 +74,7 @@ test('while blocking, the tamper switches and Delete all data are refused and th
 	for (const name of ['Prevent deleting apps', 'Keep the clock automatic']) {
 		await flip(name)
 		expect(screen.getByRole('switch', { name })).toBeChecked()
+		expect(screen.getByRole('switch', { name })).toHaveProp('accessibilityHint', expect.stringMatching(/^Locked/))
 		expect(screen.getByRole('alert')).toHaveTextContent('“Work” is blocking. Unlock it to turn this off.')
 	}
 	await press('Delete all data')
@@ -99,4 +113,81 @@ test('Delete all data asks first, then leaves nothing of the user’s and return
 	const dump = await phone.dump()
 	expect(JSON.stringify(dump)).not.toContain('Thesis')
 	expect([dump.keychain, dump.activities, dump.regions].flatMap(Object.values)).toEqual([])
+})
+
+const spendEmergencies = (count) => async (app) => {
+	const { id } = await addBlock(app)
+	for (let spent = 0; spent < count; spent += 1) {
+		await app.dispatch(blockNow(id))
+		await app.dispatch(unlockInEmergency(id, 'UNLOCK'))
+	}
+}
+
+test('the emergency count shows with its refresh date, and refills in view', async () => {
+	await openSettings(spendEmergencies(2))
+	expectText('1 left')
+	expectText('Back to 3 on Mar 22, 2027')
+	await phone.advance(14 * 24 * 3600)
+	expectText('3 left')
+	expect(screen.queryByText(/^Back to/)).toBeNull()
+})
+
+test('Help says what to do when locked out, what no app can stop and which tags work', async () => {
+	await openSettings(spendEmergencies(3))
+	await press('Help')
+	expectText(/refresh on Mar 22, 2027.*turn off this app’s Screen Time access/)
+	for (const words of [/Screen Time passcode/, /on another screen/, /Always Allowed/, /NTAG213/]) expectText(words)
+	expect(button('Open Settings')).toBeNull()
+})
+
+test('a refusal goes when the block ends', async () => {
+	await openSettings(async (app) => addSchedule(app, (await addBlock(app)).id, '08:00-10:00'))
+	await press('Delete all data')
+	expectText(/is blocking/)
+	await phone.setTime('2027-03-08T10:00:00-05:00')
+	expect(screen.queryByText(/is blocking/)).toBeNull()
+})
+
+describe('a Delete all data that could not finish', () => {
+	const UNFINISHED = 'Your data has not all been deleted yet'
+	const isStored = async () => JSON.stringify(await phone.dump()).includes('Thesis')
+
+	const eraseWith = async (fault) => {
+		await openSettings((app) => addBlock(app, { name: 'Thesis', method: 'QR' }))
+		await phone.setFault(fault, true)
+		await press('Delete all data')
+		await confirm()
+		expect(button('Continue')).toBeOnTheScreen()
+	}
+
+	test.each([
+		['Retry', () => press('Retry')],
+		['coming back to the app', () => phone.leaveApp().then(phone.openApp)],
+		['the next launch', relaunchApp],
+	])('says so on Welcome, and is finished by %s', async (_, tryAgain) => {
+		await eraseWith('storageWrites')
+		await tryAgain()
+		expectText(UNFINISHED)
+		expect(await isStored()).toBe(true)
+
+		await phone.setFault('storageWrites', null)
+		await tryAgain()
+		expect(screen.queryByRole('alert')).toBeNull()
+		expect(await isStored()).toBe(false)
+	})
+
+	test('is the one problem that Home names', async () => {
+		await eraseWith('storageWrites')
+		await press('Continue')
+		await press('Back')
+		expect(screen.getByRole('alert')).toHaveTextContent(UNFINISHED)
+	})
+
+	test('says so too if only a code is left', async () => {
+		await eraseWith('keychain')
+		expectText('Old codes could not be cleared')
+		await phone.setFault('keychain', null)
+		await press('Retry')
+		expect((await phone.dump()).keychain).toEqual({})
+	})
 })

@@ -1,3 +1,4 @@
+import { canReadTags } from '../../device/hardware'
 import Button from '../../ui/basics/Button'
 import Stack from '../../ui/basics/Stack'
 import Text from '../../ui/basics/Text'
@@ -6,40 +7,31 @@ import Notice from '../../ui/Notice'
 import Page from '../../ui/Page'
 import Row from '../../ui/Row'
 import RowGroup from '../../ui/RowGroup'
+import TroubleBanners from '../home/TroubleBanners'
 
 import { useWelcome } from './useWelcome'
 import WelcomePicture from './WelcomePicture'
 
 const POINTS = [
+	{ icon: 'life-ring', tone: 'success', title: 'Three emergency unblocks', caption: 'Every two weeks' },
 	{
 		icon: 'shield-halved',
-		title: 'No quick way round',
-		caption: 'While blocking, no app can be deleted and the clock stays automatic. Both are switches in Settings.',
-	},
-	{
-		icon: 'life-ring',
-		tone: 'success',
-		title: 'Never locked out',
-		caption: 'You get three emergency unblocks every two weeks.',
-	},
-	{
-		icon: 'eye',
-		tone: 'warning',
-		title: 'What no app can stop',
-		caption:
-			'Scanning a copy of your code, or turning off Screen Time access (unless a friend keeps your Screen Time passcode).',
+		title: 'Two switches in Settings',
+		caption: 'No deleting apps or changing the clock while blocking',
 	},
 ]
 
 const Welcome = () => {
-	const { declined, busy, error, ask, goOnWithout } = useWelcome()
+	const { granted, declined, busy, error, ask, goOnWithout } = useWelcome()
 
 	const footer = (
 		<>
 			<ErrorStrip error={error} />
-			<Text variant="caption" tone="soft" center>
-				{declined ? 'You can look around without it.' : 'iOS will ask for Screen Time access.'}
-			</Text>
+			{!granted && (
+				<Text variant="caption" tone="soft" center>
+					{declined ? 'You can look around without it.' : 'Screen Time access comes next.'}
+				</Text>
+			)}
 			{declined ? (
 				<Button title="Continue" variant="tinted" onPress={goOnWithout} />
 			) : (
@@ -50,6 +42,7 @@ const Welcome = () => {
 
 	return (
 		<Page kind="alone" centered footer={footer}>
+			<TroubleBanners />
 			{declined ? (
 				<Notice
 					icon="hourglass-half"
@@ -66,12 +59,12 @@ const Welcome = () => {
 							Lock apps with a real key
 						</Text>
 						<Text tone="soft" center>
-							Blocked apps stay shut until you tap your tag, scan your printed code or return to your place.
+							{`To unlock, ${canReadTags() ? 'tap a tag, ' : ''}scan a code or return to a place.`}
 						</Text>
 					</Stack>
 					<RowGroup>
 						{POINTS.map((point) => (
-							<Row key={point.title} {...point} />
+							<Row key={point.title} accessible {...point} />
 						))}
 					</RowGroup>
 				</>

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
+import { freshPhone } from '../../testing/freshPhone'
+import { expectText } from '../../testing/keySteps'
 import { phone, press, startApp } from '../../testing/startApp'
 
 const DECLINED = 'Blocking needs Screen Time access'
@@ -43,4 +45,21 @@ test('access given in Settings moves on without a tap', async () => {
 	await decline()
 	await phone.setPermission('screenTime', 'granted')
 	await expectEditorOverTabs()
+})
+
+test('it is short, mentions both switches and teaches no way round', async () => {
+	await startApp()
+	const words = screen
+		.getAllByText(/\w/)
+		.map(({ children }) => children.join(''))
+		.join(' ')
+	expect(words.split(' ').length).toBeLessThanOrEqual(44)
+	expect(words).toMatch(/deleting apps.*clock/)
+	expect(words).not.toMatch(/never|copy|turn(ing)? off|passcode/i)
+})
+
+test('a tablet is promised no tag', async () => {
+	freshPhone({ device: 'tablet' })
+	await startApp()
+	expectText('To unlock, scan a code or return to a place.')
 })

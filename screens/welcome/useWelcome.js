@@ -35,5 +35,5 @@ export const useWelcome = () => {
 		if (declined && granted) run(enter)
 	}, [declined, granted, run, enter])
 
-	return { declined, busy, error, ask, goOnWithout: () => run(enter) }
+	return { granted, declined, busy, error, ask, goOnWithout: () => run(enter) }
 }

@@ -5,7 +5,7 @@ export const tabs = async (app) => {
 	await app.openTab('Stats')
 	await app.stop('stats', 'Yesterday')
 	await app.openTab('Settings')
-	await app.stop('settings', 'Tamper protection')
+	await app.stop('settings', 'While a block is on')
 	await app.press('Delete all data')
 	await app.stop('settings, deleting', 'Delete everything?')
 }
