@@ -67,6 +67,7 @@ describe('the wheel, which only iOS shows', () => {
 	afterEach(() => jest.useRealTimers())
 
 	test.each(EACH_VIEW)('is centred, over sound buttons, at %s', async (_, view) => {
+		// The library reads the window's size once.
 		resizeWindow(view)
 		const field = ({ onPress }) => <Button title="Open" onPress={onPress} />
 		await render(

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native'
 
+import { useLargeText } from '../hooks/useLargeText'
 import { SPACE } from '../theme/metrics'
 
 import { useAnnouncement } from './announce'
@@ -17,12 +18,13 @@ import Text from './basics/Text'
  */
 const Banner = ({ title, message, tone = 'warning', icon = 'triangle-exclamation', action, onDismiss, ...rest }) => {
 	useAnnouncement(title)
+	const hasRoom = !useLargeText()
 	return (
 		<Card {...rest}>
 			<Stack row style={styles.top}>
-				<IconCircle name={icon} tone={tone} />
+				{hasRoom && <IconCircle name={icon} tone={tone} />}
 				<Stack fill gap="xs" style={styles.words}>
-					<Text role="alert" variant="label">
+					<Text role="alert" variant="label" tone={hasRoom ? 'main' : tone}>
 						{title}
 					</Text>
 					{message ? (

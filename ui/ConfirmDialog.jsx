@@ -1,6 +1,7 @@
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { useIsFocused } from '@react-navigation/native'
 
+import { useLargeText } from '../hooks/useLargeText'
 import { useSingleTap } from '../hooks/useSingleTap'
 import { CORNER, SPACE } from '../theme/metrics'
 import { useTheme } from '../theme/useTheme'
@@ -16,10 +17,11 @@ import TapCover from './TapCover'
  *
  * @param {string} props.verb The label of the yes button, which says what it does: "Delete", never "Confirm".
  */
-const ConfirmDialog = ({ visible, verb, danger, busy, onConfirm, onCancel, children, ...message }) => {
+const ConfirmDialog = ({ visible, verb, icon, danger, busy, onConfirm, onCancel, children, ...message }) => {
 	const { colors } = useTheme()
 	// A modal would cover a screen that it opens, so it waits out of sight until the user is back.
 	const focused = useIsFocused()
+	const hasRoom = !useLargeText()
 	const close = () => busy || onCancel()
 	const tapOutside = useSingleTap(close)
 	if (!verb) throw new Error(`The dialog “${message.title}” needs a verb for its yes button.`)
@@ -35,7 +37,7 @@ const ConfirmDialog = ({ visible, verb, danger, busy, onConfirm, onCancel, child
 			<View style={[styles.backdrop, { backgroundColor: colors.backdrop }]} onAccessibilityEscape={close}>
 				<View style={[styles.card, { backgroundColor: colors.card }]}>
 					<ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-						<Message tone={danger ? 'danger' : 'accent'} {...message} />
+						<Message icon={hasRoom && icon} tone={danger ? 'danger' : 'accent'} {...message} />
 						{children}
 					</ScrollView>
 					<Stack row wrap style={styles.buttons}>

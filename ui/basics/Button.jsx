@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native'
 
+import { useLargeText } from '../../hooks/useLargeText'
 import { CORNER, SPACE, TARGET } from '../../theme/metrics'
 import { useTheme } from '../../theme/useTheme'
 
@@ -25,6 +26,7 @@ const looksOf = ({ colors, tint }) => ({
  */
 const Button = ({ title, variant = 'main', icon, compact, loading = false, disabled = false, ...rest }) => {
 	const theme = useTheme()
+	const hasRoom = !useLargeText()
 	const { tone, fill = CLEAR, border = CLEAR } = looksOf(theme)[disabled ? 'disabled' : variant]
 	const surface = { backgroundColor: fill, borderColor: border }
 	const content = [loading && styles.covered, disabled && styles.faded]
@@ -36,7 +38,7 @@ const Button = ({ title, variant = 'main', icon, compact, loading = false, disab
 			surfaceStyle={[styles.button, compact && styles.compact, surface]}
 			{...rest}
 		>
-			{icon && <Icon name={icon} size={compact ? 14 : 17} tone={tone} style={content} />}
+			{icon && hasRoom && <Icon name={icon} size={compact ? 14 : 17} tone={tone} style={content} />}
 			<Text variant="button" tone={tone} center style={[compact && styles.compactLabel, content]}>
 				{title}
 			</Text>

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native'
 
+import { useLargeText } from '../../hooks/useLargeText'
 import { SPACE } from '../../theme/metrics'
 import { useTheme } from '../../theme/useTheme'
 
@@ -10,10 +11,11 @@ import Text from './Text'
 /** Looks like an input and opens a picker. `label` names it; put it in a `Field` to show the label too. */
 const FieldButton = ({ label, value, icon, ...rest }) => {
 	const { field } = useTheme()
+	const hasRoom = !useLargeText()
 	return (
 		<Press aria-label={`${label}, ${value}`} scaleTo={0.98} surfaceStyle={[field, styles.box]} {...rest}>
 			<Text tabular>{value}</Text>
-			{icon && <Icon name={icon} tone="soft" />}
+			{icon && hasRoom && <Icon name={icon} tone="soft" />}
 		</Press>
 	)
 }

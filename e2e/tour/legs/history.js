@@ -1,7 +1,7 @@
 import { NOW } from '../scenery'
 
 export const tabs = async (app) => {
-	await app.open({ history: 40, now: NOW })
+	await app.open({ history: 1200, now: NOW })
 	await app.openTab('Stats')
 	await app.stop('stats', 'Yesterday')
 	await app.openTab('Settings')
