@@ -1,9 +1,20 @@
-import { useWindowDimensions } from 'react-native'
+import { useSyncExternalStore } from 'react'
+import { Dimensions } from 'react-native'
 
 import { COLUMN } from '../theme/metrics'
 
-/** Whether text is so large, on a phone, that it needs the width which icons and neighbours would take. */
-export const useLargeText = () => {
-	const { fontScale, width } = useWindowDimensions()
+const onResize = (listener) => {
+	const subscription = Dimensions.addEventListener('change', listener)
+	return () => subscription.remove()
+}
+
+const isLarge = () => {
+	const { fontScale, width } = Dimensions.get('window')
 	return fontScale > 1.4 && width < COLUMN.maxWidth
 }
+
+/**
+ * Whether text is so large, on a phone, that it needs the width which icons and neighbours would take. Every button
+ * asks, so it renders them again only when the answer changes.
+ */
+export const useLargeText = () => useSyncExternalStore(onResize, isLarge)

@@ -1,6 +1,7 @@
 const device = (width, height, top, bottom, keyboardHeight) => ({
 	width,
 	height,
+	frame: { x: 0, y: 0, width, height },
 	insets: { top, bottom, left: 0, right: 0 },
 	keyboardHeight,
 })
@@ -12,8 +13,15 @@ export const TABLET = device(820, 1180, 24, 20, 337)
 
 export const DEVICES = [SMALL, PHONE, TABLET]
 
-/** Every device at normal and doubled text. */
-export const VIEWS = DEVICES.flatMap((each) => [1, 2].map((fontScale) => ({ ...each, fontScale })))
+/** Every device at normal and doubled text, in an order that changes one thing at a time and so renders least. */
+export const VIEWS = [
+	[PHONE, 1],
+	[PHONE, 2],
+	[SMALL, 2],
+	[SMALL, 1],
+	[TABLET, 1],
+	[TABLET, 2],
+].map(([each, fontScale]) => ({ ...each, fontScale }))
 
 export const withKeyboard = (view) => ({ ...view, keyboard: view.keyboardHeight })
 
