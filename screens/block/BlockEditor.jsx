@@ -14,6 +14,7 @@ import ErrorStrip from '../../ui/ErrorStrip'
 import Page from '../../ui/Page'
 import KeyList from '../keys/KeyList'
 import { useChange } from '../refusals/useChange'
+import BlockSchedules from '../schedules/BlockSchedules'
 
 import AppsField from './AppsField'
 import DeleteBlock from './DeleteBlock'
@@ -100,6 +101,7 @@ const BlockEditor = ({ navigation, route: { params = {} } }) => {
 				<>
 					{hasKeys(block) && <KeyList block={block} />}
 					<PlaceRow block={block} />
+					<BlockSchedules block={block} />
 					{form.method !== 'LOCATION' && (
 						<NeedsKeyField
 							value={form.needsKey}

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native'
 import { shallowEqual, useSelector } from 'react-redux'
 
-import { useAction } from '../../hooks/useAction'
 import { Route } from '../../routes'
 import { selectSchedules, selectUses24Hour } from '../../store/selectors'
 import ErrorStrip from '../../ui/ErrorStrip'
 import Row from '../../ui/Row'
 import RowGroup from '../../ui/RowGroup'
 import Section from '../../ui/Section'
-import Strip from '../../ui/Strip'
+import { useChange } from '../refusals/useChange'
 
+import NeedsKeyOffer from './NeedsKeyOffer'
 import { daysText, timesText, traitOf } from './scheduleText'
 import { useAddSchedule } from './useAddSchedule'
 import { useStanding } from './useStanding'
@@ -36,7 +36,7 @@ const BlockSchedules = ({ block }) => {
 		(state) => selectSchedules(state).filter(({ blockId }) => blockId === block.id),
 		shallowEqual,
 	)
-	const { run, error } = useAction()
+	const { run, error } = useChange()
 	const { add, firstFor } = useAddSchedule(block.id)
 	return (
 		<Section title="Schedules">
@@ -47,12 +47,7 @@ const BlockSchedules = ({ block }) => {
 				<Row icon="plus" title="Add a schedule" onPress={() => run(add)} />
 			</RowGroup>
 			<ErrorStrip error={error} />
-			{firstFor === block.id && (
-				<Strip
-					icon="key"
-					message="Tempted to switch a schedule off before it starts? Turn on “Changes need the key” on this page."
-				/>
-			)}
+			{firstFor && <NeedsKeyOffer blockId={firstFor} />}
 		</Section>
 	)
 }

@@ -11,7 +11,7 @@ const NeedsKeyOffer = ({ blockId }) => {
 	const { name, needsKey } = useSelector((state) => selectBlock(state, blockId))
 	const { run, error } = useAction()
 	const message = needsKey
-		? `Changes to “${name}” now need its key. The switch is on its Edit page.`
+		? `Changes to “${name}” now need its key.`
 		: `Tempted to switch a schedule off before it starts? “Changes need the key” stops that for “${name}”.`
 	useAnnouncement(message)
 

@@ -4,10 +4,11 @@ import { dayOf, MINUTE } from '../../rules/time/units'
 import { blockNow, pause } from '../../store/blocks'
 import { saveSchedule } from '../../store/schedules'
 import { takeBreak } from '../../store/unlocking'
+import { expectText } from '../../testing/keySteps'
 import { confirm, flip, phone, press, type } from '../../testing/startApp'
 import { addSchedule, scanOf, seconds, TAG, unlockWithKey } from '../../testing/storeSteps'
 
-import { expectAlert, expectNoText, expectText, fillIn, openSchedules, shieldedAt } from './testing/steps'
+import { expectAlert, expectNoText, fillIn, openSchedules, shieldedAt } from './testing/steps'
 
 const addOff = async (app, work, times) =>
 	app.dispatch(saveSchedule({ ...(await addSchedule(app, work.id, '23:00-23:30')), ...times, enabled: false }))

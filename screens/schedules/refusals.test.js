@@ -1,21 +1,17 @@
 import { screen } from '@testing-library/react-native'
 
 import { blockNow, saveNeedsKey } from '../../store/blocks'
+import { expectText, presentKey } from '../../testing/keySteps'
 import { confirm, flip, phone, press, type } from '../../testing/startApp'
 import { addBlock, addSchedule, TAG } from '../../testing/storeSteps'
 
-import { expectAlert, expectNoText, expectText, openSchedules, shieldedAt } from './testing/steps'
+import { expectAlert, expectNoText, openSchedules, shieldedAt } from './testing/steps'
 
 const whileRunning = (app, work) => addSchedule(app, work.id, '08:00-17:00')
 
 const needingKey = async (app, work) => {
 	await addSchedule(app, work.id, '08:00-17:00', [2])
 	await app.dispatch(saveNeedsKey(work.id, true))
-}
-
-const presentKey = async () => {
-	await press('Use key')
-	await phone.tapTag(TAG)
 }
 
 describe.each([
@@ -26,7 +22,7 @@ describe.each([
 		await openSchedules(prepare)
 		await flip(/^Work/)
 		expect(screen.getByRole('switch')).toBeChecked()
-		await presentKey()
+		await presentKey(TAG)
 		expect(screen.getByRole('switch')).not.toBeChecked()
 		expect(screen.queryByRole('alert')).toBeNull()
 		expect(await shieldedAt('09T10:00')).toEqual([])
@@ -40,7 +36,7 @@ describe.each([
 		await type('End', '12:00')
 		expectText(/^This change needs the key/)
 		await press('Save')
-		await presentKey()
+		await presentKey(TAG)
 		expect(screen.getByRole('switch', { name: /^Work, 8:00 AM – 12:00 PM/ })).toBeChecked()
 		expect(await shieldedAt('09T12:00')).toEqual([])
 	})
@@ -51,7 +47,7 @@ describe.each([
 		await type('End', '12:00')
 		await press('Delete schedule')
 		await confirm()
-		await presentKey()
+		await presentKey(TAG)
 		expectText('No schedules.')
 	})
 })
@@ -99,6 +95,6 @@ test('moving a running schedule says that the other block starts, and the key th
 		'This change needs the key, which also unlocks “Work”. If you save, “Sleep” will start blocking now, until 5:00 PM.',
 	)
 	await press('Save')
-	await presentKey()
+	await presentKey(TAG)
 	expect(await phone.shielded()).toEqual(['News'])
 })

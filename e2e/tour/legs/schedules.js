@@ -85,3 +85,11 @@ export const obstacles = async (app) => {
 	await app.phone.setPermission('screenTime', 'granted')
 	await app.stop('schedules, no apps', 'Go to its block')
 }
+
+export const ofABlock = async (app) => {
+	await app.open({ history: 0, now: NOW })
+	await app.press('Edit', { row: 'Work' })
+	await app.press('Add a schedule')
+	await app.saveSchedule({ block: 'Work', days: WEEKDAYS, start: '08:00', end: '17:00' })
+	await app.stop('editor, with its first schedule', 'Running now')
+}

@@ -29,6 +29,4 @@ export const shieldedAt = async (time) => {
 
 export const expectAlert = (text) => expect(screen.getByRole('alert')).toHaveTextContent(text)
 
-export const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen()
-
 export const expectNoText = (text) => expect(screen.queryByText(text)).toBeNull()
