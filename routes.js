@@ -23,6 +23,8 @@ export const Route = {
 	UNLOCK: 'Unlock',
 	/** Params: as Unlock. */
 	EMERGENCY: 'Emergency',
+	/** Params: `{ blockId }`, and `moveHere: true` to take the present position at once. */
+	PLACE: 'Place',
 	/** Params: `{ scheduleId }` to edit. To create, none or the `blockId` to start with. */
 	SCHEDULE_EDITOR: 'ScheduleEditor',
 	REPLACE_KEY: 'ReplaceKey',

@@ -20,6 +20,7 @@ import KeySetup from './keys/KeySetup'
 import SavedCode from './keys/qr/SavedCode'
 import { firstRoutes } from './launch/firstRoutes'
 import { guardScreen } from './launch/guardScreen'
+import Place from './places/Place'
 import ScheduleEditor from './schedules/ScheduleEditor'
 import ReplaceKey from './keys/ReplaceKey'
 import Tabs from './Tabs'
@@ -47,6 +48,7 @@ const SCREENS = [
 	{ name: Route.SAVED_CODE, getComponent: () => SavedCode },
 	{ name: Route.BREAK, getComponent: () => Break },
 	{ name: Route.LOST_KEY, getComponent: () => LostKey },
+	{ name: Route.PLACE, getComponent: () => Place },
 	{ name: Route.UNLOCK, getComponent: () => Unlock },
 	{ name: Route.EMERGENCY, getComponent: () => Emergency },
 	{ name: Route.SCHEDULE_EDITOR, getComponent: () => ScheduleEditor },

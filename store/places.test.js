@@ -1,10 +1,22 @@
 import { phone } from '../preview/phone/phone'
 import { START } from '../testing/freshPhone'
-import { addBlock, HOME, metresFrom, rowState, seconds, sessionsOf, startOnboarded } from '../testing/storeSteps'
+import {
+	addBlock,
+	addSchedule,
+	HOME,
+	metresFrom,
+	rowState,
+	seconds,
+	sessionsOf,
+	startOnboarded,
+} from '../testing/storeSteps'
 import { blockNow, deleteBlock, saveBlock } from './blocks'
+import { savePlace } from './places'
 import { unlockInEmergency } from './unlocking'
 
 const goTo = (metres, accuracy) => phone.moveTo(metresFrom(HOME, metres, accuracy))
+
+const strayAt = (metres, accuracy) => phone.sendFix(metresFrom(HOME, metres, accuracy))
 
 const withPlace = async (options) => {
 	const app = await startOnboarded()
@@ -77,6 +89,77 @@ describe.each([
 		expect(await phone.shielded()).toEqual([])
 	})
 
+	test.each([
+		['Block Now', (app, id) => app.dispatch(blockNow(id))],
+		['a schedule', (app, id) => addSchedule(app, id, '08:00-17:00')],
+	])('at home under %s, a stray outside and then a true fix are no return', async (_title, start) => {
+		const { app, id } = await withPlace()
+		await start(app, id)
+		await putAway()
+		await phone.advance(3600)
+		await strayAt(400, 65)
+		await goTo(0)
+		expect(await phone.shielded()).toEqual(['Clips'])
+		await phone.openApp()
+		expect(await sessionsOf(app)).toMatchObject([{ endedAt: null }])
+	})
+
+	test('one stray neither blocks at home nor frees from 5 km away', async () => {
+		const { app } = await withPlace()
+		await putAway()
+		await strayAt(5000, 65)
+		expect(await phone.shielded()).toEqual([])
+		await goTo(5000)
+		await strayAt(20, 65)
+		expect(await phone.shielded()).toEqual(['Clips'])
+		await phone.openApp()
+		expect(await sessionsOf(app)).toMatchObject([{ endedAt: null }])
+	})
+
+	test('a departure blocks though its first fix is still inside', async () => {
+		await withPlace()
+		await putAway()
+		await phone.moveTo(metresFrom(HOME, 260, 5), [metresFrom(HOME, 140, 65)])
+		expect(await phone.shielded()).toEqual(['Clips'])
+	})
+
+	test('an arrival at 21:58 that iOS reports after 22:00 does not release the night', async () => {
+		const { app, id } = await withPlace()
+		await addSchedule(app, id, '22:00-07:00')
+		await goTo(5000)
+		await putAway()
+		await phone.setFault('regionEvents', 'late')
+		await phone.setTime('2027-03-08T21:58:00-05:00')
+		await goTo(0)
+		await phone.advance(4 * 60)
+		await phone.setTime('2027-03-09T06:59:00-05:00')
+		expect(await phone.shielded()).toEqual(['Clips'])
+		await phone.advance(60)
+		expect(await phone.shielded()).toEqual([])
+		await phone.openApp()
+		expect(await sessionsOf(app)).toMatchObject([
+			{ source: 'LOCATION', endReason: 'RETURNED' },
+			{ source: 'SCHEDULE', endReason: 'SCHEDULE_END' },
+		])
+	})
+
+	test('a tag block’s place blocks from arriving to leaving, at their true times', async () => {
+		const { app } = await withPlace({ name: 'Flat', apps: ['News'], radius: 1000 })
+		const { id } = await addBlock(app, { name: 'Study' })
+		await app.dispatch(savePlace(id, { point: metresFrom(HOME, 600), radius: 150 }))
+		await putAway()
+		await phone.advance(60)
+		await goTo(600)
+		expect(await phone.shielded()).toEqual(['Clips'])
+		await phone.advance(600)
+		await goTo(0)
+		expect(await phone.shielded()).toEqual([])
+		await phone.openApp()
+		expect(await sessionsOf(app)).toMatchObject([
+			{ source: 'LOCATION', endReason: 'LEFT', startedAt: seconds(START) + 60, endedAt: seconds(START) + 660 },
+		])
+	})
+
 	test('losing location access while away never unlocks', async () => {
 		const { app, id } = await withPlace()
 		await putAway()
@@ -139,6 +222,17 @@ test('a place cannot be saved from a fix that has gone stale', async () => {
 	const fix = { ...metresFrom(HOME, 20), at: await phone.now() }
 	await phone.advance(31)
 	await expect(app.dispatch(saveBlock(form, { fix, radius: 300 }))).rejects.toMatchObject({ code: 'poorFix' })
+})
+
+test('a place cannot be saved from a fix whose error is over half its radius', async () => {
+	const { app, id } = await withPlace()
+	const fix = { ...metresFrom(HOME, 90, 100), at: await phone.now() }
+	await expect(app.dispatch(savePlace(id, { fix, radius: 50 }))).rejects.toMatchObject({ code: 'poorFix' })
+})
+
+test('a place that unlocks cannot be typed', async () => {
+	const { app, id } = await withPlace()
+	await expect(app.dispatch(savePlace(id, { point: HOME, radius: 150 }))).rejects.toMatchObject({ code: 'typedPlace' })
 })
 
 test('nothing is monitored without a Location block', async () => {

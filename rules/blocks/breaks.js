@@ -34,12 +34,20 @@ export const startBreak = (before, { blockId, minutes, scan }, moment) => {
 	return withRoomForBreaks(noteAct(actOnHolds(state, block, { breakEnd }, 'KEY', moment), blockId, breakEnd))
 }
 
+/** Why no pause can last until `day`, or null. */
+export const pauseDayRefusal = (day, { now, zone }) => {
+	const daysAhead = day - localDay(zone, now)
+	return Number.isInteger(day) && daysAhead >= 1 && daysAhead <= MOST_PAUSE_DAYS
+		? null
+		: new Refusal('pauseDate', `Choose a date from tomorrow to ${MOST_PAUSE_DAYS} days ahead.`, { field: 'until' })
+}
+
 /** Nothing starts the block by itself until `day` begins. */
 export const startPause = (state, { blockId, day }, moment) => {
 	const block = requireBlock(state, blockId)
-	const daysAhead = day - localDay(moment.zone, moment.now)
-	if (!(Number.isInteger(day) && daysAhead >= 1 && daysAhead <= MOST_PAUSE_DAYS)) {
-		throw new Refusal('pauseDate', `Choose a date from tomorrow to ${MOST_PAUSE_DAYS} days ahead.`, { field: 'until' })
+	const refusal = pauseDayRefusal(day, moment)
+	if (refusal) {
+		throw refusal
 	}
 	requireMayChange(block, moment.proofs, 'pause it')
 	return actOnHolds(state, block, { pauseEnd: day * DAY }, null, moment)

@@ -13,6 +13,7 @@ import Input from '../../ui/basics/Input'
 import ErrorStrip from '../../ui/ErrorStrip'
 import Page from '../../ui/Page'
 import KeyList from '../keys/KeyList'
+import PlaceSection from '../places/PlaceSection'
 import { useChange } from '../refusals/useChange'
 import BlockSchedules from '../schedules/BlockSchedules'
 
@@ -22,7 +23,6 @@ import LeaveQuestion from './LeaveQuestion'
 import LockNote from './LockNote'
 import MethodField from './MethodField'
 import NeedsKeyField from './NeedsKeyField'
-import PlaceRow from './PlaceRow'
 import { useBlockForm } from './useBlockForm'
 
 const SETUP_STAYS = { message: 'They have not been saved. The QR set-up still waits on Home, as it was.' }
@@ -100,8 +100,8 @@ const BlockEditor = ({ navigation, route: { params = {} } }) => {
 			{block && (
 				<>
 					{hasKeys(block) && <KeyList block={block} />}
-					<PlaceRow block={block} />
 					<BlockSchedules block={block} />
+					<PlaceSection block={block} form={form} unsaved={unsaved} />
 					{form.method !== 'LOCATION' && (
 						<NeedsKeyField
 							value={form.needsKey}

@@ -1,17 +1,17 @@
-import { shallowEqual, useSelector } from 'react-redux'
+import { useSelector } from 'react-redux'
 
 import { timeText, weekdayText } from '../../helpers/timeText'
-import { isBlocking, methodOf } from '../../rules/blocks/state'
+import { isBlocking } from '../../rules/blocks/state'
 import { dayOf } from '../../rules/time/units'
 import { offsetAt } from '../../rules/time/zone'
 import { selectForecast, selectToday, selectUses24Hour, selectZone } from '../../store/selectors'
 import LineIcon from '../../ui/basics/LineIcon'
 import Stack from '../../ui/basics/Stack'
 import Text from '../../ui/basics/Text'
-import { OPEN_SETTINGS } from '../../ui/settingsAction'
-import Strip from '../../ui/Strip'
 import { keyLineOf } from '../keys/keyText'
-import { METHOD_VIEWS } from '../keys/methodViews'
+import PauseLine from '../pause/PauseLine'
+import AwayOffer from '../places/AwayOffer'
+import PlaceStatus from '../places/PlaceStatus'
 
 import { useTimeBlocked } from './useTimeBlocked'
 
@@ -37,22 +37,19 @@ const TimeFact = ({ block }) => (
 	<Fact icon="stopwatch" text={`${useTimeBlocked(block)} ${isBlocking(block) ? 'so far' : 'today'}`} />
 )
 
-/** The lines of a row: its time, what ends it, and whatever its method has to add. */
+/** The lines of a row: its time, what ends it, its place and its pause. */
 const BlockFacts = ({ block }) => {
-	const view = METHOD_VIEWS[methodOf(block)]
 	const ends = useSelector((state) => endText(block, state))
-	const status = useSelector((state) => view.statusOf?.(block, state), shallowEqual)
 	return (
 		<>
 			<Stack accessible gap="xs">
 				<TimeFact block={block} />
 				{ends && <Fact icon="calendar-day" text={ends} />}
 				<Fact icon="key" text={keyLineOf(block)} />
-				{status?.tone === 'soft' && <Fact icon={view.icon} text={status.text} />}
 			</Stack>
-			{status && status.tone !== 'soft' && (
-				<Strip tone={status.tone} message={status.text} action={status.needsSettings && OPEN_SETTINGS} />
-			)}
+			<PlaceStatus block={block} />
+			<AwayOffer block={block} />
+			<PauseLine block={block} />
 		</>
 	)
 }

@@ -12,6 +12,7 @@ import EmptyState from '../../ui/EmptyState'
 import ErrorStrip from '../../ui/ErrorStrip'
 import Page from '../../ui/Page'
 import Section from '../../ui/Section'
+import UnwatchedBanner from '../places/UnwatchedBanner'
 
 import AccessPrompt from './AccessPrompt'
 import BlockRow from './BlockRow'
@@ -41,6 +42,7 @@ const Home = () => {
 		<Page kind="tab" title="Home" action={!isEmpty && <Button compact variant="tinted" {...create} />}>
 			<ErrorStrip error={error} />
 			<TroubleBanners />
+			<UnwatchedBanner />
 			{lacksAccess ? <AccessPrompt /> : !isEmpty && <Headline blocks={blocks} />}
 			<SetupBanners />
 			<Section title="Your blocks">

@@ -1,10 +1,13 @@
-import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { waitsForTrip } from '../../rules/blocks/state'
-import { distanceBetween } from '../../rules/enforcer/place'
-import { selectTrouble } from '../../store/selectors'
+import { isCue } from '../../rules/enforcer/burst'
+import { WORST_ACCURACY_M } from '../../rules/enforcer/place'
+import { distanceToEdge, FAR_M, fitsSide } from '../../rules/places/distances'
+import { poorAccuracyOf, positionOf } from '../../rules/places/trail'
+import { canLocate } from '../../rules/places/watching'
+import { selectLocationAccess, selectTrouble } from '../../store/selectors'
 import { sync } from '../../store/transact'
 import Card from '../../ui/basics/Card'
 import Stack from '../../ui/basics/Stack'
@@ -15,45 +18,68 @@ import Page from '../../ui/Page'
 import Strip from '../../ui/Strip'
 
 import AccessNotice from './AccessNotice'
-import { distanceText } from './distanceText'
-import { latestOnly } from './latestOnly'
+import { atLeastText } from './distanceText'
 import PlaceDrawing from './PlaceDrawing'
-import SignalStrip from './SignalStrip'
-import { useFixes } from './useFixes'
-import { useLocationAccess } from './useLocationAccess'
+import { placeName } from './placeText'
+import { goodSignal, missingSignal } from './signalText'
+import StatusStrip from './StatusStrip'
+import { useTrail } from './useTrail'
 
 const TRIP =
 	'This block started at your place, so being here does not end it. Go well outside the circle and come back.'
+const FAR = 'On a trip, or have you moved? After an emergency unblock you can pause this block or move its place.'
 
-/** Only feeds fixes to the enforcer, which decides whether they are a return. */
+const figureOf = (metres, where) => {
+	if (metres === null) return ['–', `to ${where}`]
+	return metres === 0
+		? ['Here', `inside the circle round ${where}`]
+		: [atLeastText(metres), `to the edge of the circle round ${where}`]
+}
+
+const signalOf = (watch, seen, position, where) => {
+	if (!seen || poorAccuracyOf(watch.trail) !== null) return missingSignal(watch, WORST_ACCURACY_M)
+	return position ? goodSignal(position) : { tone: 'soft', news: `Checking whether you are at ${where}…` }
+}
+
+/** Its own fixes decide nothing. One that would change the side is a cue for the enforcer to take its own. */
 const LocationUnlock = ({ block, footer }) => {
+	const { place, holds } = block
 	const dispatch = useDispatch()
-	const failure = useSelector((state) => selectTrouble(state, 'sync')?.message)
-	const [feed] = useState(() => latestOnly((good) => dispatch(sync(good))))
-	const { gap, error: accessError } = useLocationAccess()
-	const canLocate = !gap || gap.canLocate === true
-	const { signal, fix, error } = useFixes(canLocate, feed)
-	const place = block.place
+	const failure = useSelector((state) => selectTrouble(state, 'sync'))
+	const isAllowed = canLocate(useSelector(selectLocationAccess))
+	const watch = useTrail(
+		true,
+		(fix) => (holds.checking || isCue(fix, place, holds.side, fix.at)) && dispatch(sync(fix)),
+	)
+
+	const where = placeName(block)
+	const seen = positionOf(watch.trail)
+	const position = seen && fitsSide(seen, block) ? seen : null
+	const metres = position && distanceToEdge(position, place)
+	const [figure, caption] = figureOf(metres, where)
+	const signal = signalOf(watch, seen, position, where)
 
 	return (
-		<Page title="Return to unlock." subtitle={block.name} footer={footer}>
-			<ErrorStrip error={accessError ?? error ?? (failure && { message: failure })} />
-			{waitsForTrip(block) && <Strip icon="person-walking" message={TRIP} />}
-			{canLocate && (
+		<Page title="Return to unlock." subtitle={`“${block.name}” ends when you return to ${where}.`} footer={footer}>
+			<ErrorStrip error={failure} />
+			<AccessNotice />
+			{waitsForTrip(block) && !holds.checking && <Strip icon="person-walking" message={TRIP} />}
+			{isAllowed && (
 				<Card>
-					<Stack accessible gap="xs">
-						<BigFigure tone={signal === 'good' ? 'main' : 'soft'}>
-							{fix ? distanceText(distanceBetween(fix, place)) : '–'}
-						</BigFigure>
+					<Stack accessible gap="xs" testID="way-left">
+						<BigFigure tone={signal.tone === 'success' ? 'main' : 'soft'}>{figure}</BigFigure>
 						<Text variant="caption" tone="soft" center>
-							{`from the centre of your ${distanceText(place.radius)} circle`}
+							{caption}
 						</Text>
 					</Stack>
-					<SignalStrip signal={signal} fix={fix} />
-					<PlaceDrawing place={place} fix={fix} style={styles.drawing} />
+					<StatusStrip {...signal} />
+					{metres >= FAR_M ? (
+						<Strip tone="soft" icon="suitcase-rolling" message={FAR} />
+					) : (
+						<PlaceDrawing place={place} fix={position} style={styles.drawing} />
+					)}
 				</Card>
 			)}
-			{gap && <AccessNotice gap={gap} />}
 		</Page>
 	)
 }

@@ -1,109 +1,134 @@
-import { screen } from '@testing-library/react-native'
+import { screen, within } from '@testing-library/react-native'
 
-import { blockRow, confirm, phone, press, startApp } from '../../testing/startApp'
-import { addBlock, HOME, metresFrom, startOnboarded } from '../../testing/storeSteps'
+import { button, expectState, expectText, startWithBlocks } from '../../testing/keySteps'
+import { phone, press } from '../../testing/startApp'
 
-const goTo = (metres, accuracy) => phone.moveTo(metresFrom(HOME, metres, accuracy))
-const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen()
-const expectInRow = (text) => expect(blockRow('Flat').getByText(text)).toBeOnTheScreen()
+import { expectAbove, expectNoText, FLAT, goTo, startAtHome, strayAt } from './testing/steps'
 
-const openHome = async () => {
-	await addBlock(await startOnboarded(), { name: 'Flat', method: 'LOCATION' })
-	await phone.quitApp()
-	await startApp()
-}
+const expectWayLeft = (text) => expect(within(screen.getByTestId('way-left')).getByText(text)).toBeOnTheScreen()
 
-/** With region events lost, only the screen's own fixes can unlock. */
-const leaveUnnoticed = async () => {
-	await openHome()
-	await goTo(400)
+/** With region events lost, only the screen's own watch can notice a return. */
+const unlockFrom = async (metres, block) => {
+	await startAtHome({ ...FLAT, ...block })
+	await goTo(metres)
 	await phone.setFault('regionEvents', 'lost')
+	await press('Unlock')
 }
 
-test('it shows the live distance, and unlocks on the first good fix inside', async () => {
-	await leaveUnnoticed()
-	expectInRow('Away from your place')
-	await press('Unlock')
+test('it shows the way left to the edge, and unlocks inside', async () => {
+	await unlockFrom(400)
 	expectText('Return to unlock.')
-	expectText('400 m')
+	expectWayLeft('250 m')
 	await goTo(2300)
-	expectText('2.3 km')
+	expectWayLeft(/^2.[12] km$/)
+	await goTo(150.5)
+	expectWayLeft('1 m')
 
 	await goTo(149)
-	expectInRow('Unlocked')
+	expectState('Flat', 'Unlocked')
 	expect(await phone.shielded()).toEqual([])
 	expect(await phone.running()).toMatchObject({ watches: 0 })
 	expect((await phone.notifications()).map(({ title }) => title)).toEqual(['Flat is blocking', 'Flat is unlocked'])
 })
 
-test('acceptance check 7: poor fixes change nothing, and the screen says what helps', async () => {
-	await leaveUnnoticed()
-	await press('Unlock')
-	for (const metres of [300, 50]) {
-		await goTo(metres, 250)
-		expectText(/too poor.*250 m.*Wi-Fi/)
-		expect(await phone.shielded()).toEqual(['Clips'])
-	}
-	await press('Back')
-	expectInRow('Blocking')
+test('at 1,040 m from a 1,000 m circle, 40 m are left', async () => {
+	await unlockFrom(1040, { radius: 1000 })
+	expectWayLeft('40 m')
 })
 
-test('a cached fix from home is neither shown nor believed', async () => {
-	await leaveUnnoticed()
+test('the way is in feet and miles in the United States', async () => {
+	await startWithBlocks(FLAT)
+	await goTo(400)
 	await press('Unlock')
-	await phone.sendFix({ ...HOME, accuracy: 5, at: (await phone.now()) - 600 })
-	expectText('400 m')
+	expectWayLeft('820 ft')
+	await goTo(5000)
+	expectWayLeft('3 mi')
+})
+
+test.each([
+	['acceptance check 7: a fix at 300 m', 300, '250 m'],
+	['a fix inside the circle', 50, '–'],
+])('%s with 250 m accuracy changes nothing and is not shown', async (_title, metres, shown) => {
+	await unlockFrom(400)
+	await goTo(metres, 250)
+	expectText(/too poor.*250 m.*Wi-Fi/)
+	expectWayLeft(shown)
+	await phone.advance(20)
+	expectWayLeft('–')
+	await press('Back')
+	expectState('Flat', 'Blocking')
 	expect(await phone.shielded()).toEqual(['Clips'])
 })
 
-test('after a lost return, opening Unlock at home unlocks', async () => {
-	await leaveUnnoticed()
-	await goTo(0)
-	expectInRow('Blocking')
-	await press('Unlock')
-	expectInRow('Unlocked')
+test.each([
+	['a cached fix from home', 20, 600],
+	['a fix from home that is only a little older', 20, 5],
+	['a stray at home', 20, 0],
+	['a stray further off', 3000, 0],
+])('%s is neither shown nor believed', async (_title, metres, age) => {
+	await unlockFrom(400)
+	await phone.advance(9)
+	await strayAt(metres, 5, { at: (await phone.now()) - age })
+	expectWayLeft('250 m')
+	expect(await phone.shielded()).toEqual(['Clips'])
 })
 
-test('Block Now at the place asks first, and lasts until a real trip is over', async () => {
-	await openHome()
-	expectInRow(/^At your place/)
-	await press('Block Now')
-	expectText(/until you have left and come back/)
-	await press('Cancel')
-	expect(await phone.shielded()).toEqual([])
+test('strays that agree with each other still do not show the user inside while it blocks', async () => {
+	await unlockFrom(400)
+	await strayAt(20, 5)
+	await strayAt(22, 5)
+	expectWayLeft('–')
+	expectText('Checking whether you are at your place…')
+	await phone.advance(10)
+	expectWayLeft('250 m')
+	expect(await phone.shielded()).toEqual(['Clips'])
+})
 
-	await press('Block Now')
-	await confirm()
+test('fixes that change nothing start no burst', async () => {
+	await unlockFrom(400)
+	const { gpsSeconds } = await phone.counts()
+	for (const metres of [380, 300, 200]) await goTo(metres)
+	expectWayLeft('50 m')
+	expect(await phone.counts()).toMatchObject({ gpsSeconds })
+})
+
+test('after a lost return, opening Unlock at home unlocks', async () => {
+	await unlockFrom(400)
+	await press('Back')
+	await goTo(0)
+	expectState('Flat', 'Blocking')
 	await press('Unlock')
-	await goTo(180, 60)
+	expectState('Flat', 'Unlocked')
+})
+
+test('after Block Now at the place, it says that only a real trip is a key', async () => {
+	await unlockFrom(0, { blocking: true, radius: 50 })
+	expectWayLeft('Here')
+	await goTo(80, 60)
 	await goTo(0, 60)
 	expectText(/being here does not end it/)
 
 	await goTo(400)
-	expect(screen.queryByText(/being here does not end it/)).toBeNull()
+	expectNoText(/being here does not end it/)
 	await goTo(0)
-	expectInRow('Unlocked')
+	expectState('Flat', 'Unlocked')
 })
 
-test('losing location access while away keeps the block on and says so, and While Using is enough to return', async () => {
-	await leaveUnnoticed()
+test('missing access comes first on the page, and While Using is enough to return', async () => {
+	await unlockFrom(400)
 	await phone.setPermission('location', 'denied')
-	expectInRow('Blocking')
-	expectInRow('Your place is not being watched: location access is off.')
-	await press('Open Settings', blockRow('Flat'))
-	expect(await phone.counts()).toMatchObject({ settingsOpened: 1 })
-
-	await press('Unlock')
 	expectText('Location access is off')
-	expect(screen.getByRole('button', { name: 'Emergency unblock (3 left)' })).toBeOnTheScreen()
+	expect(button('Emergency unblock (3 left)')).toBeOnTheScreen()
 	await phone.setPermission('location', 'whenInUse')
-	expectText('400 m')
+	expectAbove('Set location access to Always', /^to the edge/)
+	expectWayLeft('250 m')
 	await goTo(0)
-	expectInRow('Unlocked')
+	expectState('Flat', 'Unlocked')
 })
 
 test('no watch or timer survives leaving the screen or the app', async () => {
-	await leaveUnnoticed()
+	await unlockFrom(400)
+	await press('Back')
 	const onHome = await phone.running()
 	await press('Unlock')
 	expect(await phone.running()).toMatchObject({ watches: 1 })

@@ -1,42 +1,45 @@
 import { StyleSheet } from 'react-native'
 
+import { useLargeText } from '../../hooks/useLargeText'
 import Card from '../../ui/basics/Card'
 import Stack from '../../ui/basics/Stack'
 import Text from '../../ui/basics/Text'
 
-import { accuracyText } from './distanceText'
 import PlaceDrawing from './PlaceDrawing'
 
-/** Five decimals are about a metre. */
-const degreesText = (degrees) => degrees?.toFixed(5) ?? 'Not set'
+/**
+ * The preview of a place.
+ *
+ * @param {?object} props.centre Null until one is chosen.
+ * @param {?object} props.position The user's, to draw.
+ */
+const PlaceCard = ({ centre, radius, position, title, detail }) => {
+	const row = !useLargeText()
+	return (
+		<Card row={row} gap="lg">
+			<PlaceDrawing
+				place={{ ...centre, radius }}
+				fix={centre && position}
+				style={[styles.drawing, row && styles.drawingInRow]}
+			/>
+			<Stack accessible gap="xs" testID="place-preview" style={row && styles.words}>
+				<Text variant="label">{title}</Text>
+				{detail ? <Text variant="caption">{detail}</Text> : null}
+				{/* Five decimals are about a metre. */}
+				{centre && (
+					<Text variant="small" tone="soft" tabular>
+						{`${centre.lat.toFixed(5)}, ${centre.lng.toFixed(5)}`}
+					</Text>
+				)}
+			</Stack>
+		</Card>
+	)
+}
 
-const Figure = ({ label, value }) => (
-	<Stack accessible gap="xs">
-		<Text variant="small" tone="soft">
-			{label}
-		</Text>
-		<Text variant="label" tabular>
-			{value}
-		</Text>
-	</Stack>
-)
-
-/** The preview of a place, which may have only its radius so far. */
-const PlaceCard = ({ place, fix }) => (
-	<Card row wrap gap="lg">
-		<PlaceDrawing place={place} fix={fix} style={styles.drawing} />
-		<Stack style={styles.figures}>
-			<Figure label="Latitude" value={degreesText(place.lat)} />
-			<Figure label="Longitude" value={degreesText(place.lng)} />
-			{fix && <Figure label="Accuracy" value={accuracyText(fix)} />}
-		</Stack>
-	</Card>
-)
-
-// The figures drop below the drawing when large text needs the width.
 const styles = StyleSheet.create({
-	drawing: { flexGrow: 4, flexBasis: 130, height: 176 },
-	figures: { flexGrow: 1, minWidth: 96 },
+	drawing: { height: 132 },
+	drawingInRow: { flex: 4 },
+	words: { flex: 5 },
 })
 
 export default PlaceCard

@@ -1,11 +1,13 @@
+import { StyleSheet } from 'react-native'
+
 import RangeSlider from '../../device/RangeSlider'
 import { RADIUS_M } from '../../rules/places/edit'
 import { useTheme } from '../../theme/useTheme'
-import Field from '../../ui/basics/Field'
+import Stack from '../../ui/basics/Stack'
 import Text from '../../ui/basics/Text'
 import Strip from '../../ui/Strip'
 
-import { distanceText } from './distanceText'
+import { radiusText } from './distanceText'
 
 const STEP_M = 10
 const RELIABLE_M = 150
@@ -13,18 +15,19 @@ const RELIABLE_M = 150
 const RadiusField = ({ radius, onChange }) => {
 	const { colors } = useTheme()
 	return (
-		<Field
-			label="Radius"
-			aside={
-				<Text variant="label" tabular>
-					{distanceText(radius)}
+		<Stack gap="sm">
+			<Stack row wrap gap="xs" style={styles.labels}>
+				<Text variant="label" tone="soft">
+					Radius
 				</Text>
-			}
-		>
+				<Text variant="label" tabular>
+					{radiusText(radius)}
+				</Text>
+			</Stack>
 			<RangeSlider
 				label="Radius"
 				value={radius}
-				valueText={`${radius} metres`}
+				valueText={radiusText(radius)}
 				min={RADIUS_M.min}
 				max={RADIUS_M.max}
 				step={STEP_M}
@@ -36,11 +39,13 @@ const RadiusField = ({ radius, onChange }) => {
 				<Strip
 					urgent
 					tone="warning"
-					message={`iOS notices small circles late. Below ${RELIABLE_M} m, you may be well on your way before it starts.`}
+					message={`iOS notices small circles late. Below ${RELIABLE_M} m, you may be well on your way before it starts or ends.`}
 				/>
 			)}
-		</Field>
+		</Stack>
 	)
 }
+
+const styles = StyleSheet.create({ labels: { justifyContent: 'space-between' } })
 
 export default RadiusField

@@ -1,6 +1,6 @@
 /**
- * Each value of `phone.location` under which iOS will not watch a place. `why` finishes Home's line, `title` and
- * `advice` make the notice, and `canLocate` says whether an open screen still gets good fixes.
+ * Each value of `phone.location` under which iOS will not watch a place. `why` finishes a sentence, and `title` and
+ * `advice` make the notice.
  */
 export const ACCESS_GAPS = {
 	notAsked: {
@@ -17,7 +17,6 @@ export const ACCESS_GAPS = {
 		why: 'location access is not set to Always',
 		title: 'Set location access to Always',
 		advice: 'With While Using, nothing happens when the app is closed. In Settings, tap Location and choose Always.',
-		canLocate: true,
 	},
 	approximate: {
 		why: 'Precise Location is off',

@@ -1,6 +1,6 @@
 import LocationSetup from './LocationSetup'
 import LocationUnlock from './LocationUnlock'
-import { blockNowWarning, statusOf } from './placeStatus'
+import { blockNowWarning } from './placeText'
 
 export const locationView = {
 	title: 'Location',
@@ -8,7 +8,6 @@ export const locationView = {
 	summary: 'Blocks when you leave a place, until you are back. Nothing to carry. Needs location access.',
 	isAvailable: () => true,
 	keyLine: 'Unlocks when you return',
-	statusOf,
 	blockNowWarning,
 	getSetup: () => LocationSetup,
 	getUnlock: () => LocationUnlock,

@@ -2,16 +2,13 @@ import { getGreatCircleBearing } from 'geolib'
 
 import { distanceBetween, WORST_ACCURACY_M } from '../../rules/enforcer/place'
 
+import { roundDistance } from './distanceText'
+
 /** The drawing runs this far from its middle, in its own units. */
 export const REACH = 100
 
 /** Part of the margin is in metres, so that the circle visibly grows with its radius. */
 const withMargin = (metres) => metres * 1.1 + 80
-
-const roundUp = (metres) => {
-	const power = 10 ** Math.floor(Math.log10(metres))
-	return [1, 2, 5, 10].find((step) => step * power >= metres) * power
-}
 
 /**
  * Fits a place and a fix into the drawing, to one scale, north up. Without a fix, the place needs only its radius.
@@ -33,7 +30,7 @@ export const placeLayout = (place, fix) => {
 		cy: (middle - along) * Math.cos(bearing) * scale,
 		r: radius * scale,
 	})
-	const metres = roundUp(reach / 4)
+	const metres = roundDistance(reach / 4)
 	return {
 		circle: circleAt(0, place.radius),
 		user: fix ? circleAt(distance, fix.accuracy) : null,

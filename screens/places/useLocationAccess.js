@@ -1,21 +1,19 @@
-import { useCallback, useEffect } from 'react'
+import { useCallback } from 'react'
 import { useSelector } from 'react-redux'
 
 import { useAction } from '../../hooks/useAction'
 import { requestLocation } from '../../store/access'
 import { selectLocationAccess } from '../../store/selectors'
+import { OPEN_SETTINGS } from '../../ui/settingsAction'
 
 import { ACCESS_GAPS } from './accessGaps'
 
-/** Asks for location access if iOS has not yet. `gap` is what is still missing, and follows changes in Settings. */
+/** `gap` is the access that is still missing, and `remedy` the button for it. Settings has no entry until iOS has asked. */
 export const useLocationAccess = () => {
 	const status = useSelector(selectLocationAccess)
 	const { run, error } = useAction()
 	const ask = useCallback(() => run(requestLocation()), [run])
-
-	useEffect(() => {
-		if (status === 'notAsked') ask()
-	}, [status, ask])
-
-	return { gap: ACCESS_GAPS[status], ask, error }
+	const canAsk = status === 'notAsked'
+	const remedy = canAsk ? { title: 'Allow location', icon: 'location-arrow', onPress: ask } : OPEN_SETTINGS
+	return { gap: ACCESS_GAPS[status], canAsk, ask, remedy, error }
 }

@@ -1,46 +1,59 @@
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 
-import { isBlocking } from '../../rules/blocks/state'
+import { readCoordinates } from '../../rules/places/coordinates'
 import { RADIUS_M } from '../../rules/places/edit'
+import { centreOf, positionOf } from '../../rules/places/trail'
+import { Refusal } from '../../rules/Refusal'
 
-import { useFixes } from './useFixes'
-import { useLocationAccess } from './useLocationAccess'
+import { useTrail } from './useTrail'
+
+/** What a rule gives, or `{ problem }` with its refusal's message. */
+export const outcomeOf = (rule) => {
+	try {
+		return rule()
+	} catch (error) {
+		if (error instanceof Refusal) return { problem: error.message }
+		throw error
+	}
+}
 
 /**
- * The state of Location set-up. While `keeps`, Save leaves the saved centre where it is; otherwise the place is centred
- * on the latest fix, so that what is saved is never an old position.
+ * The state of the place editor. Its `source` is what gives the `centre`: `here`, `typed`, `kept` for the saved one, or
+ * null. `input` is what `putPlace` takes.
  */
-export const usePlaceChoice = (saved, replace) => {
-	const savedPlace = saved && saved.place
-	const firstRadius = savedPlace?.radius ?? RADIUS_M.initial
-	const [radius, setRadius] = useState(firstRadius)
-	const [wantsHere, setWantsHere] = useState(Boolean(replace))
-	const access = useLocationAccess()
+export const usePlaceChoice = (saved, startsHere) => {
+	const [isHere, setIsHere] = useState(Boolean(startsHere))
+	const [text, setText] = useState('')
+	const [radius, setRadius] = useState(saved?.radius ?? RADIUS_M.initial)
+	const [name, setName] = useState(saved?.name ?? '')
 
-	const frozen = Boolean(saved) && isBlocking(saved)
-	const locating = !frozen && wantsHere
-	const keeps = Boolean(saved) && !locating
-	const isResized = !frozen && radius !== firstRadius
-	const { signal, fix, error } = useFixes(locating && !access.gap)
+	const typed = useMemo(() => (text.trim() ? outcomeOf(() => readCoordinates(text)) : null), [text])
+	const source = isHere ? 'here' : typed ? 'typed' : saved ? 'kept' : null
+	const isResized = Boolean(saved) && radius !== saved.radius
+	const watch = useTrail(isHere || typed !== null || isResized)
+	const fix = isHere ? centreOf(watch.trail) : null
 
 	return {
-		gap: access.gap,
-		error: access.error ?? error,
-		frozen,
-		locating,
-		keeps,
-		signal,
-		fix,
-		place: keeps
-			? { ...savedPlace, radius: isResized ? radius : firstRadius }
-			: { lat: fix?.lat, lng: fix?.lng, radius },
-		canSave: keeps || (fix !== null && signal === 'good'),
-		evidence: keeps ? (isResized ? { radius } : undefined) : { fix, radius },
+		source,
+		centre: { here: fix, typed: typed?.point, kept: saved }[source] ?? null,
+		position: fix ?? positionOf(watch.trail),
+		watch,
+		text,
+		typed,
+		radius,
+		name,
+		isResized,
+		isUnsaved: typed !== null || name !== (saved?.name ?? ''),
+		input: { radius, name, fix: fix ?? undefined, point: typed?.point },
 		setRadius,
-		locate: () => {
-			setWantsHere(true)
-			if (access.gap) access.ask()
+		setName,
+		type: (next) => {
+			setIsHere(false)
+			setText(next)
 		},
-		revert: () => setWantsHere(false),
+		setHere: (next) => {
+			setIsHere(next)
+			setText('')
+		},
 	}
 }

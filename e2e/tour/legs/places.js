@@ -1,33 +1,120 @@
-import { north, NOW } from '../scenery'
+import { north, NOW, TAG } from '../scenery'
 
-export const place = async (app) => {
+const FLAT = { name: 'Flat', method: 'Location' }
+const LONG_NAME = 'Bibliothèque Sainte-Geneviève, 2nd floor'
+
+const withFlat = async (app) => {
+	await app.open({ now: NOW })
+	await app.onboard()
+	await app.startBlock(FLAT)
+	await app.type('Place name', 'Home')
+	await app.saveKey(FLAT)
+	await app.see('At Home', { row: 'Flat' })
+}
+
+export const setup = async (app) => {
 	await app.open({ now: NOW })
 	await app.phone.setPermission('location', 'whenInUse')
 	await app.onboard()
-	await app.startBlock({ name: 'Flat', method: 'Location' })
+	await app.startBlock(FLAT)
 	await app.stop('place, no access', 'Set location access to Always')
 	await app.phone.setPermission('location', 'always')
 	await app.stop('place, not set', 'Not set')
-	await app.press('Use current location')
-	await app.stop('place, done', 'Good signal')
-	await app.slide('Radius', 100)
 	await app.phone.moveTo(north(0, 250))
-	await app.stop('place, warnings', 'The signal is too poor')
+	await app.press('Use current location')
+	await app.slide('Radius', 100)
+	await app.stop('place, poor signal', 'The signal is too poor')
+	await app.slide('Radius', 150)
 	await app.phone.moveTo(north(0))
+	await app.stop('place, done', 'Good signal')
 	await app.press('Save')
+	await app.see('At your place', { row: 'Flat' })
 
+	await app.phone.moveTo(north(5000))
+	await app.startBlock({ ...FLAT, name: 'Office' })
+	await app.press('Use current location')
+	await app.stop('place, shared apps', 'blocked everywhere')
+}
+
+export const unlock = async (app) => {
+	await withFlat(app)
 	await app.press('Block Now')
+	await app.stop('block now, at the place', 'until you have left')
 	await app.confirm()
 	await app.press('Unlock')
 	await app.stop('place unlock, not left yet', 'Go well outside')
-	await app.phone.moveTo(north(1400))
-	await app.stop('place unlock, away', '1.4 km')
+	await app.phone.moveTo(north(400))
+	await app.stop('place unlock, away', 'to the edge')
+	await app.phone.setPermission('location', 'whenInUse')
+	await app.stop('place unlock, while using', 'With While Using')
 	await app.phone.setPermission('location', 'denied')
-	await app.stop('place unlock, no access', 'In Settings, tap Location')
+	await app.stop('place unlock, no access', 'Location access is off')
 	await app.press('Back')
 	await app.stop('home, place not watched', 'not being watched')
 	await app.phone.setPermission('location', 'always')
-	await app.press('Edit')
+	await app.stop('home, away', 'Return to Home')
+}
+
+export const moving = async (app) => {
+	await withFlat(app)
+	await app.phone.moveTo(north(394_000))
+	await app.press('Unlock')
+	await app.stop('place unlock, far away', 'have you moved')
+	await app.press(/^Emergency unblock/)
+	await app.confirmEmergency()
+	await app.stop('home, offer to pause or move', 'On a trip, pause it')
+	await app.press('Block Now')
+	await app.stop('block now, far away', 'move the place first')
+	await app.press('Cancel')
+	await app.press('Move place')
+	await app.stop('place, moving', 'from the old centre')
+}
+
+export const staying = async (app) => {
+	await app.open({ history: 0, now: NOW })
+	await app.press('Edit', { row: 'Work' })
+	await app.press('Add a place')
+	await app.stop('stay, not set', 'First choose')
+	await app.type('Coordinates', 'https://maps.app.goo.gl/AbCdEf123')
+	await app.stop('stay, short link', 'holds no coordinates')
+	await app.type('Coordinates', 'https://www.google.com/maps/@48.8472,2.3459,17z')
+	await app.stop('stay, pasted', 'from here')
+	await app.press('Use current location')
+	await app.type('Place name', LONG_NAME)
+	await app.stop('stay, starts now', 'starts now')
+	await app.press('Save')
+	await app.stop('editor, with a place', 'Change place')
+	await app.press('Back')
+	await app.stop('home, at the place', 'Ends when you leave')
+
+	await app.press('Edit', { row: 'Work' })
 	await app.press('Change place')
-	await app.stop('place, locked', 'change its place')
+	await app.slide('Radius', 300)
+	await app.press('Save')
+	await app.stop('stay, refused', 'Use key')
+	await app.press('Remove place')
+	await app.stop('stay, remove', 'Remove this place?')
+}
+
+export const pausing = async (app) => {
+	await app.open({ history: 0, now: NOW })
+	await app.blockNow()
+	await app.press('Edit', { row: 'Work' })
+	await app.press('Pause')
+	await app.stop('pause', 'It ends at')
+	await app.type('Until', '2027-06-01')
+	await app.stop('pause, too long', '60 days ahead')
+	await app.type('Until', '2027-03-22')
+	await app.confirm()
+	await app.stop('pause, refused', 'Use key')
+	await app.press('Use key')
+	await app.phone.tapTag(TAG)
+	await app.stop('home, paused', 'Nothing starts it by itself')
+
+	await app.press('Edit', { row: 'Work' })
+	await app.press('Add a place')
+	await app.press('Use current location')
+	await app.press('Save')
+	await app.press('Back')
+	await app.stop('home, resuming starts it', 'Resume blocks until')
 }

@@ -6,8 +6,12 @@ import Card from './Card'
 import Choice from './Choice'
 
 const METRES_PER_DEGREE = 111_320
-const SPOTS = { 'At the flat': 0, '50 m': 50, '200 m': 200, '400 m': 400, '5 km': 5000 }
+const SPOTS = { 'At the flat': 0, '50 m': 50, '200 m': 200, '400 m': 400, '5 km': 5000, '400 km': 400_000 }
+const STRAYS = { 'Stray to the flat': 20, 'Stray far off': 5000 }
+const STRAY_ACCURACY_M = 65
 const ACCURACIES = { 10: '10 m', 60: '60 m', 100: '100 m', 250: '250 m (too poor)' }
+
+const northOfFlat = (metres) => ({ lat: DEFAULT_POSITION.lat + metres / METRES_PER_DEGREE, lng: DEFAULT_POSITION.lng })
 
 const PositionCard = () => {
 	const { position } = state.world
@@ -16,7 +20,7 @@ const PositionCard = () => {
 		<Card icon="person-walking" title="Position" cue={peek.running().watches > 0 && 'GPS is on'}>
 			<div className="row">
 				{Object.entries(SPOTS).map(([label, metres]) => {
-					const spot = { lat: DEFAULT_POSITION.lat + metres / METRES_PER_DEGREE, lng: DEFAULT_POSITION.lng }
+					const spot = northOfFlat(metres)
 					const isHere = spot.lat === position.lat && spot.lng === position.lng
 					return (
 						<button key={label} aria-pressed={isHere} onClick={() => move(spot)}>
@@ -25,6 +29,9 @@ const PositionCard = () => {
 					)
 				})}
 			</div>
+			<p>
+				To paste as a place: <strong>{`${position.lat.toFixed(5)}, ${position.lng.toFixed(5)}`}</strong>
+			</p>
 			<Choice
 				label="Accuracy"
 				value={position.accuracy}
@@ -37,6 +44,19 @@ const PositionCard = () => {
 				options={{ '': 'On time', late: '4 minutes late', lost: 'Lost' }}
 				onChange={(fault) => phone.setFault('regionEvents', fault)}
 			/>
+			<Choice
+				label="Stray fixes"
+				value={state.live.faults.strayFixes ?? ''}
+				options={{ '': 'None', 0.05: 'One in twenty' }}
+				onChange={(share) => phone.setFault('strayFixes', Number(share) || null)}
+			/>
+			<div className="row">
+				{Object.entries(STRAYS).map(([label, metres]) => (
+					<button key={label} onClick={() => phone.sendFix({ ...northOfFlat(metres), accuracy: STRAY_ACCURACY_M })}>
+						{label}
+					</button>
+				))}
+			</div>
 		</Card>
 	)
 }

@@ -1,0 +1,153 @@
+import { screen } from '@testing-library/react-native'
+
+import { button, expectState, expectText, presentKey, unlockWith } from '../../testing/keySteps'
+import { blockRow, confirm, phone, press, type } from '../../testing/startApp'
+import { TAG } from '../../testing/storeSteps'
+import { expectInRow, expectNoText, FLAT, goTo, openFromEdit, startAtHome } from '../places/testing/steps'
+
+const NIGHTS = { name: 'Work', schedule: '22:00-07:00' }
+
+const at = (day, time) => phone.setTime(`2027-03-${day}T${time}-05:00`)
+
+const chooseDate = async (name, date = '2027-03-11') => {
+	await openFromEdit(name, 'Pause')
+	await type('Until', date)
+}
+
+const startPaused = async (block) => {
+	await startAtHome(block)
+	await chooseDate(block.name)
+	await confirm()
+}
+
+test('a pause says when it ends, and ends then with the app closed', async () => {
+	await startAtHome(NIGHTS)
+	await chooseDate('Work')
+	expectText('It ends at 00:00 at the start of Thu, Mar 11, 2027. A schedule starts it at that moment.')
+	await confirm()
+	expectState('Work', 'Paused')
+	expectInRow('Work', 'Nothing starts it by itself until 00:00 at the start of Thu, Mar 11, 2027.')
+
+	await phone.quitApp()
+	await at(10, '23:59:59')
+	expect(await phone.shielded()).toEqual([])
+	await at(11, '00:00:00')
+	expect(await phone.shielded()).toEqual(['Clips'])
+	await phone.openApp()
+	expectState('Work', 'Blocking')
+	expect(button('Resume')).toBeNull()
+})
+
+test('it offers a week, and says what first starts after it', async () => {
+	await startAtHome({ name: 'Work', schedule: '10:00-11:00' })
+	await openFromEdit('Work', 'Pause')
+	expectText(/Mon, Mar 15, 2027. Its first schedule after that starts Mar 15, 2027 at 10:00.$/)
+	await press('Cancel')
+	await press('Back')
+	expectState('Work', 'Idle')
+})
+
+test.each([
+	['2027-03-07', false],
+	['2027-03-08', false],
+	['2027-03-09', true],
+	['2027-05-07', true],
+	['2027-05-08', false],
+])('until %s is allowed: %s', async (date, isAllowed) => {
+	await startAtHome(NIGHTS)
+	await chooseDate('Work', date)
+	await confirm()
+	expect(screen.queryAllByText('Choose a date from tomorrow to 60 days ahead.')).toHaveLength(isAllowed ? 0 : 1)
+	await at('08', '23:00:00')
+	expect(await phone.shielded()).toEqual(isAllowed ? [] : ['Clips'])
+})
+
+test('a trip away blocks nothing until the pause is over', async () => {
+	await startAtHome(FLAT)
+	await chooseDate('Flat')
+	expectText(/If you are away from your place then, it starts at once.$/)
+	await confirm()
+	await goTo(394_000)
+	expectState('Flat', 'Paused')
+	expectInRow('Flat', 'Resume blocks until you come back to its place.')
+	await at(11, '00:00:00')
+	expectState('Flat', 'Blocking')
+})
+
+test('Resume says what it would start, as that changes, and asks nothing', async () => {
+	await startPaused(NIGHTS)
+	await at('08', '21:59:00')
+	expectNoText(/Resume blocks/)
+	await phone.advance(60)
+	expectInRow('Work', 'Resume blocks until tomorrow at 07:00.')
+	await press('Resume', blockRow('Work'))
+	expectState('Work', 'Blocking')
+})
+
+test('Resume with nothing due leaves the block idle', async () => {
+	await startPaused(NIGHTS)
+	await press('Resume')
+	expectState('Work', 'Idle')
+})
+
+test('a place saved during a pause starts nothing, until Resume', async () => {
+	await startPaused({ name: 'Work' })
+	await openFromEdit('Work', 'Add a place')
+	await press('Use current location')
+	expectText('“Work” is paused, so this starts nothing until the pause ends.')
+	await press('Save')
+	expect(await phone.shielded()).toEqual([])
+	expectText('Resume blocks until you leave its place.')
+	await press('Resume')
+	expect(await phone.shielded()).toEqual(['Clips'])
+})
+
+test('Block Now still works, and the pause outlasts its session', async () => {
+	await startPaused(NIGHTS)
+	await press('Block Now')
+	expectState('Work', 'Blocking')
+	expect(button('Resume')).toBeNull()
+	await unlockWith('Work', TAG)
+	expectState('Work', 'Paused')
+})
+
+test('the date can be changed', async () => {
+	await startPaused(NIGHTS)
+	await openFromEdit('Work', 'Pause')
+	expect(screen.getByLabelText('Until')).toHaveDisplayValue('2027-03-11')
+	await type('Until', '2027-03-20')
+	await confirm()
+	expectInRow('Work', /Sat, Mar 20, 2027/)
+})
+
+test.each([
+	['is blocking', { blocking: true }],
+	['needs its key for changes', { needsKey: true }],
+])('a block that %s is paused only after its key', async (_title, block) => {
+	await startAtHome({ ...NIGHTS, ...block })
+	await chooseDate('Work')
+	await confirm()
+	expectText(/to pause it\.$/)
+	await presentKey(TAG)
+	expectState('Work', 'Paused')
+	expectInRow('Work', /Mar 11/)
+})
+
+test('a schedule that starts while the question is open refuses the pause', async () => {
+	await startAtHome(NIGHTS)
+	await chooseDate('Work')
+	await at('08', '22:00:00')
+	await confirm()
+	expectText('“Work” is blocking. Unlock it to pause it.')
+	expect(await phone.shielded()).toEqual(['Clips'])
+})
+
+test('with unsaved changes, Edit stays open and keeps them', async () => {
+	await startAtHome(NIGHTS)
+	await press('Edit')
+	await type('Name', 'Nights')
+	await press('Pause')
+	await confirm()
+	expect(screen.getByLabelText('Name')).toHaveDisplayValue('Nights')
+	expect(button('Resume')).toBeOnTheScreen()
+})

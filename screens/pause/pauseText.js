@@ -1,0 +1,38 @@
+import { atText, clockText, dayText, weekdayText } from '../../helpers/timeText'
+import { resumption } from '../../rules/blocks/breaks'
+import { hasApps, isPlaceReleased, isStay } from '../../rules/blocks/state'
+import { forecastOf } from '../../rules/schedules/forecast'
+import { DAY } from '../../rules/time/units'
+import { instantOf } from '../../rules/time/zone'
+import { resumeText } from '../breaks/breakText'
+import { placeName } from '../places/placeText'
+
+/** "Until the 15th" could mean either end of that day. */
+export const pauseEndText = (day, { uses24Hour }) =>
+	`${clockText(0, uses24Hour)} at the start of ${weekdayText(day)}, ${dayText(day)}`
+
+const blockingSide = (block) => `${isStay(block) ? 'at' : 'away from'} ${placeName(block)}`
+
+/** The holds of a block whose session has been ended, as it must be before a pause, wherever the user then is. */
+const ENDED = { manual: false, untilKey: false, windowEnd: null, running: [], breakEnd: null, place: false }
+
+/** What happens once a pause until `day` is over. */
+export const afterPauseText = (state, block, day, moment) => {
+	const { startsAt } = forecastOf(state, block, moment, { ...ENDED, pauseEnd: day * DAY })
+	if (startsAt === instantOf(moment.zone, day * DAY)) return 'A schedule starts it at that moment.'
+	const isWatched = block.place && !isPlaceReleased(block) && !block.session
+	return [
+		isWatched && `If you are ${blockingSide(block)} then, it starts at once.`,
+		startsAt !== null && `Its first schedule after that starts ${atText(startsAt, moment)}.`,
+	]
+		.filter(Boolean)
+		.join(' ')
+}
+
+/** That Resume would start a session, and until when; or null if it would not. */
+export const resumeWarning = (state, block, moment) => {
+	const resumed = { ...block, holds: { ...block.holds, ...resumption(block) } }
+	if (!hasApps(block)) return null
+	if (forecastOf(state, resumed, moment).isOn) return resumeText(state, resumed, moment)
+	return block.place && block.holds.checking ? `If you are ${blockingSide(block)}, resuming starts it now.` : null
+}

@@ -1,0 +1,55 @@
+import { useState } from 'react'
+import { StyleSheet } from 'react-native'
+import { useNavigation } from '@react-navigation/native'
+import { useSelector } from 'react-redux'
+
+import { atText } from '../../helpers/timeText'
+import { Route } from '../../routes'
+import { hasKeys, isLocked, isPaused, isPlaceReleased } from '../../rules/blocks/state'
+import { selectForecast, selectMoment } from '../../store/selectors'
+import Button from '../../ui/basics/Button'
+import Stack from '../../ui/basics/Stack'
+import Strip from '../../ui/Strip'
+import PauseDialog from '../pause/PauseDialog'
+
+import { selectFarText } from './placeText'
+
+const selectOfferText = (state, block) => {
+	const { startsAt } = selectForecast(state, block)
+	return [
+		selectFarText(state, block),
+		startsAt !== null && `Its schedules still run: the next starts ${atText(startsAt, selectMoment(state))}.`,
+		'On a trip, pause it. If you have moved, move the place to where you are.',
+	]
+		.filter(Boolean)
+		.join(' ')
+}
+
+const Offer = ({ block }) => {
+	const navigation = useNavigation()
+	const [pausing, setPausing] = useState(false)
+	const text = useSelector((state) => selectOfferText(state, block))
+	const button = { compact: true, variant: 'tinted', accessibilityHint: block.name, style: styles.button }
+	return (
+		<Stack gap="sm">
+			<Strip tone="soft" icon="suitcase-rolling" message={text} />
+			<Stack row wrap gap="sm">
+				<Button {...button} title="Pause" onPress={() => setPausing(true)} />
+				<Button
+					{...button}
+					title="Move place"
+					onPress={() => navigation.navigate(Route.PLACE, { blockId: block.id, moveHere: true })}
+				/>
+			</Stack>
+			{pausing && <PauseDialog block={block} onClose={() => setPausing(false)} />}
+		</Stack>
+	)
+}
+
+/** For a Location block's row, from an emergency unblock away from its place until the user is back, pauses or moves it. */
+const AwayOffer = ({ block }) =>
+	!hasKeys(block) && isPlaceReleased(block) && !isLocked(block) && !isPaused(block) ? <Offer block={block} /> : null
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } })
+
+export default AwayOffer

@@ -1,0 +1,35 @@
+import Input from '../../ui/basics/Input'
+import Stack from '../../ui/basics/Stack'
+import Strip from '../../ui/Strip'
+
+const HINT = 'Not there now? Paste its coordinates or link from a map app.'
+const DOUBTS = {
+	mapCentre: 'This link has no pin, so this is the middle of its map. That can be streets away from the place.',
+	rough: 'With so few digits, the centre could be far off. Four decimals are enough.',
+}
+
+/**
+ * @param {?object} props.typed What `readCoordinates` made of the text, or its `problem`.
+ * @param {boolean} props.isHalfTyped Shows a problem as a hint, since all coordinates are wrong until they are finished.
+ */
+const CoordinatesField = ({ typed, isHalfTyped, ...input }) => (
+	<Stack gap="sm">
+		<Input
+			label="Coordinates"
+			placeholder="Latitude, longitude"
+			hint={typed ? typed.problem : HINT}
+			error={isHalfTyped ? undefined : typed?.problem}
+			keyboardType="numbers-and-punctuation"
+			autoCapitalize="none"
+			autoCorrect={false}
+			spellCheck={false}
+			smartInsertDelete={false}
+			clearButtonMode="while-editing"
+			returnKeyType="done"
+			{...input}
+		/>
+		{typed?.doubt && <Strip urgent={!isHalfTyped} tone="warning" message={DOUBTS[typed.doubt]} />}
+	</Stack>
+)
+
+export default CoordinatesField

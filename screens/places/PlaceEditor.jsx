@@ -1,0 +1,139 @@
+import { useRef, useState } from 'react'
+import { Keyboard } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { refusalOf } from '../../rules/blocks/guard'
+import { MAX_NAME, nameLength } from '../../rules/names'
+import { canLocate } from '../../rules/places/watching'
+import { selectLocationAccess, selectMayChange } from '../../store/selectors'
+import Button from '../../ui/basics/Button'
+import Input from '../../ui/basics/Input'
+import Stack from '../../ui/basics/Stack'
+import TextLink from '../../ui/basics/TextLink'
+import ErrorStrip from '../../ui/ErrorStrip'
+import Page from '../../ui/Page'
+import Strip from '../../ui/Strip'
+import LeaveQuestion from '../block/LeaveQuestion'
+
+import { ACCESS_GAPS } from './accessGaps'
+import AccessNotice from './AccessNotice'
+import CoordinatesField from './CoordinatesField'
+import { centreText, obstacleOf, startText } from './editorText'
+import PlaceCard from './PlaceCard'
+import RadiusField from './RadiusField'
+import SharedApps from './SharedApps'
+import { goodSignal } from './signalText'
+import StatusStrip from './StatusStrip'
+import { usePlaceChoice } from './usePlaceChoice'
+import { useSaveAgain } from './useSaveAgain'
+
+const STAY = { subtitle: 'Blocking starts when you arrive, and ends when you leave.', names: 'Library, Office, Gym…' }
+const AWAY = {
+	subtitle:
+		'Blocking starts when you leave this circle, and lasts until you are back. So do not block your maps or tickets.',
+	names: 'Home, Campus…',
+}
+
+/** The footer says these itself, and only for as long as they are true. */
+const SAID_LIVE = ['poorFix', 'noLocation']
+
+/**
+ * The page that sets or changes a place. What stops Save, and what Save will start, are pinned beside it.
+ *
+ * @param {boolean} [props.stay] The place blocks while the user is there, so it may also be typed.
+ * @param {object} [props.block] The saved block, unless this place is to become its way to unlock.
+ * @param {object} props.apps The block or its form.
+ * @param {object} [props.offer] The way past a refused `error`.
+ */
+const PlaceEditor = ({ stay = false, block, apps, startsHere, onSave, busy, error, offer, children }) => {
+	const saved = block?.place
+	const choice = usePlaceChoice(saved, startsHere)
+	const { source, centre, radius, typed, name } = choice
+	const access = useSelector(selectLocationAccess)
+	const isGuarded = useSelector((state) => Boolean(saved) && !selectMayChange(state, block))
+	const [isHalfTyped, setHalfTyped] = useState(false)
+	const scroll = useRef(null)
+
+	const gap = ACCESS_GAPS[access]
+	const obstacle = obstacleOf(choice, gap, stay)
+	const failure = SAID_LIVE.includes(error?.code) ? null : error
+	const start = canLocate(access) && startText(choice, block, stay)
+	const send = useSaveAgain(obstacle ? null : choice.input, error, onSave)
+	const words = stay ? STAY : AWAY
+
+	const save = () => {
+		Keyboard.dismiss()
+		setHalfTyped(false)
+		if (typed?.problem) scroll.current?.scrollTo({ y: 0 })
+		else send()
+	}
+	const type = (text) => {
+		setHalfTyped(Math.abs(text.length - choice.text.length) === 1)
+		choice.type(text)
+	}
+	const locate = () => {
+		Keyboard.dismiss()
+		choice.setHere(true)
+	}
+
+	const status =
+		obstacle ?? (start ? { icon: 'lock', news: start } : source === 'here' && !failure && goodSignal(centre))
+	const footer = (
+		<>
+			<ErrorStrip error={failure} action={offer} />
+			{status && <StatusStrip {...status} />}
+			{!stay && centre && !obstacle && <SharedApps apps={apps} place={{ ...centre, radius }} />}
+			<Button title="Save" disabled={obstacle !== null} loading={busy} onPress={save} />
+		</>
+	)
+
+	return (
+		<Page title={saved ? 'Your place' : 'Set your place'} subtitle={words.subtitle} footer={footer} scrollRef={scroll}>
+			<AccessNotice />
+			{isGuarded && !failure && (
+				<Strip tone="soft" icon="lock" message={refusalOf(block, 'change its place').message} />
+			)}
+			<Stack>
+				<Button
+					title="Use current location"
+					icon="location-arrow"
+					variant={source === null && !gap ? 'main' : 'tinted'}
+					onPress={locate}
+				/>
+				{stay && (
+					<CoordinatesField
+						value={choice.text}
+						typed={typed}
+						isHalfTyped={isHalfTyped}
+						onChangeText={type}
+						onBlur={() => setHalfTyped(false)}
+					/>
+				)}
+			</Stack>
+			<Stack gap="xs">
+				<PlaceCard
+					centre={centre}
+					radius={radius}
+					position={choice.position}
+					title={name.trim() || 'Your place'}
+					detail={centreText(choice, saved, gap)}
+				/>
+				{saved && source !== 'kept' && <TextLink title="Keep the old place" onPress={() => choice.setHere(false)} />}
+			</Stack>
+			<RadiusField radius={radius} onChange={choice.setRadius} />
+			<Input
+				label="Place name"
+				placeholder={words.names}
+				hint="Optional. Screens and notifications use it."
+				value={name}
+				onChangeText={choice.setName}
+				counter={{ count: nameLength(name), max: MAX_NAME }}
+				returnKeyType="done"
+			/>
+			{children}
+			<LeaveQuestion unsaved={choice.isUnsaved} />
+		</Page>
+	)
+}
+
+export default PlaceEditor
