@@ -1,4 +1,3 @@
-/** @jest-environment ./layout/environment.js */
 import './setup'
 
 import { TOUR, walk } from '../e2e/tour/tour'
@@ -21,8 +20,13 @@ const checkStop = async (stop) => {
 	return faults
 }
 
-test.each(TOUR)('every state of %s is laid out well on iOS', async (_, leg) => {
-	const faults = []
-	await walk(leg, driver, async (stop) => faults.push(...(await checkStop(stop))))
-	expect(faults).toEqual([])
-})
+/** Declares a test for every other leg. Jest gives a file one core, so two files share the tour. */
+export const checkHalfOfTour = (half) =>
+	test.each(TOUR.filter((_, index) => index % 2 === half))(
+		'every state of %s is laid out well on iOS',
+		async (_, leg) => {
+			const faults = []
+			await walk(leg, driver, async (stop) => faults.push(...(await checkStop(stop))))
+			expect(faults).toEqual([])
+		},
+	)

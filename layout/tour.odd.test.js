@@ -1,0 +1,4 @@
+/** @jest-environment ./layout/environment.js */
+import { checkHalfOfTour } from './checkTour'
+
+checkHalfOfTour(1)
