@@ -19,11 +19,13 @@ import Text from './basics/Text'
 const Row = ({ title, caption, icon, tone = 'accent', trailing, locked, onPress, style, ...rest }) => {
 	const overlay = Boolean(onPress && caption)
 	const hasRoom = !useLargeText()
+	// A tick or a switch keeps its size, but a badge or a button grows with the text and needs a line of its own.
+	const stacked = !hasRoom && !onPress
 	const titleTone = tone === 'danger' ? 'danger' : 'main'
 	const content = (
 		<>
 			{icon && hasRoom && <IconCircle name={icon} tone={locked ? 'soft' : tone} />}
-			<View style={styles.words}>
+			<View style={[styles.words, !stacked && styles.fill]}>
 				<Text aria-hidden={overlay} variant="label" tone={locked ? 'soft' : titleTone}>
 					{title}
 				</Text>
@@ -40,7 +42,7 @@ const Row = ({ title, caption, icon, tone = 'accent', trailing, locked, onPress,
 
 	if (!onPress) {
 		return (
-			<Stack style={[styles.row, style]} {...rest}>
+			<Stack style={[styles.row, stacked && styles.stacked, style]} {...rest}>
 				{content}
 			</Stack>
 		)
@@ -69,7 +71,9 @@ const styles = StyleSheet.create({
 		paddingHorizontal: SPACE.lg,
 		paddingVertical: 10,
 	},
-	words: { flex: 1, gap: 2 },
+	stacked: { flexDirection: 'column', alignItems: 'flex-start', gap: SPACE.sm },
+	words: { gap: 2 },
+	fill: { flex: 1 },
 })
 
 export default Row
