@@ -151,6 +151,16 @@ test('the old key stays until a new method is confirmed, and spares stay after i
 	expectState('Work', 'Unlocked')
 })
 
+test('unsaved edits outlast a trip to the schedule editor', async () => {
+	await startWithBlocks({})
+	await edit()
+	await type('Name', 'Study')
+	await press('Add a schedule')
+	await press('Sun')
+	await press('Save')
+	expect(screen.getByLabelText('Name')).toHaveDisplayValue('Study')
+})
+
 test('unsaved edits outlast a trip to key set-up, even one that changes the first key’s kind', async () => {
 	await startWithBlocks({})
 	await edit()

@@ -6,6 +6,7 @@ import { sha256 } from '../../device/crypto'
 import { findKey, readerOf } from '../../rules/keys/kinds'
 import { selectBlocks } from '../../store/selectors'
 import { useAnnouncement } from '../../ui/announce'
+import IconCircle from '../../ui/basics/IconCircle'
 import Stack from '../../ui/basics/Stack'
 import TextLink from '../../ui/basics/TextLink'
 import Message from '../../ui/Message'
@@ -16,6 +17,8 @@ import LeaveQuestion from '../block/LeaveQuestion'
 import KeyNameField from './KeyNameField'
 import { KIND_VIEWS } from './kindViews'
 import SaveFooter from './SaveFooter'
+
+const ADVICE = 'Save it, then keep it a walk away.'
 
 const LEAVING = {
 	code: {
@@ -55,19 +58,21 @@ const ConfirmedKey = ({ target: { blockId, form, replaces }, evidence, code, sav
 	}
 	const nameError = saving.error?.field === 'keyName' ? saving.error : null
 
+	// A name's field comes high on the page, where the keyboard leaves it in sight.
+	const frame = form
+		? { centered: true }
+		: { title, subtitle: ADVICE, action: <IconCircle name="check" tone="success" /> }
+
 	return (
-		<Page centered footer={<SaveFooter ready {...saving} error={nameError ? null : saving.error} onSave={save} />}>
+		<Page {...frame} footer={<SaveFooter ready {...saving} error={nameError ? null : saving.error} onSave={save} />}>
 			<Stack>
-				<Message
-					icon="check"
-					iconSize={72}
-					tone="success"
-					title={title}
-					message="Save it, then keep it a walk away from where you use your phone."
-				/>
-				<TextLink title={again} center onPress={onRestart} />
+				{form ? (
+					<Message icon="check" iconSize={72} tone="success" title={title} message={ADVICE} />
+				) : (
+					<KeyNameField kind={kind} value={name} onChange={setName} error={nameError} />
+				)}
+				<TextLink title={again} center={Boolean(form)} onPress={onRestart} />
 			</Stack>
-			{!form && <KeyNameField kind={kind} value={name} onChange={setName} error={nameError} />}
 			{owners.length > 0 && <Strip message={sharingText(owners, blockId, noun)} />}
 			{code.isSkipped && <Strip tone="soft" message="Saving discards the QR code that you skipped." />}
 			{code.waits && <Strip tone="soft" message="Your new QR code still waits on Home, if you want it as a spare." />}

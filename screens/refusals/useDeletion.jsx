@@ -12,9 +12,10 @@ export const useDeletion = (work) => {
 		setVisible(false)
 		cancel()
 	}
-	const children = <ErrorStrip error={error} action={offer} />
+	// The question has been answered by then, so a failure takes its explanation's place and needs no scrolling.
+	const failure = error && { message: null, children: <ErrorStrip error={error} action={offer} /> }
 	return {
 		ask: () => setVisible(true),
-		dialog: { visible, danger: true, icon: 'trash-can', busy, onConfirm: () => run(work), onCancel, children },
+		dialog: { visible, danger: true, icon: 'trash-can', busy, onConfirm: () => run(work), onCancel, ...failure },
 	}
 }

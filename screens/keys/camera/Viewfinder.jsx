@@ -31,6 +31,14 @@ const Viewfinder = ({ active, hint, onScan, onError }) => {
 
 	return (
 		<Stack style={styles.grow}>
+			{/* Above the camera, which can push what follows it off a small screen. */}
+			{wrong.message ? (
+				<Strip tone="danger" message={wrong.message} />
+			) : (
+				<Text tone="soft" center style={styles.hint}>
+					{hint}
+				</Text>
+			)}
 			<Shake count={wrong.count} style={styles.grow}>
 				<View style={[styles.grow, styles.window]} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
 					{active && <Camera torch={torch} onShown={(text) => attempt(text).catch(onError)} onError={onError} />}
@@ -46,13 +54,6 @@ const Viewfinder = ({ active, hint, onScan, onError }) => {
 					/>
 				</View>
 			</Shake>
-			{wrong.message ? (
-				<Strip tone="danger" message={wrong.message} />
-			) : (
-				<Text tone="soft" center style={styles.hint}>
-					{hint}
-				</Text>
-			)}
 		</Stack>
 	)
 }
