@@ -151,13 +151,17 @@ test('the old key stays until a new method is confirmed, and spares stay after i
 	expectState('Work', 'Unlocked')
 })
 
-test('unsaved edits outlast a trip to the schedule editor', async () => {
+test('unsaved edits outlast trips to a schedule and a place', async () => {
 	await startWithBlocks({})
 	await edit()
 	await type('Name', 'Study')
 	await press('Add a schedule')
 	await press('Sun')
 	await press('Save')
+	await press('Add a place')
+	await type('Coordinates', '40.7, -74')
+	await press('Save')
+	expect(button('Add a place')).toBeNull()
 	expect(screen.getByLabelText('Name')).toHaveDisplayValue('Study')
 })
 

@@ -1,7 +1,6 @@
 import { useState } from 'react'
 import { useSelector } from 'react-redux'
 
-import { methodOf } from '../../rules/blocks/state'
 import { saveBlock } from '../../store/blocks'
 import { discardSetup } from '../../store/codes'
 import { saveKey } from '../../store/keys'
@@ -28,8 +27,6 @@ const KeySetup = ({ navigation, route }) => {
 	const [kind, setKind] = useState(form?.method ?? route.params.kind)
 	// Kept here, so that a confirmed key outlasts a refusal and a visit to another app.
 	const [evidence, setEvidence] = useState(null)
-	// Fixed on opening, or saving would swap the page just before it closes.
-	const [hasPlace] = useState(kind === 'LOCATION' && Boolean(block) && methodOf(block) === kind)
 	const gate = useGate(block, ...guardOf(target))
 	const { run, busy, error, offer, clearError } = useChange()
 	const code = useWaitingCode(target.blockId, kind)
@@ -54,11 +51,11 @@ const KeySetup = ({ navigation, route }) => {
 		return <ConfirmedKey {...{ target, evidence, code, saving }} onSave={save} onRestart={restart} />
 	}
 
-	if (gate && !busy && !hasPlace) return <Gate {...gate} />
+	if (gate && !busy) return <Gate {...gate} />
 
 	if (kind === 'LOCATION') {
 		const PlaceSetup = METHOD_VIEWS.LOCATION.getSetup()
-		return <PlaceSetup form={form} saved={hasPlace ? block : undefined} onSave={save} busy={busy} error={error} />
+		return <PlaceSetup form={form} onSave={save} busy={busy} error={error} />
 	}
 
 	const Setup = KIND_VIEWS[kind].getSetup()
