@@ -12,6 +12,7 @@ import { useTheme } from '../../theme/useTheme'
 import Field from '../../ui/basics/Field'
 import FieldButton from '../../ui/basics/FieldButton'
 import Stack from '../../ui/basics/Stack'
+import Text from '../../ui/basics/Text'
 import ConfirmDialog from '../../ui/ConfirmDialog'
 import ErrorStrip from '../../ui/ErrorStrip'
 import { useChange } from '../refusals/useChange'
@@ -45,7 +46,6 @@ const PauseDialog = ({ block, onClose, onPaused }) => {
 		<ConfirmDialog
 			visible
 			title={`Pause “${block.name}”?`}
-			message="No schedule or place starts it meanwhile. Days without blocking end your streak."
 			verb="Pause"
 			busy={busy}
 			onConfirm={confirm}
@@ -70,6 +70,9 @@ const PauseDialog = ({ block, onClose, onPaused }) => {
 						)}
 					/>
 				</Field>
+				<Text variant="caption" tone="soft">
+					No schedule or place starts it meanwhile. A day without blocking ends your streak.
+				</Text>
 			</Stack>
 		</ConfirmDialog>
 	)

@@ -10,14 +10,15 @@ const DOUBTS = {
 
 /**
  * @param {?object} props.typed What `readCoordinates` made of the text, or its `problem`.
+ * @param {string} props.distance How far the point is. It sits here so that the keyboard does not hide it.
  * @param {boolean} props.isHalfTyped Shows a problem as a hint, since all coordinates are wrong until they are finished.
  */
-const CoordinatesField = ({ typed, isHalfTyped, ...input }) => (
+const CoordinatesField = ({ typed, distance, isHalfTyped, ...input }) => (
 	<Stack gap="sm">
 		<Input
 			label="Coordinates"
 			placeholder="Latitude, longitude"
-			hint={typed ? typed.problem : HINT}
+			hint={typed ? (typed.problem ?? distance) : HINT}
 			error={isHalfTyped ? undefined : typed?.problem}
 			keyboardType="numbers-and-punctuation"
 			autoCapitalize="none"

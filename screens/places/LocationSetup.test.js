@@ -141,6 +141,16 @@ describe('a new Location block', () => {
 		await expectSaved(HOME)
 	})
 
+	test('waits while every fix is a stray, and asks again on a second tap', async () => {
+		await openSetup()
+		await phone.setFault('strayFixes', 1)
+		await press('Use current location')
+		expectBesideSave(/has not settled yet/)
+		await phone.setFault('strayFixes', null)
+		await press('Use current location')
+		await expectSaved(HOME)
+	})
+
 	test('follows a user who walks on before saving', async () => {
 		await openSetup()
 		await press('Use current location')

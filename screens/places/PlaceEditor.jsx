@@ -59,6 +59,7 @@ const PlaceEditor = ({ stay = false, block, apps, startsHere, onSave, busy, erro
 	const failure = SAID_LIVE.includes(error?.code) ? null : error
 	const start = canLocate(access) && startText(choice, block, stay)
 	const send = useSaveAgain(obstacle ? null : choice.input, error, onSave)
+	const relation = centreText(choice, saved, gap)
 	const words = stay ? STAY : AWAY
 
 	const save = () => {
@@ -104,6 +105,7 @@ const PlaceEditor = ({ stay = false, block, apps, startsHere, onSave, busy, erro
 					<CoordinatesField
 						value={choice.text}
 						typed={typed}
+						distance={relation}
 						isHalfTyped={isHalfTyped}
 						onChangeText={type}
 						onBlur={() => setHalfTyped(false)}
@@ -116,7 +118,7 @@ const PlaceEditor = ({ stay = false, block, apps, startsHere, onSave, busy, erro
 					radius={radius}
 					position={choice.position}
 					title={name.trim() || 'Your place'}
-					detail={centreText(choice, saved, gap)}
+					detail={typed?.point ? null : relation}
 				/>
 				{saved && source !== 'kept' && <TextLink title="Keep the old place" onPress={() => choice.setHere(false)} />}
 			</Stack>

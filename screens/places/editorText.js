@@ -37,7 +37,7 @@ export const obstacleOf = ({ source, centre, radius, name, watch }, gap, canType
 	return problem ? warning(problem) : null
 }
 
-/** The preview's second line: how the centre relates to the user, or to the saved one. */
+/** How the centre relates to the user, or to the saved one. */
 export const centreText = ({ source, centre, position }, saved, gap) => {
 	if (!centre) return 'Not set'
 	if (source === 'here') {

@@ -52,6 +52,7 @@ export const usePlaceChoice = (saved, startsHere) => {
 			setText(next)
 		},
 		setHere: (next) => {
+			if (next && isHere) watch.renew()
 			setIsHere(next)
 			setText('')
 		},

@@ -15,7 +15,8 @@ const SILENCE_S = 10
  * Watches the phone's position while it is `wanted`, allowed and in view.
  *
  * @param {Function} [onFix] Gets every fresh reading, trusted or not.
- * @returns {object} The `trail` for rules/places/trail.js, whether the watch `hasWaited` in vain, and its `error`.
+ * @returns {object} The `trail` for rules/places/trail.js, whether the watch `hasWaited` in vain, its `error`, and
+ * `renew` to start it afresh.
  */
 export const useTrail = (wanted, onFix) => {
 	const enabled = canLocate(useSelector(selectLocationAccess)) && wanted
@@ -44,5 +45,5 @@ export const useTrail = (wanted, onFix) => {
 		}
 	}, [watching, renewals])
 
-	return { trail: enabled ? freshOf(trail, now()) : [], hasWaited: renewals > 0, error }
+	return { trail: enabled ? freshOf(trail, now()) : [], hasWaited: renewals > 0, error, renew }
 }
