@@ -10,6 +10,7 @@ import { requestAccess, requestLocation } from '../store/access'
 import { newBlockForm, saveBlock } from '../store/blocks'
 import { makeCode } from '../store/codes'
 import { openHistory } from '../store/history/readHistory'
+import { savePlace } from '../store/places'
 import { finishOnboarding } from '../store/prefs'
 import { saveSchedule } from '../store/schedules'
 import { selectBlockState, selectTroubles } from '../store/selectors'
@@ -68,6 +69,12 @@ export const addBlock = async (app, { name = freeName(app), method = 'NFC', apps
 	const { key, evidence } = await EVIDENCE[method](app, form, options)
 	await app.dispatch(saveBlock(form, evidence))
 	return { id: form.id, form, key }
+}
+
+/** Gives a tag or code block a place at `HOME`, with the phone there. */
+export const stayAtHome = async (app, blockId) => {
+	const { evidence } = await EVIDENCE.LOCATION(app, null, {})
+	await app.dispatch(savePlace(blockId, evidence))
 }
 
 const minuteOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3))

@@ -1,4 +1,4 @@
-import { findBlock, termsOf } from '../blocks/state'
+import { findBlock, isStay, termsOf } from '../blocks/state'
 import { advance, nextEdge } from '../enforcer/advance'
 import { isOn } from '../enforcer/holds'
 import { Refusal } from '../Refusal'
@@ -60,10 +60,11 @@ export const lockBySchedule = (before, form, moment) => {
 	if (!state) {
 		return null
 	}
-	// A break is part of the session that it interrupts.
-	const [was, will] = [before, state].map((each) =>
-		forecastOf(each, findBlock(each, form.blockId), moment, { breakEnd: null }),
-	)
+	// A break is part of the session that it interrupts. A stay ends on leaving, which a window would no longer allow.
+	const block = findBlock(before, form.blockId)
+	const isStaying = isStay(block) && block.holds.place
+	const changes = { breakEnd: null, ...(isStaying && { place: false }) }
+	const [was, will] = [before, state].map((each) => forecastOf(each, findBlock(each, form.blockId), moment, changes))
 	const isLonger = was.isOn && was.endsAt !== null && (will.endsAt ?? Infinity) > was.endsAt
-	return will.isOn && (!was.isOn || isLonger) ? { starts: !was.isOn, endsAt: will.endsAt } : null
+	return will.isOn && (!was.isOn || isLonger) ? { starts: !was.isOn && !isStaying, endsAt: will.endsAt } : null
 }

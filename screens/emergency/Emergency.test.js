@@ -1,13 +1,20 @@
 import { act, screen } from '@testing-library/react-native'
 
 import { DAY, MINUTE } from '../../rules/time/units'
-import { requestLocation } from '../../store/access'
 import { blockNow, saveNeedsKey } from '../../store/blocks'
-import { savePlace } from '../../store/places'
 import { takeBreak, unlockInEmergency } from '../../store/unlocking'
 import { edit, expectText, OTHER_TAG, saveNewKey, startKey, unlockWith } from '../../testing/keySteps'
 import { blockRow, confirm, flip, phone, pickApps, press, settle, startApp, type } from '../../testing/startApp'
-import { addBlock, addSchedule, HOME, metresFrom, scanOf, startOnboarded, TAG } from '../../testing/storeSteps'
+import {
+	addBlock,
+	addSchedule,
+	HOME,
+	metresFrom,
+	scanOf,
+	startOnboarded,
+	stayAtHome,
+	TAG,
+} from '../../testing/storeSteps'
 
 const NONE_LEFT = 'No emergency unblocks until Mar 22, 2027.'
 
@@ -210,13 +217,8 @@ describe('before one is spent', () => {
 })
 
 describe('with none left', () => {
-	const atItsPlace = async (app, id) => {
-		await app.dispatch(requestLocation())
-		await phone.moveTo(HOME)
-		await app.dispatch(savePlace(id, { radius: 150, fix: { ...HOME, accuracy: 10, at: await phone.now() } }))
-	}
 	const atItsPlaceOnSchedule = async (app, id) => {
-		await atItsPlace(app, id)
+		await stayAtHome(app, id)
 		await addSchedule(app, id, '09:00-17:00')
 	}
 
@@ -228,7 +230,7 @@ describe('with none left', () => {
 			'stays on until you come back to its place',
 			{ method: 'LOCATION', prepare: () => phone.moveTo(metresFrom(HOME, 2000)) },
 		],
-		['ends by itself when you leave its place', { prepare: atItsPlace }],
+		['ends by itself when you leave its place', { prepare: stayAtHome }],
 		['ends by itself when you leave its place, but not before 5:00 PM', { prepare: atItsPlaceOnSchedule }],
 	])('it says that the block %s', async (ending, scene) => {
 		await openEmergency({ spent: 3, ...scene })

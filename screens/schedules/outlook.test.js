@@ -6,7 +6,16 @@ import { saveSchedule } from '../../store/schedules'
 import { takeBreak } from '../../store/unlocking'
 import { expectText } from '../../testing/keySteps'
 import { confirm, flip, phone, press, type } from '../../testing/startApp'
-import { addSchedule, scanOf, seconds, TAG, unlockWithKey } from '../../testing/storeSteps'
+import {
+	addSchedule,
+	HOME,
+	metresFrom,
+	scanOf,
+	seconds,
+	stayAtHome,
+	TAG,
+	unlockWithKey,
+} from '../../testing/storeSteps'
 
 import { expectAlert, expectNoText, fillIn, openSchedules, shieldedAt } from './testing/steps'
 
@@ -68,6 +77,16 @@ describe('no surprise lock', () => {
 		await fillIn(['Mon'], '16:00', '')
 		await flip('Until I use my key')
 		expectAlert('If you save, “Work” will keep blocking until you use its key.')
+	})
+
+	test('a window over a stay at a place, which leaving would have ended, says until when', async () => {
+		await openSchedules((app, work) => stayAtHome(app, work.id))
+		await fillIn(['Mon'], '08:00', '17:00')
+		expectAlert('If you save, “Work” will keep blocking until 5:00 PM.')
+		await press('Save')
+		await phone.moveTo(metresFrom(HOME, 2000))
+		expect(await shieldedAt('08T16:59')).toEqual(['Clips'])
+		expect(await shieldedAt('08T17:00')).toEqual([])
 	})
 
 	test('during a break it speaks of the time after it', async () => {
