@@ -3,7 +3,6 @@ import Svg, { Circle, Line, Rect } from 'react-native-svg'
 
 import { dayText, lengthText, weekdayText } from '../../helpers/timeText'
 import { HOUR, MINUTE } from '../../rules/time/units'
-import { SPACE } from '../../theme/metrics'
 import { useTheme } from '../../theme/useTheme'
 import Stack from '../../ui/basics/Stack'
 import Text from '../../ui/basics/Text'
@@ -27,13 +26,13 @@ const Label = (props) => (
 const spoken = ({ day, seconds, counted }, today) =>
 	`${dayHeading(day, today)}: ${seconds < MINUTE ? 'no focus time' : lengthText(seconds)}${counted ? ', counted' : ''}`
 
-/** @param {object[]} props.days As `readDays` gives them, up to today. Empty while they are being read. */
+/** @param {object[]} props.days As `readDays` gives them, up to today. */
 const Bars = ({ days }) => {
 	const { colors } = useTheme()
 	const hours = Math.max(1, ...days.map(({ seconds }) => Math.ceil(seconds / HOUR)))
 	const isWeek = days.length <= 7
 	const slot = 1 / days.length
-	const today = days.at(-1)?.day
+	const today = days.at(-1).day
 
 	return (
 		<Stack gap="xs">
@@ -91,7 +90,7 @@ const Bars = ({ days }) => {
 const styles = StyleSheet.create({
 	targets: { position: 'absolute', inset: 0, flexDirection: 'row' },
 	slot: { flex: 1 },
-	axis: { minHeight: SPACE.lg, justifyContent: 'space-between' },
+	axis: { justifyContent: 'space-between' },
 })
 
 export default Bars

@@ -14,12 +14,12 @@ export const RANGES = [7, 30].map((value) => ({ value, title: `${value} days` })
 const totalText = (days) =>
 	`${lengthText(days.reduce((sum, { seconds }) => sum + seconds, 0))} in the last ${days.length} days`
 
-/** @param {object[]} [props.days] As `readDays` gives them, once they have been read. */
+/** @param {object[]} props.days As `readDays` gives them. */
 const FocusChart = ({ days, range, onRange }) => (
 	<Card testID="chart">
 		<Segments label="Days in the chart" options={RANGES} value={range} onChange={onRange} />
-		<Text variant="label">{days ? totalText(days) : '–'}</Text>
-		<Bars days={days ?? []} />
+		<Text variant="label">{totalText(days)}</Text>
+		<Bars days={days} />
 		<Stack row gap="xs">
 			<LineIcon name="circle" size={6} tone="accent" />
 			<Text variant="caption" tone="soft">

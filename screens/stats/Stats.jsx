@@ -46,13 +46,11 @@ const Stats = ({ navigation }) => {
 	// Damage to an old week comes to light only when the list reaches it.
 	const gaps = (weeks ?? []).reduce(withGap, stats ?? NO_GAPS)
 
-	const isEmpty = weeks !== null && items.length === 0
-
 	const header = (
 		<Stack gap="lg">
 			<Figures stats={stats} />
 			{gaps.incompleteWeeks.length > 0 && <Strip tone="warning" message={gapText(gaps)} />}
-			{!isEmpty && <FocusChart days={days} range={range} onRange={setRange} />}
+			{days && <FocusChart days={days} range={range} onRange={setRange} />}
 		</Stack>
 	)
 
@@ -61,7 +59,7 @@ const Stats = ({ navigation }) => {
 			{focused && !error && (weeks === null || isPartial) && (
 				<Skeleton label="Loading history" rows={isPartial ? 1 : 3} />
 			)}
-			{isEmpty && (
+			{weeks !== null && items.length === 0 && (
 				<EmptyState
 					icon="chart-simple"
 					title="No sessions yet"

@@ -3,10 +3,8 @@ import { fireEvent, screen, within } from '@testing-library/react-native'
 import { phone as barePhone } from '../../preview/phone/phone'
 import { seedHistory } from '../../preview/seedHistory'
 import { DAY, HOUR, MINUTE } from '../../rules/time/units'
-import { requestLocation } from '../../store/access'
 import { blockNow, saveNeedsKey } from '../../store/blocks'
 import { fileUnsaved } from '../../store/history/fileUnsaved'
-import { savePlace } from '../../store/places'
 import { unlockInEmergency } from '../../store/unlocking'
 import { blockRow, phone, press, settle, startApp } from '../../testing/startApp'
 import {
@@ -16,6 +14,7 @@ import {
 	metresFrom,
 	seconds as instant,
 	startOnboarded,
+	stayAtHome,
 	unlockWithKey,
 } from '../../testing/storeSteps'
 
@@ -114,6 +113,7 @@ test('a scheduled session shows while it runs, and then with its true end', asyn
 	await openStats()
 	expect(screen.getByText('No sessions yet')).toBeOnTheScreen()
 	expect(figures()).toEqual(['0', '0', '0'])
+	expect(screen.queryByTestId('chart')).toBeNull()
 
 	await phone.setTime('2027-03-08T21:40:00-05:00')
 	expect(rows()).toEqual(['Work | 40 min | Since 21:00'])
@@ -271,9 +271,7 @@ test('a row gives its ending only when that is not the usual one', async () => {
 		await addSchedule(app, work.id, '09:00-12:00', [1])
 		await phone.advance(HOUR)
 		await app.dispatch(unlockWithKey(work.id))
-		await app.dispatch(requestLocation())
-		await phone.moveTo(HOME)
-		await app.dispatch(savePlace(work.id, { radius: 150, fix: { ...HOME, accuracy: 10, at: await phone.now() } }))
+		await stayAtHome(app, work.id)
 		await phone.advance(HOUR)
 		await phone.moveTo(metresFrom(HOME, 2000))
 	})

@@ -13,6 +13,7 @@ import { hasOlder, readAfresh, readOlder } from './pages'
 /**
  * The figures, the chart's days and the newest history, read on focus and at each change of the live state while in view.
  * `stats` is null until it is up to date. `weeks` is null until they have been read since the screen came to the front.
+ * `days` is null while there is no history to chart.
  */
 export const useStats = (range) => {
 	const dispatch = useDispatch()
@@ -68,7 +69,7 @@ export const useStats = (range) => {
 	return {
 		at: shown?.at,
 		today: shown?.today,
-		days: shown?.days,
+		days: shown?.history.weeks.length > 0 ? shown.days : null,
 		stats: shown && (!live || shown.live === live) ? shown.stats : null,
 		weeks: listed?.weeks ?? null,
 		isPartial,
