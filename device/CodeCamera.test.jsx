@@ -2,7 +2,7 @@ import fs from 'node:fs'
 
 import { render, screen } from '@testing-library/react-native'
 
-import { requestCamera } from './camera'
+import { isCameraOff, requestCamera } from './camera'
 import CodeCamera from './CodeCamera'
 
 const mockCamera = { hasTorch: true, ask: jest.fn() }
@@ -14,7 +14,12 @@ jest.mock('react-native-vision-camera', () => {
 		Camera: (props) => <View testID="camera" {...props} />,
 		useCameraDevice: () => mockCamera,
 		useObjectOutput: (options) => options,
-		VisionCamera: { requestCameraPermission: () => mockCamera.ask() },
+		VisionCamera: {
+			requestCameraPermission: () => mockCamera.ask(),
+			get cameraPermissionStatus() {
+				return mockCamera.status
+			},
+		},
 	}
 })
 
@@ -87,4 +92,10 @@ test.each([
 	mockCamera.ask.mockResolvedValue(answer)
 
 	expect(await requestCamera()).toBe(expected)
+})
+
+test('the camera is off only once it is denied or restricted', () => {
+	const isOffWhen = (status) => Object.assign(mockCamera, { status }) && isCameraOff()
+
+	expect(['not-determined', 'authorized', 'denied', 'restricted'].filter(isOffWhen)).toEqual(['denied', 'restricted'])
 })

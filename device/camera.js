@@ -7,3 +7,6 @@ export const requestCamera = async () => {
 	const granted = await VisionCamera.requestCameraPermission().catch(failWith('iOS could not ask for the camera.'))
 	return granted ? 'granted' : 'denied'
 }
+
+/** Never prompts. A camera that has not been asked for yet is not off. */
+export const isCameraOff = () => ['denied', 'restricted'].includes(VisionCamera.cameraPermissionStatus)

@@ -4,6 +4,15 @@ import { historyOf } from './readHistory'
 import { byWeek } from './unfiled'
 import { addToWeeks } from './weekStorage'
 
+/** Brings the checkpoint up to `now`. Call it in `runtime.inBackground`, so that no session is being filed. */
+export const moveCheckpoint = async (history, checkpoint, now) => {
+	// Staying a day behind spares a recount when the clock is corrected by a little.
+	const week = Math.min(history.firstOpenWeek(now), weekOf(now - DAY))
+	if (week > checkpoint.week) {
+		await writeCheckpoint(history, await countOn(history, checkpoint, week, { now: Infinity }))
+	}
+}
+
 /** Stores sessions, given as `byWeek` gives them, and brings the checkpoint up. Doing it twice changes nothing. */
 export const fileSessions = async (state, added) => {
 	let checkpoint = await readCheckpoint(await historyOf(state), state.at)
@@ -13,13 +22,7 @@ export const fileSessions = async (state, added) => {
 		checkpoint = NO_CHECKPOINT
 	}
 	await addToWeeks(added)
-
-	const history = await historyOf(state)
-	// Staying a day behind spares a recount when the clock is corrected by a little.
-	const week = Math.min(history.firstOpenWeek(state.at), weekOf(state.at - DAY))
-	if (week > checkpoint.week) {
-		await writeCheckpoint(history, await countOn(history, checkpoint, week, { now: Infinity }))
-	}
+	await moveCheckpoint(await historyOf(state), checkpoint, state.at)
 }
 
 export const fileUnsaved = (state) => fileSessions({ ...state, unsaved: [] }, byWeek(state))

@@ -15,6 +15,7 @@ const TALLY_VERSION = 2
 /**
  * All of history as a live state has it: stored weeks, unsaved and open sessions. Every read passes through here.
  *
+ * @param {number[]} [only] - The stored weeks to look in. Those of them that do not exist read as incomplete.
  * @returns {Promise<object>}
  * - `weeks`: the UTC weeks in which sessions start, oldest first.
  * - `visit(weeks, visitor)`: the visitor gets `{ week, sessions, incomplete, isNewer }` for each week in the order
@@ -23,9 +24,9 @@ const TALLY_VERSION = 2
  * - `stamp`: text that changes with whatever changes how a stored week reads or counts. A checkpoint must match it.
  * - `firstOpenWeek(now)`: the first week to which sessions can still be added.
  */
-export const historyOf = async (live) => {
+export const historyOf = async (live, only) => {
 	const unfiled = byWeek(live, openSessions(live))
-	const stored = live.erasing ? [] : await storedWeeks()
+	const stored = live.erasing ? [] : (only ?? (await storedWeeks()))
 	const strikes = strikesOf(live)
 	const complete = ({ week, ...read }) => {
 		const { sessions = [], incomplete, isNewer } = live.erasing ? {} : read
