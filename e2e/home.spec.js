@@ -1,4 +1,4 @@
-import { blockNow, blockRow, button, confirm, NOW, onboard, pickApps, press } from './steps'
+import { blockNow, blockRow, button, confirm, NOW, onboard, pickApps, press, unlock } from './steps'
 import { expect, test } from './support/fixtures'
 
 const PROMPT = 'Blocking needs Screen Time access'
@@ -31,12 +31,13 @@ test('a block runs, loses its access, and works again once its apps are chosen',
 	await expect(blockRow(page, 'Work')).not.toContainText(/blocking/i)
 
 	await phone.setPermission('screenTime', 'granted')
+	await expect(page.getByText(LOST)).toBeHidden()
 	await expect(button(page, 'Block Now')).toBeDisabled()
-	await press(page, 'Choose them again')
+	await press(page, 'Choose its apps again')
 	await pickApps(page, ['News'])
 	await press(page, 'Save')
 	await blockNow(page)
-	await expect(page.getByText(LOST)).toBeHidden()
+	await expect(page.getByText('Choose your apps again')).toBeHidden()
 	expect(await phone.shielded()).toEqual(['News'])
 })
 
@@ -54,4 +55,19 @@ test('with no emergency unblocks left, Block Now warns first', async ({ page, op
 	expect(await phone.shielded()).toEqual([])
 	await confirm(page)
 	await expect(blockRow(page, 'Work')).toContainText('Blocking')
+})
+
+test('an unlock shows the time focused, in a toast if the headline is scrolled away', async ({ page, open, phone }) => {
+	await open({ history: 0, now: NOW })
+	await blockNow(page)
+	await phone.advance(45 * 60)
+	await unlock(page)
+	await expect(page.getByTestId('headline')).toContainText('45 min focused')
+	await expect(page.getByTestId('toast')).toHaveCount(0)
+
+	await page.setViewportSize({ width: 390, height: 360 })
+	await blockNow(page)
+	await phone.advance(20 * 60)
+	await unlock(page)
+	await expect(page.getByTestId('toast')).toContainText('20 min focused')
 })

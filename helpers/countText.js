@@ -11,3 +11,12 @@ export const appsText = ({ apps, categories, websites }) =>
 	]
 		.filter(Boolean)
 		.join(', ')
+
+const MOST_NAMED = 3
+
+/** Some other blocks, for a sentence: "“Work” and “Evening”", or their count if naming them would fill the screen. */
+export const namesText = (blocks) => {
+	if (blocks.length > MOST_NAMED) return `${blocks.length} other blocks`
+	const names = blocks.map(({ name }) => `“${name}”`)
+	return names.length === 1 ? names[0] : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`
+}

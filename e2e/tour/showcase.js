@@ -18,7 +18,7 @@ export const showcase = async (app) => {
 	await app.openTab('Home')
 	await app.blockNow()
 	await app.phone.advance(84 * 60)
-	await app.stop('home', '2 apps blocked')
+	await app.stop('home', 'day streak')
 	await app.openTab('Stats')
 	await app.stop('stats', 'Yesterday')
 

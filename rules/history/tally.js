@@ -2,7 +2,8 @@ import { isoDate } from '../time/isoTime'
 import { DAY, dayOf, HOUR, MINUTE } from '../time/units'
 import { countedUntil, unsharedSeconds } from './length'
 
-const QUALIFYING = 30 * MINUTE
+/** A session this long makes its day count. */
+export const QUALIFYING = 30 * MINUTE
 
 /**
  * Streaks and focus time, added up in order of start. `goodDays` gives the lowest and highest UTC offset of each day's

@@ -1,3 +1,4 @@
+import { namesText } from '../../helpers/countText'
 import { atText, lengthText, whenText } from '../../helpers/timeText'
 import { untilText } from '../../helpers/untilText'
 import { releasedHolds } from '../../rules/blocks/blocking'
@@ -53,11 +54,6 @@ export const timeWarnings = (state, block, purpose, moment) => {
 		isSoon(startsAt, moment) &&
 			`“${block.name}” starts again ${atText(startsAt, moment)}, so its apps would be free for ${waitText(startsAt, moment)} only.`,
 	].filter(Boolean)
-}
-
-const namesText = (blocks) => {
-	const names = blocks.map(({ name }) => `“${name}”`)
-	return names.length === 1 ? names[0] : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`
 }
 
 /** For what `findOverlap` gives of the blocks that are blocking. */

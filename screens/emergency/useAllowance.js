@@ -5,7 +5,7 @@ import { dayOf } from '../../rules/time/units'
 import { offsetAt } from '../../rules/time/zone'
 import { selectAllowance, selectToday, selectUses24Hour, selectZone } from '../../store/selectors'
 
-const selectAllowanceText = (state) => {
+export const selectAllowanceText = (state) => {
 	const { left, refreshAt } = selectAllowance(state)
 	const offset = offsetAt(selectZone(state), refreshAt)
 	const day = dayOf(refreshAt, offset)

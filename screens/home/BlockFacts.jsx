@@ -1,56 +1,38 @@
-import { useSelector } from 'react-redux'
+import { shallowEqual, useSelector } from 'react-redux'
 
-import { timeText, weekdayText } from '../../helpers/timeText'
-import { isBlocking } from '../../rules/blocks/state'
-import { dayOf } from '../../rules/time/units'
-import { offsetAt } from '../../rules/time/zone'
-import { selectForecast, selectToday, selectUses24Hour, selectZone } from '../../store/selectors'
-import LineIcon from '../../ui/basics/LineIcon'
+import { atText } from '../../helpers/timeText'
+import { hasApps, hasKeys, isBlocking, isOnBreak, isPaused } from '../../rules/blocks/state'
+import { HOUR } from '../../rules/time/units'
+import { instantOf } from '../../rules/time/zone'
+import { selectForecast, selectMoment } from '../../store/selectors'
 import Stack from '../../ui/basics/Stack'
-import Text from '../../ui/basics/Text'
+import Fact from '../../ui/Fact'
 import { keyLineOf } from '../keys/keyText'
-import PauseLine from '../pause/PauseLine'
-import AwayOffer from '../places/AwayOffer'
 import PlaceStatus from '../places/PlaceStatus'
 
-import { useTimeBlocked } from './useTimeBlocked'
-
-const endText = (block, state) => {
-	const end = isBlocking(block) ? selectForecast(state, block).endsAt : null
-	if (end === null) return null
-	const offset = offsetAt(selectZone(state), end)
-	const day = dayOf(end, offset)
-	const isToday = day === selectToday(state)
-	return `Ends ${isToday ? '' : `${weekdayText(day)} `}at ${timeText(end, offset, selectUses24Hour(state))}`
+/** When the block next ends or starts by itself, as a `Fact`'s props. The end of a break or a pause has its own line. */
+const selectTimeFact = (state, block) => {
+	if (isOnBreak(block) || !hasApps(block)) return null
+	const moment = selectMoment(state)
+	const { startsAt, endsAt } = selectForecast(state, block)
+	if (isBlocking(block)) return endsAt && { text: `Ends ${atText(endsAt, moment)}` }
+	if (startsAt === null) return block.place || isPaused(block) ? null : { text: 'Not scheduled' }
+	if (isPaused(block) && startsAt === instantOf(moment.zone, block.holds.pauseEnd)) return null
+	const isBackSoon = block.lastEnd?.at <= moment.now && startsAt - block.lastEnd.at <= HOUR
+	return isBackSoon
+		? { text: `Starts again soon, ${atText(startsAt, moment)}`, tone: 'warning' }
+		: { text: `Starts ${atText(startsAt, moment)}` }
 }
 
-const Fact = ({ icon, text }) => (
-	<Stack row gap="sm">
-		<LineIcon name={icon} tone="soft" />
-		<Text variant="caption" tabular>
-			{text}
-		</Text>
-	</Stack>
-)
-
-const TimeFact = ({ block }) => (
-	<Fact icon="stopwatch" text={`${useTimeBlocked(block)} ${isBlocking(block) ? 'so far' : 'today'}`} />
-)
-
-/** The lines of a row: its time, what ends it, its place and its pause. */
+/** What starts a block and what ends it: its times, its place and its keys. */
 const BlockFacts = ({ block }) => {
-	const ends = useSelector((state) => endText(block, state))
+	const time = useSelector((state) => selectTimeFact(state, block), shallowEqual)
 	return (
-		<>
-			<Stack accessible gap="xs">
-				<TimeFact block={block} />
-				{ends && <Fact icon="calendar-day" text={ends} />}
-				<Fact icon="key" text={keyLineOf(block)} />
-			</Stack>
-			<PlaceStatus block={block} />
-			<AwayOffer block={block} />
-			<PauseLine block={block} />
-		</>
+		<Stack accessible gap="xs">
+			{time && <Fact icon="clock" {...time} />}
+			{block.place && <PlaceStatus block={block} />}
+			{hasKeys(block) && <Fact icon="key" text={keyLineOf(block)} />}
+		</Stack>
 	)
 }
 

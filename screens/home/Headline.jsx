@@ -1,67 +1,101 @@
-import { StyleSheet } from 'react-native'
+import { useEffect, useRef } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Animated, { useReducedMotion } from 'react-native-reanimated'
 import { useSelector } from 'react-redux'
 
-import { appsText } from '../../helpers/countText'
-import { isBlocking, secondsBlocked } from '../../rules/blocks/state'
-import { selectBlocks, selectHasAccess, selectNow, selectZone } from '../../store/selectors'
-import { SPACE } from '../../theme/metrics'
-import Badge from '../../ui/basics/Badge'
+import { hasApps, hasKeys, isBlocking, isOnBreak } from '../../rules/blocks/state'
+import { selectBlocks, selectHasAccess, selectSchedules } from '../../store/selectors'
+import { CORNER, SPACE } from '../../theme/metrics'
+import { useTheme } from '../../theme/useTheme'
+import { announce } from '../../ui/announce'
+import Icon from '../../ui/basics/Icon'
 import Stack from '../../ui/basics/Stack'
 import Text from '../../ui/basics/Text'
-import BigFigure from '../../ui/BigFigure'
-import { keyLineOf } from '../keys/keyText'
+import { showToast } from '../../ui/toast'
 
-import { useTimeBlocked } from './useTimeBlocked'
+import StreakLine from './StreakLine'
+import { useStreak } from './useStreak'
+import { useSuccess } from './useSuccess'
 
-/** The block with the most time so far: of those that are on, or else of today's. Times overlap, so none are added. */
-const selectLongest = (state) => {
-	const on = selectBlocks(state).filter(isBlocking)
-	const secondsOf = (block) => secondsBlocked(block, selectNow(state), selectZone(state))
-	const candidates = on.length > 0 ? on : selectBlocks(state).filter((block) => secondsOf(block) > 0)
-	return candidates.sort((a, b) => secondsOf(b) - secondsOf(a))[0]
+const FACES = {
+	blocked: { icon: 'lock', tone: 'onFill', title: 'Apps blocked' },
+	free: { icon: 'lock-open', tone: 'soft', title: 'Apps are free' },
+	onBreak: { icon: 'mug-hot', tone: 'warning', title: 'Free for now' },
+	unsure: { icon: 'hourglass-half', tone: 'soft', title: 'One moment', line: 'Waiting for Screen Time' },
+	unused: {
+		icon: 'key',
+		tone: 'accent',
+		title: 'Ready to focus',
+		advice: 'Leave your key in another room, then start your block below.',
+	},
 }
 
-const Time = ({ block }) => <BigFigure>{useTimeBlocked(block)}</BigFigure>
-
-const wordsFor = (longest, onCount, granted) => {
-	if (onCount === 0) {
-		return {
-			badge: { label: 'Your apps are free', icon: 'lock-open' },
-			caption: longest ? `blocked today by ${longest.name}` : 'blocked today',
-		}
-	}
-	if (!granted) {
-		return { badge: { label: 'Checking Screen Time' }, caption: `since ${longest.name} started` }
-	}
-	const label = onCount === 1 ? `${appsText(longest.appCounts)} blocked` : `${onCount} blocks are on`
-	return {
-		badge: { label, icon: 'lock', tone: 'accent' },
-		caption: `since ${longest.name} started`,
-		keyLine: keyLineOf(longest),
-	}
+const POP = {
+	animationName: { from: { transform: [{ scale: 0.4 }] }, '60%': { transform: [{ scale: 1.15 }] } },
+	animationDuration: 450,
 }
 
-/** What is blocked, for how long, and which key ends it. */
-const Headline = ({ blocks }) => {
-	const longest = useSelector(selectLongest)
-	const granted = useSelector(selectHasAccess)
-	const { badge, caption, keyLine } = wordsFor(longest, blocks.filter(isBlocking).length, granted)
+const selectFace = (state) => {
+	const blocks = selectBlocks(state)
+	if (blocks.some(isBlocking)) return selectHasAccess(state) ? FACES.blocked : FACES.unsure
+	if (blocks.some(isOnBreak)) return FACES.onBreak
+	const waitsForFirstTap = (block) => block.lastEnd === null && hasApps(block) && hasKeys(block)
+	return blocks.every(waitsForFirstTap) && selectSchedules(state).length === 0 ? FACES.unused : FACES.free
+}
+
+/** Whether anything is blocked, in a way that shows across a room, and the streak. The rows have the details. */
+const Headline = () => {
+	const { colors, tint } = useTheme()
+	const isStill = useReducedMotion()
+	const panel = useRef(null)
+	const face = useSelector(selectFace)
+	const streak = useStreak()
+	const success = useSuccess()
+
+	// A block that is far down is unlocked with the headline scrolled away.
+	useEffect(() => {
+		if (success) panel.current.measureInWindow((_x, y) => (y < 0 ? showToast : announce)(success))
+	}, [success])
+
+	const { icon, tone, title, advice, line } = success ? { icon: 'check', tone: 'success', title: success } : face
+	const isFilled = tone === 'onFill'
+	const words = line ?? (streak?.failed || streak?.current > 0 ? null : advice)
+	const fills = { onFill: colors.fill.accent, success: tint('success', 'badge') }
+	const circle = { backgroundColor: isFilled ? colors.onFill : tint(tone, 'badge') }
+
 	return (
-		<Stack accessible center gap="xs" testID="headline" style={styles.headline}>
-			<Badge {...badge} />
-			{longest ? <Time block={longest} /> : <BigFigure>0 min</BigFigure>}
-			<Text tone="soft" center>
-				{caption}
-			</Text>
-			{keyLine && (
-				<Text variant="label" center>
-					{keyLine}
+		<View ref={panel} accessible testID="headline" style={[styles.panel, { backgroundColor: fills[tone] }]}>
+			<Animated.View style={[styles.circle, circle, success && !isStill && POP]}>
+				<Icon name={icon} size={26} tone={isFilled ? 'accent' : tone} style={isFilled && { color: fills.onFill }} />
+			</Animated.View>
+			<Stack center gap="xs">
+				<Text variant="title" level={null} tone={isFilled ? tone : 'main'} center>
+					{title}
 				</Text>
-			)}
-		</Stack>
+				{words ? (
+					<Text variant="caption" tone="soft" center style={styles.words}>
+						{words}
+					</Text>
+				) : (
+					<StreakLine streak={streak} isOnFill={isFilled} />
+				)}
+			</Stack>
+		</View>
 	)
 }
 
-const styles = StyleSheet.create({ headline: { minHeight: 160, paddingVertical: SPACE.xs } })
+const styles = StyleSheet.create({
+	// One height for every face, so that the rows stay put when it changes.
+	panel: { ...CORNER.button, minHeight: 180, justifyContent: 'center', gap: SPACE.md, padding: SPACE.md },
+	circle: {
+		...CORNER.round,
+		width: 60,
+		height: 60,
+		alignSelf: 'center',
+		alignItems: 'center',
+		justifyContent: 'center',
+	},
+	words: { width: 260 },
+})
 
 export default Headline

@@ -13,12 +13,12 @@ import ErrorStrip from '../../ui/ErrorStrip'
 import Page from '../../ui/Page'
 import Section from '../../ui/Section'
 import UnwatchedBanner from '../places/UnwatchedBanner'
+import TroubleBanners from '../troubles/TroubleBanners'
 
-import AccessPrompt from './AccessPrompt'
+import AccessNews from './AccessNews'
 import BlockRow from './BlockRow'
 import Headline from './Headline'
 import SetupBanners from './SetupBanners'
-import TroubleBanners from './TroubleBanners'
 
 const Home = () => {
 	const navigation = useNavigation()
@@ -41,26 +41,30 @@ const Home = () => {
 	return (
 		<Page kind="tab" title="Home" action={!isEmpty && <Button compact variant="tinted" {...create} />}>
 			<ErrorStrip error={error} />
+			<AccessNews />
 			<TroubleBanners />
 			<UnwatchedBanner />
-			{lacksAccess ? <AccessPrompt /> : !isEmpty && <Headline blocks={blocks} />}
+			{!isEmpty && !lacksAccess && <Headline />}
 			<SetupBanners />
-			<Section title="Your blocks">
+			{isEmpty ? (
 				<Stack>
-					{blocks.map((block) => (
-						<BlockRow key={block.id} block={block} />
-					))}
-					{isEmpty && (
-						<EmptyState
-							icon="lock"
-							title="No blocks yet"
-							message="Choose the apps that pull you away, and the key that opens them."
-							action={create}
-						/>
-					)}
-					{isEmpty && lacksAccess && <Button title="Block Now" icon="lock" disabled />}
+					<EmptyState
+						icon="lock"
+						title="No blocks yet"
+						message="Choose the apps that pull you away, and the key that opens them."
+						action={create}
+					/>
+					{lacksAccess && <Button title="Block Now" icon="lock" disabled />}
 				</Stack>
-			</Section>
+			) : (
+				<Section title="Your blocks">
+					<Stack>
+						{blocks.map((block) => (
+							<BlockRow key={block.id} block={block} isOnly={blocks.length === 1} />
+						))}
+					</Stack>
+				</Section>
+			)}
 		</Page>
 	)
 }

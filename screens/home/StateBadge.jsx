@@ -15,7 +15,8 @@ const BADGES = {
 	UNSURE: { label: 'Checking…' },
 }
 
-const StateBadge = ({ block }) => {
+/** @param {boolean} [props.isHeld] Other blocks still block its apps, so green would promise too much. */
+const StateBadge = ({ block, isHeld }) => {
 	const badge = useSelector((all) => {
 		const state = selectBlockState(all, block)
 		// Until iOS vouches for access, an open session may be shielding nothing.
@@ -28,7 +29,7 @@ const StateBadge = ({ block }) => {
 		said.current = badge
 	}, [badge, block.name])
 
-	return <Badge {...badge} />
+	return <Badge {...badge} tone={isHeld && badge.tone === 'success' ? 'soft' : badge.tone} />
 }
 
 export default StateBadge

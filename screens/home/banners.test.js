@@ -4,8 +4,9 @@ import { clearTempFiles } from '../../device/files'
 import { notify } from '../../device/notifications'
 import { blockNow } from '../../store/blocks'
 import { freshPhone } from '../../testing/freshPhone'
+import { saveNewKey, startBlock } from '../../testing/keySteps'
 import { blockRow, confirm, phone, pickApps, press, startApp } from '../../testing/startApp'
-import { addBlock, addSchedule, startOnboarded } from '../../testing/storeSteps'
+import { addBlock, addSchedule, startOnboarded, TAG } from '../../testing/storeSteps'
 
 // The simulated phone has no fault for these two.
 jest.mock('../../device/files', () => {
@@ -19,6 +20,7 @@ jest.mock('../../device/notifications', () => ({
 
 const PROMPT = 'Blocking needs Screen Time access'
 const LOST = 'Screen Time access lost'
+const CHOOSE = 'Choose your apps again'
 
 const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen()
 const blockNowButton = () => screen.getByRole('button', { name: 'Block Now' })
@@ -55,11 +57,13 @@ test('lost access ends the block with a banner, and it works again once its apps
 	expect(blockRow('Work').getByText('Idle')).toBeOnTheScreen()
 
 	await phone.setPermission('screenTime', 'granted')
+	expect(screen.queryByText(/access lost|needs Screen Time|has ended/)).toBeNull()
+	expectText(CHOOSE)
 	expect(blockNowButton()).toBeDisabled()
-	await press('Choose them again', blockRow('Work'))
+	await press('Choose its apps again', blockRow('Work'))
 	await pickApps('News')
 	await press('Save')
-	expect(screen.queryByText(LOST)).toBeNull()
+	expect(screen.queryByText(CHOOSE)).toBeNull()
 	await press('Block Now')
 	expect(await phone.shielded()).toEqual(['News'])
 })
@@ -79,10 +83,11 @@ test('data restored onto a phone with no access never reads Blocking', async () 
 	expect(blockRow('Work').getByText('Idle')).toBeOnTheScreen()
 	await press('Try again')
 	expect(screen.queryByText(PROMPT)).toBeNull()
+	expectText(CHOOSE)
 	await press('Edit', blockRow('Work'))
 	await press('Delete block')
 	await confirm()
-	expect(screen.queryByText(LOST)).toBeNull()
+	expect(screen.queryByText(CHOOSE)).toBeNull()
 })
 
 test('recovery from damaged storage is reported until dismissed', async () => {
@@ -124,6 +129,7 @@ test('a monitor that iOS has stopped waking is reported until it wakes', async (
 	expect(screen.queryByText(SILENT)).toBeNull()
 	await phone.advance(300)
 	expectText(SILENT)
+	expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull()
 	await phone.setFault('callbacks', null)
 	await phone.advance(3600)
 	expect(screen.queryByText(SILENT)).toBeNull()
@@ -147,4 +153,15 @@ test('a notification that failed is reported until dismissed', async () => {
 	expectText('A notification could not be shown.')
 	await press('Dismiss')
 	expect(screen.queryByText('A notification could not be shown.')).toBeNull()
+})
+
+test('"your apps have been freed" goes once a block is set up again', async () => {
+	await startWork()
+	const dump = await phone.dump()
+	await phone.restore({ ...dump, asyncStorage: { 'persist:live': '{' }, appGroup: { ...dump.appGroup, plan: '{' } })
+	await startApp()
+	expectText(/your apps have been freed/)
+	await startBlock('NFC')
+	await saveNewKey(TAG)
+	expect(screen.queryByText(/have been freed/)).toBeNull()
 })

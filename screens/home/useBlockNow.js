@@ -1,37 +1,44 @@
-import { useState } from 'react'
-import { useSelector } from 'react-redux'
+import { useEffect, useState } from 'react'
+import { useNavigation } from '@react-navigation/native'
+import { useSelector, useStore } from 'react-redux'
 
 import { haptic } from '../../device/haptics'
+import { onForegroundChange } from '../../device/lifecycle'
 import { useAction } from '../../hooks/useAction'
-import { hasApps, isBlocking, methodOf } from '../../rules/blocks/state'
+import { hasApps, isBlocking } from '../../rules/blocks/state'
 import { blockNow } from '../../store/blocks'
 import { selectHasAccess } from '../../store/selectors'
-import { useAllowance } from '../emergency/useAllowance'
-import { METHOD_VIEWS } from '../keys/methodViews'
 
-/** A row's Block Now: the props of its `button`, and of the one `dialog` that gives every reason to think twice. */
+import { selectStartWarning } from './startWarnings'
+
+/** A row's Block Now: the props of its `button`, and of its `StartQuestion` while that is asked. */
 export const useBlockNow = (block) => {
-	const { run, busy, error } = useAction()
+	const store = useStore()
+	const navigation = useNavigation()
+	const { run, busy, error, clearError } = useAction()
 	const [asking, setAsking] = useState(false)
-	const { left, refreshDate } = useAllowance()
 	const canStart = useSelector(selectHasAccess) && hasApps(block) && !isBlocking(block)
-	const methodWarning = useSelector((state) => METHOD_VIEWS[methodOf(block)].blockNowWarning?.(block, state))
 
-	const warning = [methodWarning, left <= 0 && `You have no emergency unblocks left until ${refreshDate}.`]
-		.filter(Boolean)
-		.join('\n\n')
+	// The question lapses if a schedule starts the block meanwhile.
+	if (asking && !canStart) setAsking(false)
+	if (error && !canStart) clearError()
 
-	// The question lapses if, say, a schedule starts the block meanwhile.
-	if (asking && !(canStart && warning)) setAsking(false)
+	// Mending a failure means leaving the screen, after which it may no longer be true.
+	useEffect(() => {
+		if (!error) return
+		const stops = [navigation.addListener('blur', clearError), onForegroundChange(clearError)]
+		return () => stops.forEach((stop) => stop())
+	}, [error, navigation, clearError])
 
 	const start = async () => {
 		setAsking(false)
 		if (await run(blockNow(block.id))) haptic('commit')
 	}
+	const press = () => (selectStartWarning(store.getState(), block) ? setAsking(true) : start())
 
 	return {
-		error: canStart ? error : null,
-		button: { disabled: !canStart, loading: busy, onPress: warning ? () => setAsking(true) : start },
-		dialog: { visible: asking, message: warning, onConfirm: start, onCancel: () => setAsking(false) },
+		error,
+		button: { disabled: !canStart, loading: busy, onPress: press },
+		question: asking && { onConfirm: start, onCancel: () => setAsking(false) },
 	}
 }

@@ -1,9 +1,7 @@
 import { dayText } from '../../helpers/timeText'
-import { hasKeys } from '../../rules/blocks/state'
 import { localDay } from '../../rules/time/zone'
 
 import { KIND_VIEWS } from './kindViews'
-import { METHOD_VIEWS } from './methodViews'
 
 /** A key's name. Keys without one are named by their kind, and numbered if there are several. */
 export const keyTitle = (block, key) => {
@@ -25,8 +23,6 @@ export const keysText = (keys) => {
 	return [mentions.slice(0, -1).join(', '), mentions.at(-1)].filter(Boolean).join(' or ')
 }
 
-/** What unlocks a block, in one short line. */
-export const keyLineOf = (block) => {
-	if (!hasKeys(block)) return METHOD_VIEWS.LOCATION.keyLine
-	return `Unlocks with ${mentionsOf(block.keys).length > 2 ? `any of its ${block.keys.length} keys` : keysText(block.keys)}`
-}
+/** What unlocks a block that has keys, in one short line. */
+export const keyLineOf = (block) =>
+	`Unlocks with ${mentionsOf(block.keys).length > 2 ? `any of its ${block.keys.length} keys` : keysText(block.keys)}`

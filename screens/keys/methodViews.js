@@ -6,7 +6,7 @@ import { KIND_VIEWS } from './kindViews'
  * All that differs between unlock methods on screen, in the order that the editor offers them.
  *
  * - `title`, `icon`, `summary` and `isAvailable()` make the option card.
- * - Location, which has no keys, adds `keyLine` and `blockNowWarning(block, state)` for Home,
+ * - Location, which has no keys, adds `blockNowWarning(block, state)` for Home,
  *   and whole pages from `getSetup()` and `getUnlock()`.
  *
  * Its Setup takes `form`, `onSave(evidence)`, and the save's `busy` and `error`. Its Unlock takes `block` and a

@@ -3,10 +3,9 @@ import { StyleSheet } from 'react-native'
 import { useNavigation } from '@react-navigation/native'
 import { useSelector } from 'react-redux'
 
-import { atText } from '../../helpers/timeText'
 import { Route } from '../../routes'
 import { hasKeys, isLocked, isPaused, isPlaceReleased } from '../../rules/blocks/state'
-import { selectForecast, selectMoment } from '../../store/selectors'
+import { selectForecast } from '../../store/selectors'
 import Button from '../../ui/basics/Button'
 import Stack from '../../ui/basics/Stack'
 import Strip from '../../ui/Strip'
@@ -18,7 +17,7 @@ const selectOfferText = (state, block) => {
 	const { startsAt } = selectForecast(state, block)
 	return [
 		selectFarText(state, block),
-		startsAt !== null && `Its schedules still run: the next starts ${atText(startsAt, selectMoment(state))}.`,
+		startsAt !== null && 'Its schedules still run.',
 		'On a trip, pause it. If you have moved, move the place to where you are.',
 	]
 		.filter(Boolean)

@@ -73,7 +73,7 @@ describe('a new Location block', () => {
 		await press('Save')
 		expectInRow('Nest', 'At Home. Starts when you leave.')
 		await goTo(400)
-		expectInRow('Nest', 'Return to Home.')
+		expectInRow('Nest', 'Unlocks when you return to Home')
 		await press('Unlock')
 		expectText('“Nest” ends when you return to Home.')
 	})

@@ -1,40 +1,32 @@
 import { useSelector } from 'react-redux'
 
-import { hasApps } from '../../rules/blocks/state'
-import { selectTrouble } from '../../store/selectors'
-import LineIcon from '../../ui/basics/LineIcon'
-import Stack from '../../ui/basics/Stack'
-import Text from '../../ui/basics/Text'
-import ErrorStrip from '../../ui/ErrorStrip'
-import Strip from '../../ui/Strip'
+import { hasApps, hasKeys, isLocked } from '../../rules/blocks/state'
+import { selectLocationAccess, selectTrouble } from '../../store/selectors'
+import Fact from '../../ui/Fact'
 
-import { whereaboutsText } from './placeText'
-import { useLocationAccess } from './useLocationAccess'
+import { ACCESS_GAPS } from './accessGaps'
+import { returnText, whereaboutsText } from './placeText'
 
-/** A row's line about its place, of either kind. Nothing for a block without one. */
-const PlaceStatus = ({ block }) => {
-	const { gap, remedy, error } = useLocationAccess()
-	const isRefused = useSelector((state) => Boolean(selectTrouble(state, 'regions')))
-	if (!block.place) return null
-
-	const subject = block.place.name || 'The place'
-	if (hasApps(block) && gap) {
-		return (
-			<>
-				<Strip tone="warning" message={`${subject} is not being watched: ${gap.why}.`} action={remedy} />
-				<ErrorStrip error={error} />
-			</>
-		)
-	}
+const selectDoubt = (state) => {
+	if (selectLocationAccess(state) in ACCESS_GAPS) return 'is not being watched'
 	// iOS's report does not say which place it refused.
-	if (hasApps(block) && isRefused) {
-		return <Strip tone="warning" message={`${subject} may not be watched: iOS reported a problem.`} />
-	}
+	return selectTrouble(state, 'regions') ? 'may not be watched' : null
+}
+
+/** A row's line about its place, of either kind. If it is not watched, a banner has the cause and the remedy. */
+const PlaceStatus = ({ block }) => {
+	const doubt = useSelector((state) => hasApps(block) && selectDoubt(state))
+	// Otherwise the whereabouts say what ends it.
+	const needsEnd = (doubt || block.holds.checking) && isLocked(block) && !hasKeys(block)
 	return (
-		<Stack row gap="sm">
-			<LineIcon name="location-dot" tone="soft" />
-			<Text variant="caption">{whereaboutsText(block)}</Text>
-		</Stack>
+		<>
+			{doubt ? (
+				<Fact icon="triangle-exclamation" tone="warning" text={`${block.place.name || 'The place'} ${doubt}`} />
+			) : (
+				<Fact icon="location-dot" text={whereaboutsText(block)} />
+			)}
+			{needsEnd && <Fact icon="key" text={returnText(block)} />}
+		</>
 	)
 }
 

@@ -7,7 +7,6 @@ export const locationView = {
 	icon: 'location-dot',
 	summary: 'Blocks when you leave a place, until you are back. Nothing to carry. Needs location access.',
 	isAvailable: () => true,
-	keyLine: 'Unlocks when you return',
 	blockNowWarning,
 	getSetup: () => LocationSetup,
 	getUnlock: () => LocationUnlock,

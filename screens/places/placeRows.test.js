@@ -33,7 +33,7 @@ describe('a Location block’s row', () => {
 		await goTo(5000)
 		await strayAt(20, 65)
 		expectState('Flat', 'Blocking')
-		expectInRow('Flat', 'Return to your place.')
+		expectInRow('Flat', 'Unlocks when you return to your place')
 	})
 
 	test('says that it is checking until a position comes after access is back', async () => {
@@ -60,8 +60,10 @@ describe('a Location block’s row', () => {
 		await phone.setPermission('location', 'denied')
 		await goTo(0)
 		expectState('Flat', 'Blocking')
-		expectInRow('Flat', 'The place is not being watched: location access is off.')
-		await press('Open Settings', blockRow('Flat'))
+		expectInRow('Flat', 'The place is not being watched')
+		expectInRow('Flat', 'Unlocks when you return to your place')
+		expectText(/^Location access is off/)
+		await press('Open Settings')
 		expect(await phone.counts()).toMatchObject({ settingsOpened: 1 })
 	})
 
@@ -123,7 +125,8 @@ describe('after an emergency unblock away from the place', () => {
 	test('the row says that schedules still run, and they do', async () => {
 		await unblockAt(5000, { schedule: '22:00-07:00' })
 		expectState('Flat', 'Emergency')
-		expectInRow('Flat', /^Its schedules still run: the next starts at 22:00/)
+		expectInRow('Flat', /^Its schedules still run/)
+		expectInRow('Flat', 'Starts at 22:00')
 		await phone.setTime('2027-03-08T22:00:00-05:00')
 		expectState('Flat', 'Blocking')
 		expectNoText(OFFER)

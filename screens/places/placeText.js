@@ -9,6 +9,8 @@ import { distanceText } from './distanceText'
 /** For the middle of a sentence. */
 export const placeName = (block) => block.place.name || (isStay(block) ? 'its place' : 'your place')
 
+export const returnText = (block) => `Unlocks when you return to ${placeName(block)}`
+
 const stayText = (block, where) => {
 	const { holds } = block
 	if (holds.side !== 'inside') return `${isLocked(block) ? 'Also blocks' : 'Starts'} when you are at ${where}.`
@@ -22,9 +24,7 @@ const awayText = (block, where) => {
 	const isInside = block.holds.side === 'inside'
 	if (waitsForTrip(block)) return `${isInside ? 'At' : 'Near'} ${where}. Go well away first, then come back.`
 	if (isInside) return `At ${where}. Starts when you leave.`
-	return isLocked(block)
-		? `Return to ${where}.`
-		: `Away from ${where}. Once you have been back, leaving starts it again.`
+	return isLocked(block) ? returnText(block) : `Away from ${where}. Once you have been back, leaving starts it again.`
 }
 
 /** Where the user is, and what the block's place will do about it. */

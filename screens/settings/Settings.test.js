@@ -149,7 +149,7 @@ test('a refusal goes when the block ends', async () => {
 })
 
 describe('a Delete all data that could not finish', () => {
-	const UNFINISHED = 'Your data has not all been deleted yet'
+	const UNFINISHED = 'Some data is not deleted yet'
 	const isStored = async () => JSON.stringify(await phone.dump()).includes('Thesis')
 
 	const eraseWith = async (fault) => {

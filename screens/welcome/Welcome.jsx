@@ -7,7 +7,7 @@ import Notice from '../../ui/Notice'
 import Page from '../../ui/Page'
 import Row from '../../ui/Row'
 import RowGroup from '../../ui/RowGroup'
-import TroubleBanners from '../home/TroubleBanners'
+import TroubleBanners from '../troubles/TroubleBanners'
 
 import { useWelcome } from './useWelcome'
 import WelcomePicture from './WelcomePicture'

@@ -47,7 +47,7 @@ export const threeMethods = async (app) => {
 	await app.blockNow(LONG_NAME)
 	await app.blockNow()
 	await app.phone.advance(11 * 3600 + 25 * 60)
-	await app.stop('home, three blocking', '3 blocks are on')
+	await app.stop('home, three blocking', 'Apps blocked')
 
 	await app.press('Edit', { row: 'Work' })
 	await app.stop('editor, blocking', 'You can rename it')
@@ -87,7 +87,7 @@ export const twentyBlocks = async (app) => {
 	await app.blockNow()
 	await app.phone.advance(45 * 60)
 	await app.unlock()
-	await app.stop('home, unlocked', 'Unlocked')
+	await app.stop('home, unlocked', '45 min focused')
 	await app.press('Edit', { row: UNBROKEN_NAME })
 	await app.press('Choose apps')
 	await app.stop('picker', 'Choose Activities')

@@ -8,7 +8,7 @@ export const emergencies = async (app) => {
 	await app.confirm()
 	await app.stop('emergency, wrong word', /Type UNLOCK.+/)
 	await app.confirmEmergency()
-	await app.stop('home, after an emergency', 'Your apps are free')
+	await app.stop('home, after an emergency', 'Apps are free')
 	for (let used = 1; used < 3; used += 1) {
 		await app.blockNow()
 		await app.openEmergency()

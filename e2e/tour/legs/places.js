@@ -52,7 +52,7 @@ export const unlock = async (app) => {
 	await app.press('Back')
 	await app.stop('home, place not watched', 'not being watched')
 	await app.phone.setPermission('location', 'always')
-	await app.stop('home, away', 'Return to Home')
+	await app.stop('home, away', 'when you return to Home')
 }
 
 export const moving = async (app) => {

@@ -15,5 +15,5 @@ export const helpAndErasing = async (app) => {
 	await app.phone.setFault('storageWrites', true)
 	await app.press('Delete all data')
 	await app.confirm()
-	await app.stop('welcome, not all deleted', 'has not all been deleted')
+	await app.stop('welcome, not all deleted', 'Some data is not deleted yet')
 }

@@ -31,7 +31,8 @@ export const banners = async (app) => {
 	await app.phone.setPermission('screenTime', 'denied')
 	await app.stop('home, access lost', 'Screen Time access lost')
 	await app.phone.setPermission('screenTime', 'granted')
-	await app.press('Choose them again')
+	await app.stop('home, access back', 'Choose your apps again')
+	await app.press('Choose its apps again')
 	await app.stop('editor, apps forgotten', 'Pick them again')
 
 	await app.relaunchWith((dump) => {

@@ -7,12 +7,8 @@ import { selectTroubles } from '../../store/selectors'
 import Banner from '../../ui/Banner'
 import ErrorStrip from '../../ui/ErrorStrip'
 
-const WORDED = {
-	accessLost: {
-		tone: 'danger',
-		title: 'Screen Time access lost',
-		message: 'Any block that was on has ended. With access back on, choose each block’s apps again.',
-	},
+/** What became of damaged data. */
+const RECOVERIES = {
 	recovered: {
 		title: 'Your blocks were recovered',
 		message: 'Some saved data was damaged. Your blocks and keys work as before, but history may have gaps.',
@@ -34,24 +30,23 @@ const RETRIED = {
 	wakeUps: 'Schedules may run late',
 	regions: 'A place is not being watched',
 	memory: 'Blocks may not start or end on time',
-	monitor: 'Schedules and breaks may run late',
 	sync: 'Your blocks could not be updated',
 	storage: 'Your history could not be saved',
-	erase: 'Your data has not all been deleted yet',
+	erase: 'Some data is not deleted yet',
 	keychain: 'Old codes could not be cleared',
 	tempFiles: 'Temporary files could not be removed',
 }
 
-/** Everything that went wrong with no screen there to say so. */
+/** Everything that went wrong with no screen there to say so. Lost access has a notice of its own on Home. */
 const TroubleBanners = () => {
 	const dispatch = useDispatch()
-	const troubles = useSelector(selectTroubles)
+	const troubles = useSelector(selectTroubles).filter(({ code }) => code !== 'accessLost')
 	const { run, busy, error } = useAction()
 
 	const propsOf = ({ code, message }) => {
-		if (code in WORDED) {
-			return { ...WORDED[code], onDismiss: code === 'accessLost' ? undefined : () => run(dismissRecovery()) }
-		}
+		if (code in RECOVERIES) return { ...RECOVERIES[code], onDismiss: () => run(dismissRecovery()) }
+		// Nothing that the app can do makes iOS wake the monitor.
+		if (code === 'monitor') return { title: 'Schedules and breaks may run late', message }
 		return code in RETRIED
 			? { title: RETRIED[code], message, action: { title: 'Retry', loading: busy, onPress: () => run(retry()) } }
 			: { title: message, onDismiss: () => dispatch(dismissTrouble(code)) }
@@ -59,7 +54,7 @@ const TroubleBanners = () => {
 
 	return (
 		<>
-			<ErrorStrip error={error} />
+			<ErrorStrip error={troubles.length > 0 && error} />
 			{troubles.map((trouble) => (
 				<Banner key={trouble.code + trouble.message} {...propsOf(trouble)} />
 			))}
