@@ -7,6 +7,9 @@ import { withSchedule } from './edit'
 
 // What the screens say will happen, worked out by the same account that makes it happen.
 
+/** The `changes` for a block whose session has been ended, wherever the user then is. */
+export const ENDED = { manual: false, untilKey: false, windowEnd: null, running: [], breakEnd: null, place: false }
+
 /**
  * What a block will do if the user does nothing and stays put: `{ isOn, startsAt, endsAt, againAt }`.
  * - `startsAt`: when it next starts, if it is off. Null if it is on, or never starts by itself.

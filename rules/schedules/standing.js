@@ -2,7 +2,7 @@ import { findBlock, hasApps, isPaused } from '../blocks/state'
 import { covers, lastCame, nextComes, stretchAt } from '../enforcer/windows'
 import { instantOf, localTime } from '../time/zone'
 import { isPartOfRunning } from './edit'
-import { forecastOf } from './forecast'
+import { ENDED, forecastOf } from './forecast'
 import { ownStarts, ownWindows, weekOfBlock } from './weeklyWindows'
 
 const latestOf = (starts, local) => Math.max(...starts.map((start) => lastCame(start, local)))
@@ -19,16 +19,17 @@ const isRunning = (state, schedule, block, moment) =>
 		? isWaitingForKey(state, schedule, block, moment)
 		: block.holds.running.length > 0 && isPartOfRunning(schedule, block)
 
-/** The end of the present release, in local time, if the schedule would otherwise block before then. */
-const releaseOver = (schedule, { released }, local) => {
+/** Whether the schedule would block before the end of the present release, but for that release. */
+const isLetOff = (schedule, { released }, local) => {
 	const end = Math.max(...released.filter((stretch) => covers(stretch, local)).map((stretch) => stretch[1]))
 	const wantsAt = stretchAt(ownWindows(schedule), local) ? local : nextComes(ownStarts(schedule), local)
-	return wantsAt < end ? end : null
+	return wantsAt < end
 }
 
 /**
  * Whether a schedule is blocking, or kept from it: `{ kind, until }`, or null if it is off or simply waiting for its
  * time. The kind is `noApps`, `paused`, `running` or `released`. `until` is an instant, or null if time does not end it.
+ * For `released` it is when this schedule next blocks, which can be long after the release is over.
  */
 export const standingOf = (state, schedule, { now, zone }) => {
 	const block = findBlock(state, schedule.blockId)
@@ -47,6 +48,9 @@ export const standingOf = (state, schedule, { now, zone }) => {
 		const alone = { manual: false, place: false, breakEnd: null }
 		return { kind: 'running', until: forecastOf(state, block, { now, zone }, alone).endsAt }
 	}
-	const end = releaseOver(schedule, block.holds, local)
-	return end === null ? null : { kind: 'released', until: instantOf(zone, end) }
+	if (!isLetOff(schedule, block.holds, local)) {
+		return null
+	}
+	const { startsAt } = forecastOf({ ...state, schedules: [schedule] }, block, { now, zone }, ENDED)
+	return { kind: 'released', until: startsAt }
 }

@@ -1,13 +1,13 @@
 import { useState } from 'react'
 
-import { untilText } from '../../helpers/untilText'
 import Button from '../../ui/basics/Button'
 import ConfirmDialog from '../../ui/ConfirmDialog'
 
+import { staysOnText } from './scheduleText'
+
 const DeleteSchedule = ({ block, locked, onDelete }) => {
 	const [asking, setAsking] = useState(false)
-	// Once such a schedule has started, its session no longer depends on it.
-	const goesOn = block.holds.untilKey && !locked ? ` “${block.name}” stays on until ${untilText(block, null)}.` : ''
+	const staysOn = !locked && staysOnText(block)
 	return (
 		<>
 			<Button
@@ -21,7 +21,7 @@ const DeleteSchedule = ({ block, locked, onDelete }) => {
 				visible={asking}
 				icon="trash-can"
 				title="Delete this schedule?"
-				message={`Its block and its history stay.${goesOn}`}
+				message={`Its block and its history stay.${staysOn ? ` ${staysOn}` : ''}`}
 				verb="Delete"
 				onConfirm={() => {
 					setAsking(false)

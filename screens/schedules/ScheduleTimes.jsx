@@ -34,6 +34,11 @@ const untilKeyHint = (block) =>
 		? 'From its next start, it blocks until you come back to its place. This block has no key, so if you are there already, you must leave and come back.'
 		: 'From its next start, it blocks until you use the key.'
 
+const kindHint = ({ kind }, block) =>
+	kind === 'UNTIL_KEY'
+		? untilKeyHint(block)
+		: isKeyless(block) && 'Coming back to its place ends it early, as a key would.'
+
 const ScheduleTimes = ({ form, block, error, onChange }) => {
 	const { field, fieldText } = useTheme()
 	const uses24Hour = useSelector(selectUses24Hour)
@@ -68,7 +73,7 @@ const ScheduleTimes = ({ form, block, error, onChange }) => {
 					{Object.entries(EDGES).map(renderEdge)}
 				</Stack>
 			</Field>
-			<Field hint={form.kind === 'UNTIL_KEY' && untilKeyHint(block)}>
+			<Field hint={kindHint(form, block)}>
 				<RowGroup>
 					{Object.entries(SWITCHES).map(([kind, title]) => (
 						<SwitchRow

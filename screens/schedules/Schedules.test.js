@@ -180,6 +180,7 @@ test('Until I use my key replaces All day, starts at its next time, and outlasts
 test('for a Location block, "until my key" means coming back, and no key is offered for its changes', async () => {
 	await openSchedules(null, { method: 'LOCATION' })
 	await fillIn(['Mon'], '22:00', '06:00')
+	expectText('Coming back to its place ends it early, as a key would.')
 	await flip('Until I use my key')
 	expectText(/until you come back to its place. This block has no key/)
 	await press('Save')

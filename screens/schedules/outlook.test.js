@@ -4,7 +4,7 @@ import { dayOf, MINUTE } from '../../rules/time/units'
 import { blockNow, pause } from '../../store/blocks'
 import { saveSchedule } from '../../store/schedules'
 import { takeBreak } from '../../store/unlocking'
-import { expectText } from '../../testing/keySteps'
+import { expectText, unlockWith } from '../../testing/keySteps'
 import { confirm, flip, phone, press, type } from '../../testing/startApp'
 import {
 	addSchedule,
@@ -111,8 +111,8 @@ test.each([
 	expectText(`Overlapping schedules merge into one: ${merged}.`)
 })
 
-test('a schedule inside a window that the key has freed says that it waits for its end, and does', async () => {
-	const waits = 'You unlocked early, so this schedule will not block before 5:00 PM.'
+test('a schedule inside a window that the key has freed says when it next blocks, and does', async () => {
+	const waits = 'Unlocked early. This schedule next blocks at 5:00 PM.'
 	await openSchedules(async (app, work) => {
 		await addSchedule(app, work.id, '08:00-17:00')
 		await app.dispatch(unlockWithKey(work.id))
@@ -122,10 +122,37 @@ test('a schedule inside a window that the key has freed says that it waits for i
 	await type('Start', '16:00')
 	expectText(new RegExp(`^${waits}`))
 	await press('Save')
-	expect(screen.getAllByText(waits)).toHaveLength(2)
+	expectText(waits)
+	expectText('Unlocked early. This schedule next blocks tomorrow at 8:00 AM.')
 	expect(await shieldedAt('08T16:30')).toEqual([])
 	expect(await shieldedAt('08T17:00')).toEqual(['Clips'])
 	expectNoText(waits)
+})
+
+test('a start until the key that a release covers is skipped, and says so', async () => {
+	await openSchedules(async (app, work) => {
+		await addSchedule(app, work.id, '08:00-17:00', [1])
+		await addSchedule(app, work.id, '12:00-key', [1, 3])
+		await app.dispatch(unlockWithKey(work.id))
+	})
+	expectText('Unlocked early. This schedule next blocks Mar 15, 2027 at 8:00 AM.')
+	expectText('Unlocked early. This schedule next blocks Wed at 12:00 PM.')
+	expect(await shieldedAt('10T11:59')).toEqual([])
+	expect(await shieldedAt('10T12:00')).toEqual(['Clips'])
+})
+
+test('turning off a schedule that is waiting for the key says that the block stays on, while it does', async () => {
+	const staysOn = '“Work” stays on until you use its key.'
+	await openSchedules((app, work) => addSchedule(app, work.id, '10:00-key'))
+	await shieldedAt('08T10:30')
+	await flip(/^Work/)
+	expectText(staysOn)
+	expect(await phone.shielded()).toEqual(['Clips'])
+
+	await press('Home')
+	await unlockWith('Work', TAG)
+	await press('Schedules')
+	expectNoText(staysOn)
 })
 
 test('only the schedule that is running is marked, and Block Now marks none', async () => {

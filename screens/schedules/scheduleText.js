@@ -1,4 +1,4 @@
-import { clockText, dayText, WEEKDAYS, whenText } from '../../helpers/timeText'
+import { atText, clockText, dayText, WEEKDAYS } from '../../helpers/timeText'
 import { untilText } from '../../helpers/untilText'
 import { hasKeys, isOnBreak } from '../../rules/blocks/state'
 import { DAY_MINUTES } from '../../rules/time/units'
@@ -60,7 +60,7 @@ export const standingNote = (block, { kind, until }, moment) => {
 			return { tone: 'warning', icon: 'pause', message }
 		}
 		case 'released': {
-			const message = `You unlocked early, so this schedule will not block before ${whenText(until, moment)}.`
+			const message = `Unlocked early.${until === null ? '' : ` This schedule next blocks ${atText(until, moment)}.`}`
 			return { tone: 'soft', icon: 'lock-open', message }
 		}
 		default: {
@@ -71,6 +71,10 @@ export const standingNote = (block, { kind, until }, moment) => {
 		}
 	}
 }
+
+/** A schedule that runs until the key has done its part once it has started, so removing it ends nothing. */
+export const staysOnText = (block) =>
+	block.holds.untilKey ? `“${block.name}” stays on until ${untilText(block, null)}.` : null
 
 /** Why a schedule can only be added to. */
 export const guardText = (block) => {

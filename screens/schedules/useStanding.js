@@ -3,13 +3,15 @@ import { shallowEqual, useSelector } from 'react-redux'
 import { standingOf } from '../../rules/schedules/standing'
 import { selectBlock, selectLive, selectMoment } from '../../store/selectors'
 
-import { standingNote } from './scheduleText'
+import { standingNote, staysOnText } from './scheduleText'
 
-/** Whether a saved schedule is running or cannot block: `{ kind, tone, icon, message }`, or null if neither. */
+/** What a saved schedule's switch does not tell: `{ kind, tone, icon, message }`, or null. */
 export const useStanding = (schedule) =>
 	useSelector((state) => {
 		const block = selectBlock(state, schedule.blockId)
 		const moment = selectMoment(state)
 		const standing = block && standingOf(selectLive(state), schedule, moment)
-		return standing ? { kind: standing.kind, ...standingNote(block, standing, moment) } : null
+		if (standing) return { kind: standing.kind, ...standingNote(block, standing, moment) }
+		const message = block && schedule.kind === 'UNTIL_KEY' && !schedule.enabled && staysOnText(block)
+		return message ? { kind: 'outlived', tone: 'soft', icon: 'lock', message } : null
 	}, shallowEqual)

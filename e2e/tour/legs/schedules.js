@@ -70,7 +70,10 @@ export const kinds = async (app) => {
 	await app.openTab('Home')
 	await app.unlock()
 	await app.openTab('Schedules')
-	await app.stop('schedules, unlocked early', 'You unlocked early')
+	await app.stop('schedules, unlocked early', 'Unlocked early')
+	await app.phone.advance(14 * 60 * 60)
+	await app.flip(/^Work, From/)
+	await app.stop('schedules, off but still blocking', 'stays on until')
 }
 
 export const obstacles = async (app) => {
