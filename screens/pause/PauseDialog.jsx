@@ -57,7 +57,7 @@ const PauseDialog = ({ block, onClose, onPaused }) => {
 					label="Until"
 					error={problem}
 					hint={
-						!problem && `It ends at ${pauseEndText(day, moment)}. ${afterPauseText(live, block, day, moment)}`.trim()
+						!problem && `The pause ends at ${pauseEndText(day)}. ${afterPauseText(live, block, day, moment)}`.trim()
 					}
 				>
 					<DateField
@@ -71,7 +71,7 @@ const PauseDialog = ({ block, onClose, onPaused }) => {
 					/>
 				</Field>
 				<Text variant="caption" tone="soft">
-					No schedule or place starts it meanwhile. A day without blocking ends your streak.
+					Until then, no schedule or place starts the block. A day without blocking ends your streak.
 				</Text>
 			</Stack>
 		</ConfirmDialog>

@@ -20,7 +20,7 @@ const Paused = ({ block }) => {
 	const { run, busy, error } = useAction()
 	const canResume = !isLocked(block)
 	const start = canResume && resumeWarning(live, block, moment)
-	const end = pauseEndText(block.holds.pauseEnd / DAY, moment)
+	const end = pauseEndText(block.holds.pauseEnd / DAY)
 	return (
 		<Stack gap="sm">
 			<Strip tone="soft" icon="pause" message={`Nothing starts it by itself until ${end}.`} />

@@ -23,10 +23,10 @@ const startPaused = async (block) => {
 test('a pause says when it ends, and ends then with the app closed', async () => {
 	await startAtHome(NIGHTS)
 	await chooseDate('Work')
-	expectText('It ends at 00:00 at the start of Thu, Mar 11, 2027. A schedule starts it at that moment.')
+	expectText('The pause ends at the start of Thu, Mar 11, 2027. A schedule starts the block at that moment.')
 	await confirm()
 	expectState('Work', 'Paused')
-	expectInRow('Work', 'Nothing starts it by itself until 00:00 at the start of Thu, Mar 11, 2027.')
+	expectInRow('Work', 'Nothing starts it by itself until the start of Thu, Mar 11, 2027.')
 
 	await phone.quitApp()
 	await at(10, '23:59:59')
@@ -62,10 +62,20 @@ test.each([
 	expect(await phone.shielded()).toEqual(isAllowed ? [] : ['Clips'])
 })
 
+test('a schedule at the pause’s end does not hide that being away outlasts it', async () => {
+	await startAtHome({ ...FLAT, schedule: '22:00-07:00' })
+	await chooseDate('Flat')
+	expectText(/A schedule starts the block at that moment, and being away from your place keeps it on.$/)
+	await confirm()
+	await goTo(394_000)
+	await at(11, '08:00:00')
+	expectState('Flat', 'Blocking')
+})
+
 test('a trip away blocks nothing until the pause is over', async () => {
 	await startAtHome(FLAT)
 	await chooseDate('Flat')
-	expectText(/If you are away from your place then, it starts at once.$/)
+	expectText(/If you are away from your place then, the block starts at once.$/)
 	await confirm()
 	await goTo(394_000)
 	expectState('Flat', 'Paused')

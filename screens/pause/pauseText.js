@@ -1,28 +1,27 @@
-import { atText, clockText, dayText, weekdayText } from '../../helpers/timeText'
+import { atText, dayText, weekdayText } from '../../helpers/timeText'
 import { resumption } from '../../rules/blocks/breaks'
 import { hasApps, isPlaceReleased, isStay } from '../../rules/blocks/state'
-import { forecastOf } from '../../rules/schedules/forecast'
+import { ENDED, forecastOf } from '../../rules/schedules/forecast'
 import { DAY } from '../../rules/time/units'
 import { instantOf } from '../../rules/time/zone'
 import { resumeText } from '../breaks/breakText'
 import { placeName } from '../places/placeText'
 
 /** "Until the 15th" could mean either end of that day. */
-export const pauseEndText = (day, { uses24Hour }) =>
-	`${clockText(0, uses24Hour)} at the start of ${weekdayText(day)}, ${dayText(day)}`
+export const pauseEndText = (day) => `the start of ${weekdayText(day)}, ${dayText(day)}`
 
 const blockingSide = (block) => `${isStay(block) ? 'at' : 'away from'} ${placeName(block)}`
 
-/** The holds of a block whose session has been ended, as it must be before a pause, wherever the user then is. */
-const ENDED = { manual: false, untilKey: false, windowEnd: null, running: [], breakEnd: null, place: false }
-
-/** What happens once a pause until `day` is over. */
+/** What happens once a pause until `day` is over. Any session must end before a pause can begin. */
 export const afterPauseText = (state, block, day, moment) => {
 	const { startsAt } = forecastOf(state, block, moment, { ...ENDED, pauseEnd: day * DAY })
-	if (startsAt === instantOf(moment.zone, day * DAY)) return 'A schedule starts it at that moment.'
 	const isWatched = block.place && !isPlaceReleased(block) && !block.session
+	if (startsAt === instantOf(moment.zone, day * DAY)) {
+		const outlasts = isWatched ? `, and being ${blockingSide(block)} keeps it on` : ''
+		return `A schedule starts the block at that moment${outlasts}.`
+	}
 	return [
-		isWatched && `If you are ${blockingSide(block)} then, it starts at once.`,
+		isWatched && `If you are ${blockingSide(block)} then, the block starts at once.`,
 		startsAt !== null && `Its first schedule after that starts ${atText(startsAt, moment)}.`,
 	]
 		.filter(Boolean)

@@ -71,7 +71,7 @@ describe('a new Location block', () => {
 		expect(button('Save')).toBeDisabled()
 		await type('Place name', ' Home ')
 		await press('Save')
-		expectInRow('Nest', 'At Home. Starts when you leave.')
+		expectInRow('Nest', 'At Home · Starts when you leave')
 		await goTo(400)
 		expectInRow('Nest', 'Unlocks when you return to Home')
 		await press('Unlock')
@@ -315,9 +315,13 @@ describe('a saved place', () => {
 		expect(await watchedPlaces()).toMatchObject([HOME])
 	})
 
-	test('asks before a typed name is dropped', async () => {
+	test.each([
+		['a typed name', () => type('Place name', 'Home')],
+		['a new radius', () => setValue('Radius', 400)],
+		['a new centre', () => press('Use current location')],
+	])('asks before %s is dropped', async (_, change) => {
 		await openSaved()
-		await type('Place name', 'Home')
+		await change()
 		await press('Back')
 		await confirm()
 		expectText('Blocks while you are more than 150 m from your place.')

@@ -7,7 +7,7 @@ import { WORST_ACCURACY_M } from '../../rules/enforcer/place'
 import { distanceToEdge, FAR_M, fitsSide } from '../../rules/places/distances'
 import { poorAccuracyOf, positionOf } from '../../rules/places/trail'
 import { canLocate } from '../../rules/places/watching'
-import { selectLocationAccess, selectTrouble } from '../../store/selectors'
+import { selectForecast, selectLocationAccess, selectTrouble } from '../../store/selectors'
 import { sync } from '../../store/transact'
 import Card from '../../ui/basics/Card'
 import Stack from '../../ui/basics/Stack'
@@ -25,9 +25,14 @@ import { goodSignal, missingSignal } from './signalText'
 import StatusStrip from './StatusStrip'
 import { useTrail } from './useTrail'
 
-const TRIP =
-	'This block started at your place, so being here does not end it. Go well outside the circle and come back.'
 const FAR = 'On a trip, or have you moved? After an emergency unblock you can pause this block or move its place.'
+
+/** Someone at home under a night schedule should wait for morning, not be sent out of doors. */
+const wayOutText = (block, where, endsByItself) => {
+	if (!waitsForTrip(block) || block.holds.checking) return `“${block.name}” ends when you return to ${where}.`
+	const lead = endsByItself ? 'To end it before its time, go' : 'Go'
+	return `Being at ${where} does not end “${block.name}”. ${lead} well outside the circle and come back.`
+}
 
 const figureOf = (metres, where) => {
 	if (metres === null) return ['–', `to ${where}`]
@@ -46,6 +51,7 @@ const LocationUnlock = ({ block, footer }) => {
 	const { place, holds } = block
 	const dispatch = useDispatch()
 	const failure = useSelector((state) => selectTrouble(state, 'sync'))
+	const endsByItself = useSelector((state) => selectForecast(state, block).endsAt !== null)
 	const isAllowed = canLocate(useSelector(selectLocationAccess))
 	const watch = useTrail(
 		true,
@@ -60,10 +66,9 @@ const LocationUnlock = ({ block, footer }) => {
 	const signal = signalOf(watch, seen, position, where)
 
 	return (
-		<Page title="Return to unlock." subtitle={`“${block.name}” ends when you return to ${where}.`} footer={footer}>
+		<Page title="Return to unlock." subtitle={wayOutText(block, where, endsByItself)} footer={footer}>
 			<ErrorStrip error={failure} />
 			<AccessNotice />
-			{waitsForTrip(block) && !holds.checking && <Strip icon="person-walking" message={TRIP} />}
 			{isAllowed && (
 				<Card>
 					<Stack accessible gap="xs" testID="way-left">

@@ -3,7 +3,7 @@ import { screen, within } from '@testing-library/react-native'
 import { button, expectState, expectText, startWithBlocks } from '../../testing/keySteps'
 import { phone, press } from '../../testing/startApp'
 
-import { expectAbove, expectNoText, FLAT, goTo, startAtHome, strayAt } from './testing/steps'
+import { expectAbove, expectInRow, expectNoText, FLAT, goTo, startAtHome, strayAt } from './testing/steps'
 
 const expectWayLeft = (text) => expect(within(screen.getByTestId('way-left')).getByText(text)).toBeOnTheScreen()
 
@@ -106,12 +106,21 @@ test('after Block Now at the place, it says that only a real trip is a key', asy
 	expectWayLeft('Here')
 	await goTo(80, 60)
 	await goTo(0, 60)
-	expectText(/being here does not end it/)
+	expectText('Being at your place does not end “Flat”. Go well outside the circle and come back.')
+	expectNoText(/ends when you return/)
 
 	await goTo(400)
-	expectNoText(/being here does not end it/)
+	expectText('“Flat” ends when you return to your place.')
 	await goTo(0)
 	expectState('Flat', 'Unlocked')
+})
+
+test('at home under a schedule, the trip is only the way to end it early', async () => {
+	await startAtHome({ ...FLAT, schedule: '08:00-17:00' })
+	expectInRow('Flat', 'At your place · Ends early if you go away and come back')
+	await press('Unlock')
+	expectText(/^Being at your place does not end “Flat”. To end it before its time, go well outside/)
+	expectText('“Flat” ends by itself at 17:00.')
 })
 
 test('missing access comes first on the page, and While Using is enough to return', async () => {

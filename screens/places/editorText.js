@@ -11,11 +11,11 @@ import { outcomeOf } from './usePlaceChoice'
 
 const WIDER = 'Widen the circle, or step outside and wait.'
 
-const NO_CENTRE = { tone: 'soft', news: 'First choose the centre of the circle.' }
+const NO_CENTRE = { tone: 'soft', news: 'First use your current location, or give coordinates.' }
 const NOT_STOOD_THERE = {
 	tone: 'soft',
-	news: 'Stand at the place first.',
-	detail: 'To be blocked while you are there instead, choose NFC or QR, and add the place when you edit that block.',
+	news: 'At the place, tap Use current location.',
+	detail: 'To be blocked while you are there instead, choose NFC or QR, then add the place in Edit.',
 }
 
 const warning = (news) => ({ tone: 'warning', news })
@@ -37,12 +37,17 @@ export const obstacleOf = ({ source, centre, radius, name, watch }, gap, canType
 	return problem ? warning(problem) : null
 }
 
+/** A distance smaller than the fix's error says nothing. */
+const isAt = (fix, point) => distanceBetween(fix, point) <= fix.accuracy
+
 /** How the centre relates to the user, or to the saved one. */
 export const centreText = ({ source, centre, position }, saved, gap) => {
 	if (!centre) return 'Not set'
 	if (source === 'here') {
-		return `Where you are now${saved ? `, ${distanceText(distanceBetween(centre, saved))} from the old centre` : ''}.`
+		const isMoved = saved && !isAt(centre, saved)
+		return `Where you are now${isMoved ? `, ${distanceText(distanceBetween(centre, saved))} from the old centre` : ''}.`
 	}
+	if (position && isAt(position, centre)) return 'You are at its centre.'
 	if (position) return `${distanceText(distanceBetween(centre, position))} from here.`
 	if (source === 'kept') return 'The centre stays unless you move it.'
 	return gap ? 'Its distance from here needs location access.' : 'Finding its distance from here…'

@@ -93,7 +93,7 @@ describe('Block Now', () => {
 		expect(await phone.shielded()).toEqual([])
 		await press('Block Now')
 		await confirm()
-		expectInRow('Flat', 'At your place. Go well away first, then come back.')
+		expectInRow('Flat', 'At your place · Ends when you go away and come back')
 	})
 
 	test('with location off does not claim to know where the user is', async () => {
@@ -163,7 +163,7 @@ describe('after an emergency unblock away from the place', () => {
 		await press('Move place')
 		await press('Save')
 		expect(await watchedPlaces()).toMatchObject([{ lat: metresFrom(HOME, 394_000).lat }])
-		expectInRow('Flat', 'At your place. Starts when you leave.')
+		expectInRow('Flat', 'At your place · Starts when you leave')
 		expect(button('Move place')).toBeNull()
 		await goTo(395_000)
 		expectState('Flat', 'Blocking')

@@ -13,27 +13,30 @@ export const returnText = (block) => `Unlocks when you return to ${placeName(blo
 
 const stayText = (block, where) => {
 	const { holds } = block
-	if (holds.side !== 'inside') return `${isLocked(block) ? 'Also blocks' : 'Starts'} when you are at ${where}.`
-	if (!holds.place) return `At ${where}. Being there starts it again on your next visit.`
+	if (holds.side !== 'inside') return `${isLocked(block) ? 'Also blocks' : 'Starts'} when you are at ${where}`
+	if (!holds.place) return `At ${where} · Starts again on your next visit`
 	return isOn({ ...holds, place: false, breakEnd: null })
-		? `At ${where}. Leaving alone will not end it.`
-		: `At ${where}. Ends when you leave.`
+		? `At ${where} · Leaving alone will not end it`
+		: `At ${where} · Ends when you leave`
 }
 
 const awayText = (block, where) => {
-	const isInside = block.holds.side === 'inside'
-	if (waitsForTrip(block)) return `${isInside ? 'At' : 'Near'} ${where}. Go well away first, then come back.`
-	if (isInside) return `At ${where}. Starts when you leave.`
-	return isLocked(block) ? returnText(block) : `Away from ${where}. Once you have been back, leaving starts it again.`
+	const { side, manual, untilKey } = block.holds
+	const isInside = side === 'inside'
+	if (waitsForTrip(block)) {
+		return `${isInside ? 'At' : 'Near'} ${where} · Ends ${manual || untilKey ? 'when' : 'early if'} you go away and come back`
+	}
+	if (isInside) return `At ${where} · Starts when you leave`
+	return isLocked(block) ? returnText(block) : `Away from ${where} · Starts when you next leave it`
 }
 
 /** Where the user is, and what the block's place will do about it. */
 export const whereaboutsText = (block) => {
 	const where = placeName(block)
-	if (!hasApps(block)) return `With no apps, ${where} is not being watched.`
+	if (!hasApps(block)) return `With no apps, ${where} is not being watched`
 	if (block.holds.checking) return `Checking whether you are at ${where}…`
 	if (isPaused(block) && (isStay(block) || !isLocked(block))) {
-		return `${block.holds.side === 'inside' ? 'At' : 'Away from'} ${where}.`
+		return `${block.holds.side === 'inside' ? 'At' : 'Away from'} ${where}`
 	}
 	return (isStay(block) ? stayText : awayText)(block, where)
 }

@@ -44,7 +44,7 @@ describe('adding a place to a tag block', () => {
 		expectText('Blocks while you are within 150 m of its place.')
 		expect(await phone.shielded()).toEqual(['Clips'])
 		await press('Back')
-		expectInRow('Work', 'At its place. Ends when you leave.')
+		expectInRow('Work', 'At its place · Ends when you leave')
 	})
 
 	test('from coordinates shows how far it is, and whether it starts now', async () => {
@@ -163,7 +163,7 @@ describe('adding a place to a tag block', () => {
 describe('a block with such a place', () => {
 	test('blocks from arriving to leaving with the app closed, and no stray moves it', async () => {
 		await withLibrary()
-		expectInRow('Work', 'Starts when you are at Library.')
+		expectInRow('Work', 'Starts when you are at Library')
 		await phone.quitApp()
 		await strayAt(LIBRARY_M, 65)
 		expect(await phone.shielded()).toEqual([])
@@ -199,7 +199,7 @@ describe('a block with such a place', () => {
 		await withLibrary()
 		await goTo(LIBRARY_M)
 		await unlockWith('Work', TAG)
-		expectInRow('Work', 'At Library. Being there starts it again on your next visit.')
+		expectInRow('Work', 'At Library · Starts again on your next visit')
 		await goTo(LIBRARY_M + 50)
 		expect(await phone.shielded()).toEqual([])
 		await goTo(0)

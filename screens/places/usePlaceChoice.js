@@ -30,6 +30,8 @@ export const usePlaceChoice = (saved, startsHere) => {
 	const typed = useMemo(() => (text.trim() ? outcomeOf(() => readCoordinates(text)) : null), [text])
 	const source = isHere ? 'here' : typed ? 'typed' : saved ? 'kept' : null
 	const isResized = Boolean(saved) && radius !== saved.radius
+	// A page that opens on the present position holds nothing of the user's yet.
+	const isMoved = Boolean(saved) && isHere && !startsHere
 	const watch = useTrail(isHere || typed !== null || isResized)
 	const fix = isHere ? centreOf(watch.trail) : null
 
@@ -43,7 +45,7 @@ export const usePlaceChoice = (saved, startsHere) => {
 		radius,
 		name,
 		isResized,
-		isUnsaved: typed !== null || name !== (saved?.name ?? ''),
+		isUnsaved: typed !== null || isMoved || isResized || name !== (saved?.name ?? ''),
 		input: { radius, name, fix: fix ?? undefined, point: typed?.point },
 		setRadius,
 		setName,

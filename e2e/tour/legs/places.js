@@ -55,6 +55,19 @@ export const unlock = async (app) => {
 	await app.stop('home, away', 'when you return to Home')
 }
 
+export const night = async (app) => {
+	await withFlat(app)
+	await app.openTab('Schedules')
+	await app.press('Add schedule')
+	await app.stop('schedule editor, for a place', 'ends it early')
+	await app.saveSchedule({ block: 'Flat', days: ['Mon'], start: '22:00', end: '07:00' })
+	await app.phone.advance(14 * 60 * 60)
+	await app.openTab('Home')
+	await app.stop('home, at the place on a schedule', 'Ends early')
+	await app.press('Unlock')
+	await app.stop('place unlock, on a schedule', 'before its time')
+}
+
 export const moving = async (app) => {
 	await withFlat(app)
 	await app.phone.moveTo(north(394_000))
@@ -74,7 +87,7 @@ export const staying = async (app) => {
 	await app.open({ history: 0, now: NOW })
 	await app.press('Edit', { row: 'Work' })
 	await app.press('Add a place')
-	await app.stop('stay, not set', 'First choose')
+	await app.stop('stay, not set', 'First use')
 	await app.type('Coordinates', 'https://maps.app.goo.gl/AbCdEf123')
 	await app.stop('stay, short link', 'holds no coordinates')
 	await app.type('Coordinates', 'https://www.google.com/maps/@48.8472,2.3459,17z')
@@ -101,7 +114,7 @@ export const pausing = async (app) => {
 	await app.blockNow()
 	await app.press('Edit', { row: 'Work' })
 	await app.press('Pause')
-	await app.stop('pause', 'It ends at')
+	await app.stop('pause', 'The pause ends')
 	await app.type('Until', '2027-06-01')
 	await app.stop('pause, too long', '60 days ahead')
 	await app.type('Until', '2027-03-22')
