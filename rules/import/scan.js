@@ -65,7 +65,7 @@ export function* scanText(text, phoneOffsetAt) {
 	const findings =
 		(yield* pass(text, layout, dates, phoneOffsetAt)) ?? (yield* pass(text, layout, dates, phoneOffsetAt))
 	if (findings.closedRows + findings.openRows + findings.problems.size === 0) {
-		throw badFile('This file has a header and no sessions.')
+		throw badFile('This file has a header and no sessions. Choose another, or export a longer range.')
 	}
 	return findings
 }

@@ -58,7 +58,7 @@ const Import = ({ navigation }) => {
 					icon="check"
 					tone="success"
 					title={outcome}
-					message="They now count in your streaks and hours."
+					message="Your streaks and hours are up to date."
 					action={{ title: 'See your history', onPress: openStats }}
 				/>
 			)}

@@ -122,7 +122,7 @@ describe('on slow storage', () => {
 		await press('Import')
 		await press('Cancel')
 		await speedUp()
-		expectTexts('Stopped after 0 of 3 sessions. Import adds the rest.')
+		expectTexts('Stopped after 0 of 3 sessions. Tap Import to add the rest.')
 		await press('Import')
 		expectTexts('Imported 3 sessions.')
 	})

@@ -38,4 +38,4 @@ export const linesText = ({ count, lines }) => {
 export const addedText = (added, { count }) =>
 	added === count
 		? `Imported ${countText(added, 'session')}.`
-		: `Stopped after ${added.toLocaleString('en-US')} of ${countText(count, 'session')}. Import adds the rest.`
+		: `Stopped after ${added.toLocaleString('en-US')} of ${countText(count, 'session')}. Tap Import to add the rest.`

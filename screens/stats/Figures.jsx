@@ -1,10 +1,15 @@
 import { hoursText } from '../../helpers/timeText'
+import { HOUR } from '../../rules/time/units'
 import StatStrip from '../../ui/StatStrip'
+
+/** From a thousand hours on, the tenths only crowd the figure. */
+const totalHours = ({ focusSeconds }) =>
+	focusSeconds < 1000 * HOUR ? hoursText(focusSeconds) : String(Math.floor(focusSeconds / HOUR))
 
 const FIGURES = [
 	{ label: 'Current streak', testID: 'streak-current', tone: 'accent', unit: 'day', read: (stats) => stats.current },
 	{ label: 'Best streak', testID: 'streak-best', unit: 'day', read: (stats) => stats.best },
-	{ label: 'Total focus', testID: 'focus-hours', unit: 'hour', read: (stats) => hoursText(stats.focusSeconds) },
+	{ label: 'Total focus', testID: 'focus-hours', unit: 'hour', read: totalHours },
 ]
 
 const figureOf = ({ read, unit, ...figure }, stats) => {

@@ -72,7 +72,7 @@ const Stats = ({ navigation }) => {
 	const failure = error && (
 		<Strip
 			tone="danger"
-			message={`Your history could not be read. ${error.message}`}
+			message={`Your history cannot be shown. ${error.message}`}
 			action={{ title: 'Retry', onPress: retry }}
 		/>
 	)

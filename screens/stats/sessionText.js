@@ -10,8 +10,8 @@ const ENDS = {
 	RETURNED: 'ended on return',
 	LEFT: 'ended on leaving',
 }
-/** These go without saying. */
-const USUAL_ENDS = { MANUAL: 'KEY', SCHEDULE: 'SCHEDULE_END', LOCATION: 'RETURNED' }
+/** These go without saying. A return is a Location block's key. */
+const USUAL_ENDS = { MANUAL: ['KEY', 'RETURNED'], SCHEDULE: ['SCHEDULE_END'], LOCATION: ['RETURNED', 'LEFT'] }
 
 export const dayHeading = (day, today) =>
 	({ 0: 'Today', 1: 'Yesterday' })[today - day] ?? `${weekdayText(day)}, ${dayText(day)}`
@@ -22,7 +22,9 @@ const spanText = ({ startedAt, startOffset, endedAt, endOffset }, uses24Hour) =>
 	if (endedAt === null) return `Since ${start}`
 	const endDay = dayOf(endedAt, endOffset)
 	const when = { 0: '', 1: ' next day' }[endDay - dayOf(startedAt, startOffset)] ?? ` on ${dayText(endDay)}`
-	return `${start} – ${timeText(endedAt, endOffset, uses24Hour)}${when}`
+	// Otherwise the times would not add up to the length.
+	const shift = endOffset === startOffset ? '' : `, clocks went ${endOffset > startOffset ? 'forward' : 'back'}`
+	return `${start} – ${timeText(endedAt, endOffset, uses24Hour)}${when}${shift}`
 }
 
 /** A row's words: `{ length, times, warning, origin }`. Any but `times` may be missing. */
@@ -42,7 +44,7 @@ export const sessionWords = (session, at, uses24Hour) => {
 	if (source && endedAt !== null && endReason === null) {
 		return { length: `at least ${length}`, times, warning: 'Screen Time access was lost', origin }
 	}
-	const ending = endReason !== USUAL_ENDS[source] && ENDS[endReason]
+	const ending = !USUAL_ENDS[source]?.includes(endReason) && ENDS[endReason]
 	return { length, times: ending ? `${times}, ${ending}` : times, origin }
 }
 

@@ -14,7 +14,7 @@ export const badStorage = async (app) => {
 	await app.open({ history: 100, now: NOW })
 	await app.phone.setFault('storageReads', true)
 	await app.openTab('Stats')
-	await app.stop('stats, failed', 'Your history could not be read')
+	await app.stop('stats, failed', 'Your history cannot be shown')
 	await app.phone.setFault('storageReads', null)
 	await app.phone.setFault('storageDelay', 10)
 	await app.press('Retry')
