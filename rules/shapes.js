@@ -38,6 +38,8 @@
  * @property {number} createdAt
  * @property {number} updatedAt
  * @property {number} actedAt When something other than a schedule last decided its sessions.
+ * @property {{ startedAt: number, endedAt: number, isInferred: boolean }} [oddSession] The last closed one that did not
+ *   begin with a window.
  */
 
 /**
@@ -117,7 +119,7 @@
  * @property {?('KEY'|'SCHEDULE_END'|'RETURNED'|'LEFT'|'EMERGENCY')} endReason Null if open, or access was lost.
  * @property {number} startOffset Seconds east of UTC.
  * @property {?number} endOffset
- * @property {boolean} [isCarried] Open, and blocking only for the time that a window of a later clock had left.
+ * @property {number} [carriedAfter] Open, and from this instant blocking only for the time that a later clock's window had left.
  */
 
 /**
@@ -136,6 +138,7 @@
  * @property {boolean} wasIdle Only schedules did anything between `from` and `to`.
  * @property {Session[]} sessions Those that were open and had begun after `from`, as they were.
  * @property {string[]} resumed The blocks whose window at `from` is running again.
+ * @property {string[]} spared The sessions that were open when it began. They go on under the new clock.
  */
 
 /**
@@ -144,6 +147,7 @@
  * @property {number} from …that ended after this…
  * @property {number} to …and by this.
  * @property {string[]} resumed A session under way at `from` is cut off there, or hidden whole for these blocks.
+ * @property {string[]} spared Sessions that it leaves alone, by id.
  */
 
 /**

@@ -73,9 +73,17 @@ const liveFields = shape({
 	setups: listOf(shape({ blockId: text, hash: text, form: orNull(shape({ id: text, name: text })) })),
 	unsaved: Array.isArray,
 	trip: orNull(
-		shape({ from: whole, to: whole, origin: whole, serial: whole, sessions: listOf(session), resumed: listOf(text) }),
+		shape({
+			from: whole,
+			to: whole,
+			origin: whole,
+			serial: whole,
+			sessions: listOf(session),
+			resumed: listOf(text),
+			spared: listOf(text),
+		}),
 	),
-	strikes: listOf(shape({ serials: pair, from: whole, to: whole, resumed: listOf(text) })),
+	strikes: listOf(shape({ serials: pair, from: whole, to: whole, resumed: listOf(text), spared: listOf(text) })),
 	emergency: shape({ firstStart: whole, used: (used) => Boolean(used) && Object.values(used).every(whole) }),
 	prefs: shape({
 		theme: oneOf(['LIGHT', 'DARK', 'SYSTEM']),

@@ -8,8 +8,8 @@ const sound = catchUp(
 		blocks: [aBlock({ place })],
 		schedules: [aSchedule()],
 		setups: [{ blockId: 'work', hash: 'h', madeAt: 0, form: null, replaces: null }],
-		trip: { from: 0, to: 2 ** 32, origin: 0, serial: 0, wasIdle: false, sessions: [], resumed: [] },
-		strikes: [{ serials: [0, 1], from: 0, to: 1, resumed: [] }],
+		trip: { from: 0, to: 2 ** 32, origin: 0, serial: 0, wasIdle: false, sessions: [], resumed: [], spared: [] },
+		strikes: [{ serials: [0, 1], from: 0, to: 1, resumed: [], spared: [] }],
 	}),
 	momentAt('Mon 10:00'),
 )

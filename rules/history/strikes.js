@@ -1,25 +1,29 @@
-import { serialOf } from '../replay/sessions'
+import { isInferred, serialOf } from '../replay/sessions'
 import { DAY } from '../time/units'
 
 // A strike hides what a wrong clock invented; rules/replay/wrongClock.js makes them. Stored rows are never changed.
 
 /** Those for good, and one for whatever lies ahead of the clock just now. */
 export const strikesOf = ({ strikes, trip }) =>
-	trip ? [...strikes, { serials: [0, trip.serial], from: trip.from, to: trip.to, resumed: trip.resumed }] : strikes
+	trip
+		? [
+				...strikes,
+				{ serials: [0, trip.serial], from: trip.from, to: trip.to, resumed: trip.resumed, spared: trip.spared },
+			]
+		: strikes
 
-const strike = (session, { serials, from, to, resumed }) => {
+const strike = (session, { serials, from, to, resumed, spared }) => {
 	const { startedAt, endedAt } = session
 	// An imported session has no block, and its serial is another phone's.
 	const serial = session.blockId !== null && endedAt > from && endedAt <= to ? serialOf(session) : NaN
-	if (!(serial > serials[0] && serial <= serials[1])) {
+	if (!(serial > serials[0] && serial <= serials[1]) || spared.includes(session.id)) {
 		return session
 	}
-	const isInferred = session.source === 'SCHEDULE' && session.endReason === 'SCHEDULE_END'
-	if (isInferred && (startedAt >= from || resumed.includes(session.blockId))) {
+	if (isInferred(session) && (startedAt >= from || resumed.includes(session.blockId))) {
 		return null
 	}
 	// A session that a person ended is real, but not the days by which the clock had run ahead.
-	const isStretched = startedAt < from && (isInferred || endedAt - from > DAY)
+	const isStretched = startedAt < from && (session.endReason === 'SCHEDULE_END' || endedAt - from > DAY)
 	return isStretched ? { ...session, endedAt: from, endOffset: session.startOffset } : session
 }
 

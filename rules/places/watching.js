@@ -1,4 +1,4 @@
-import { hasApps, isStay, withBlock } from '../blocks/state'
+import { hasApps, isPlaceReleased, isStay, withBlock } from '../blocks/state'
 import { NO_HOLDS } from '../enforcer/holds'
 
 /** The holds for a place that nothing is known of yet: on the side that does not block, until a position comes. */
@@ -8,8 +8,11 @@ export const unknownSide = (block) => ({
 	checking: block.place !== null,
 })
 
-/** A block's holds when nothing at all holds it. A pause is the user's choice, and stays. */
-export const restingHolds = (block) => ({ ...NO_HOLDS, ...unknownSide(block), pauseEnd: block.holds.pauseEnd })
+/** A block's holds when nothing at all holds it. A pause stays, and so does whatever a key or an emergency has released. */
+export const restingHolds = (block) => {
+	const { pauseEnd, released, side } = block.holds
+	return { ...NO_HOLDS, ...unknownSide(block), ...(isPlaceReleased(block) && { side }), pauseEnd, released }
+}
 
 export const canLocate = (location) => location === 'always' || location === 'whenInUse'
 

@@ -57,6 +57,12 @@ const loseAccess = (state, moment) => ({
 /** Time ran as usual up to the wake-up before the one that made the entry. */
 const upTo = (replay, { after }, zone) => (after > replay.state.at ? moveAll(replay, after, zone) : replay)
 
+/** A running window goes on into a new zone's that is under way, even if the change is noticed only after its end. */
+const extendWindows = (state, zone) =>
+	eachBlock(state, (next, block) =>
+		block.holds.windowEnd === null ? next : advanceBlock(next, block, { now: state.at, zone }),
+	)
+
 /** What each type of journal entry does. `zone` is the table of the zone that the replay is in. */
 const ENTRIES = {
 	place: (replay, { blockId, at, side }, zone) => {
@@ -75,8 +81,9 @@ const ENTRIES = {
 	clock: (before, entry, zone, zones) => {
 		const { state, reached } = upTo(before, entry, zone)
 		const moved = entry.moved ?? Math.min(0, entry.at - entry.after)
+		const landed = moved >= 0 ? extendWindows(state, zones[entry.zone]) : state
 		return readClock(
-			{ state: { ...state, zoneName: entry.zone }, reached },
+			{ state: { ...landed, zoneName: entry.zone }, reached },
 			{ now: entry.at, zone: zones[entry.zone], moved },
 		)
 	},

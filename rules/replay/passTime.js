@@ -1,23 +1,14 @@
 import { findBlock, termsOf } from '../blocks/state'
 import { nextEdge } from '../enforcer/advance'
-import { stretchAt } from '../enforcer/windows'
 import { newRun } from '../history/runs'
 import { DAY } from '../time/units'
-import { instantOf, localTime } from '../time/zone'
-import { advanceBlock, setHolds } from './sessions'
+import { localTime } from '../time/zone'
+import { advanceBlock, isWindowAlone, setHolds, windowStartAt } from './sessions'
 
 /** Windows that ended longer ago than this cannot show on Home, so they need not be replayed one by one. */
 const REPLAYED = 2 * DAY
 
 const isSuspended = (holds) => holds.breakEnd !== null || holds.pauseEnd !== null
-
-/** Windows only attach to such a hold, so they leave no mark. */
-const outlastsWindows = (holds) => holds.manual || holds.untilKey || holds.place
-
-const windowStartAt = (windows, zone, at) => {
-	const stretch = stretchAt(windows, localTime(zone, at))
-	return stretch && instantOf(zone, stretch[0])
-}
 
 /** Whether a window begins at `edge`, and from there on each window is simply one session. */
 const isPlainFrom = (edge, holds, windows, zone) =>
@@ -49,7 +40,8 @@ export const passTime = (before, blockId, { zone, from, to }) => {
 		now = now < to ? Math.min(to, nextEdge(holds, terms, { now, zone })) : to
 		if (now < recent && !isSuspended(holds)) {
 			const runEnd = windowStartAt(terms.windows, zone, recent) ?? recent
-			if (outlastsWindows(holds)) {
+			// Windows only attach to any other hold, so they leave no mark.
+			if (!isWindowAlone(holds)) {
 				now = recent
 			} else if (now < runEnd && isPlainFrom(now, holds, terms.windows, zone)) {
 				state = addRun(state, block, { windows: terms.windows, zone, from: now, to: runEnd })

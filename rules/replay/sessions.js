@@ -1,14 +1,18 @@
 import { findBlock, methodOf, termsOf, withBlock } from '../blocks/state'
 import { advance } from '../enforcer/advance'
 import { isOn } from '../enforcer/holds'
+import { stretchAt } from '../enforcer/windows'
 import { DAY, dayOf } from '../time/units'
-import { offsetAt } from '../time/zone'
+import { instantOf, localTime, offsetAt } from '../time/zone'
 
 /** The letter keeps spreadsheets from reading an id as a number or a date. */
 export const sessionId = (startedAt, serial) => `s${startedAt.toString(36)}-${serial}`
 
 /** Serials rise as sessions are made, whatever the clock says. */
 export const serialOf = ({ id }) => Number(id.slice(id.indexOf('-') + 1))
+
+/** A session that a schedule made alone, and that so follows from the clock. */
+export const isInferred = ({ source, endReason }) => source === 'SCHEDULE' && endReason === 'SCHEDULE_END'
 
 /** A session has its own copy of these, so that history outlives the block. */
 export const identityOf = (block) => ({ blockId: block.id, blockName: block.name, method: methodOf(block) })
@@ -30,22 +34,37 @@ export const openSession = (state, blockId, { now, zone }) => {
 	return withBlock({ ...state, serial }, blockId, { session })
 }
 
+/** When the window that covers an instant began, or null. */
+export const windowStartAt = (windows, zone, at) => {
+	const stretch = stretchAt(windows, localTime(zone, at))
+	return stretch && instantOf(zone, stretch[0])
+}
+
+/** The schedules cannot tell of a session that began otherwise than with its window, and a clock put right needs to know. */
+const oddOne = (state, block, closed, zone) => {
+	const { source, startedAt, endedAt } = closed
+	const isUsual = source === 'SCHEDULE' && windowStartAt(termsOf(state, block).windows, zone, startedAt) === startedAt
+	return isUsual ? null : { oddSession: { startedAt, endedAt, isInferred: isInferred(closed) } }
+}
+
 export const closeSession = (state, blockId, endReason, { now, zone }) => {
 	const block = findBlock(state, blockId)
-	const { isCarried, ...session } = block.session
-	const endedAt = Math.max(session.startedAt, now)
+	const { carriedAfter = Infinity, ...session } = block.session
+	const hasRunOut = endReason === 'SCHEDULE_END'
+	// Time that only a wrong clock blocked, and that ran out by itself, is no part of history.
+	const endedAt = Math.max(session.startedAt, hasRunOut ? Math.min(now, carriedAfter) : now)
 	const endOffset = offsetAt(zone, endedAt)
 	const ended = { session: null, lastEnd: { at: now, reason: endReason, seconds: endedAt - session.startedAt } }
-	// Time that only a wrong clock blocked, and that ran out by itself, is no part of history.
-	if (isCarried && endReason === 'SCHEDULE_END') {
+	if (hasRunOut && carriedAfter <= session.startedAt) {
 		return withBlock(state, blockId, ended)
 	}
+	const closed = { ...session, endedAt, endReason, endOffset }
 	const day = dayOf(endedAt, endOffset)
 	const earlier = block.today?.day === day ? block.today.seconds : 0
 	const today = { day, seconds: earlier + endedAt - Math.max(session.startedAt, day * DAY - endOffset) }
 	return {
-		...withBlock(state, blockId, { ...ended, today }),
-		unsaved: [...state.unsaved, { ...session, endedAt, endReason, endOffset }],
+		...withBlock(state, blockId, { ...ended, today, ...oddOne(state, block, closed, zone) }),
+		unsaved: [...state.unsaved, closed],
 		trip: state.trip && { ...state.trip, sessions: state.trip.sessions.filter(({ id }) => id !== session.id) },
 	}
 }
@@ -62,16 +81,34 @@ export const setHolds = (state, blockId, holds, endReason, moment) => {
 
 const END_REASONS = { ended: 'SCHEDULE_END', returned: 'RETURNED', departed: 'LEFT' }
 
+export const isWindowAlone = (holds) => !holds.manual && !holds.untilKey && !holds.place
+
+export const isCarried = ({ session }) => session?.carriedAfter !== undefined
+
+const withCarriedAfter = (state, blockId, carriedAfter) =>
+	withBlock(state, blockId, { session: { ...findBlock(state, blockId).session, carriedAfter } })
+
+/** A window of the present clock gets a session of its own. Only what is then left of the later clock's is carried. */
+const joinCarried = (before, blockId, holds, moment) => {
+	const isOver = findBlock(before, blockId).session.carriedAfter <= moment.now
+	const cleared = isOver ? closeSession(before, blockId, 'SCHEDULE_END', moment) : before
+	const state = setHolds(cleared, blockId, holds, null, moment)
+	const ownEnd = instantOf(moment.zone, holds.running.at(-1)[1])
+	return withCarriedAfter(state, blockId, ownEnd < holds.windowEnd ? ownEnd : undefined)
+}
+
 /** Takes one block to `now` in one stride, opening and closing its sessions. See `advance` for the moment. */
 export const advanceBlock = (from, block, moment) => {
 	let state = from
 	advance(block.holds, termsOf(state, block), moment, (event, before, holds) => {
 		const at = { now: event === 'ended' ? before.windowEnd : moment.now, zone: moment.zone }
-		// A window of the present clock gets a session of its own, in place of one carried from a later clock.
-		if (holds.running.length > before.running.length && findBlock(state, block.id).session?.isCarried) {
-			state = closeSession(state, block.id, 'SCHEDULE_END', at)
+		const isJoined = event === 'began' && holds.running !== before.running && isCarried(findBlock(state, block.id))
+		state = isJoined
+			? joinCarried(state, block.id, holds, at)
+			: setHolds(state, block.id, holds, END_REASONS[event], at)
+		if (isCarried(findBlock(state, block.id)) && !isWindowAlone(holds)) {
+			state = withCarriedAfter(state, block.id, undefined)
 		}
-		state = setHolds(state, block.id, holds, END_REASONS[event], at)
 	})
 	return state
 }

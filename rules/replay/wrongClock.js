@@ -4,7 +4,7 @@ import { strikesOf } from '../history/strikes'
 import { enabledFor } from '../schedules/weeklyWindows'
 import { DAY, MINUTE, WEEK } from '../time/units'
 import { instantOf, localTime } from '../time/zone'
-import { advanceBlock, closeSession, serialOf, startingAt } from './sessions'
+import { advanceBlock, closeSession, isCarried, isWindowAlone, serialOf, startingAt } from './sessions'
 
 /*
  * When the clock goes back, nobody can tell whether it was wrong before or is wrong now. So nothing is deleted. The
@@ -28,48 +28,65 @@ export const noteAct = (state, blockId, now) =>
 const carry = (state, { id, session, holds }, { now, zone }) => {
 	const length = state.at - session.startedAt
 	const kept = session.source !== 'SCHEDULE' && length <= DAY ? length : 0
-	const isWindowAlone = session.source === 'SCHEDULE' && !holds.manual && !holds.untilKey && !holds.place
-	const carried = { ...startingAt(session, now - kept, zone), ...(isWindowAlone && { isCarried: true }) }
-	return withBlock(state, id, { session: carried })
+	const carriedAfter = session.source === 'SCHEDULE' && isWindowAlone(holds) ? now : undefined
+	return withBlock(state, id, { session: { ...startingAt(session, now - kept, zone), carriedAfter } })
+}
+
+/** When the scheduled session that covered the present began, or now if there was none. */
+const trueStart = (state, { id, oddSession: odd, actedAt, holds }, stretch, { now, zone }) => {
+	if (odd?.startedAt <= now && now < odd.endedAt) {
+		return odd.isInferred ? odd.startedAt : now
+	}
+	const releaseEnds = holds.released.map(([, end]) => end).filter((end) => end <= localTime(zone, now))
+	const isDecidedLater = actedAt > now && actedAt < instantOf(zone, stretch[1])
+	const isSavedLater = enabledFor(state.schedules, id).some(({ savedAt }) => savedAt > now)
+	return isDecidedLater || isSavedLater ? now : instantOf(zone, Math.max(stretch[0], ...releaseEnds))
 }
 
 /** A window that the later clock had finished runs again, from the start that it really had. */
 const resume = (before, blockId, { now, zone }) => {
 	// An empty list makes the window that covers the present count as beginning.
-	const { holds, session: earlier } = findBlock(before, blockId)
-	const cleared = earlier?.isCarried ? withBlock(before, blockId, { holds: { ...holds, running: [] } }) : before
+	const earlier = findBlock(before, blockId)
+	const isAllCarried = isCarried(earlier) && earlier.session.carriedAfter <= now
+	const cleared = isAllCarried ? withBlock(before, blockId, { holds: { ...earlier.holds, running: [] } }) : before
 	const state = advanceBlock(cleared, findBlock(cleared, blockId), { now, zone })
 	const block = findBlock(state, blockId)
-	const local = localTime(zone, now)
-	const stretch = stretchAt(termsOf(state, block).windows, local)
+	const stretch = stretchAt(termsOf(state, block).windows, localTime(zone, now))
 	if (!stretch || block.session?.source !== 'SCHEDULE' || serialOf(block.session) <= before.serial) {
 		return state
 	}
-	const releaseEnds = block.holds.released.map(([, end]) => end).filter((end) => end <= local)
-	const actedAt = block.actedAt < instantOf(zone, stretch[1]) ? block.actedAt : -Infinity
-	const start = Math.min(now, Math.max(actedAt, instantOf(zone, Math.max(stretch[0], ...releaseEnds))))
-	return {
-		...withBlock(state, blockId, { session: startingAt(block.session, start, zone) }),
-		trip: { ...state.trip, resumed: [...state.trip.resumed, blockId] },
-	}
+	const start = trueStart(state, block, stretch, { now, zone })
+	const resumed = start < now ? [...state.trip.resumed, blockId] : state.trip.resumed
+	const session = startingAt(block.session, start, zone)
+	return { ...withBlock(state, blockId, { session }), trip: { ...state.trip, resumed } }
 }
+
+const openIds = (state) => state.blocks.filter(isBlocking).map(({ session }) => session.id)
 
 /** The clock has gone from `state.at` back to `now`. */
 export const beginTrip = (state, moment) => {
 	const { now } = moment
 	const { at, serial, trip: outer } = state
-	if (at - now <= CORRECTION) {
-		return state
-	}
 	const ahead = state.blocks.filter((block) => isBlocking(block) && block.session.startedAt > now)
-	const trip = outer ?? { serial, from: now, to: at, origin: at, wasIdle: true, sessions: [], resumed: [] }
+	if (at - now <= CORRECTION) {
+		return ahead.reduce(
+			(next, { id, session }) => withBlock(next, id, { session: startingAt(session, now, moment.zone) }),
+			state,
+		)
+	}
+	const trip = outer ?? {
+		serial,
+		from: now,
+		to: at,
+		origin: at,
+		wasIdle: true,
+		sessions: [],
+		resumed: [],
+		spared: openIds(state),
+	}
 	const realSessions = ahead.map(({ session }) => session).filter((session) => serialOf(session) <= trip.serial)
 	const begun = {
 		...state,
-		// A second step back puts the first one's own sessions ahead of the clock too.
-		strikes: outer
-			? [...state.strikes, { serials: [outer.serial, serial], from: now, to: at, resumed: [] }]
-			: state.strikes,
 		trip: {
 			...trip,
 			from: Math.min(trip.from, now),
@@ -79,7 +96,14 @@ export const beginTrip = (state, moment) => {
 		},
 	}
 	const carried = ahead.reduce((next, block) => carry(next, block, moment), begun)
-	return state.blocks.reduce((next, { id }) => resume(next, id, moment), carried)
+	const landed = state.blocks.reduce((next, { id }) => resume(next, id, moment), carried)
+	if (!outer) {
+		return landed
+	}
+	// A second step back puts the first one's own sessions ahead of the clock too.
+	const resumed = landed.trip.resumed.slice(outer.resumed.length)
+	const strike = { serials: [outer.serial, serial], from: now, to: at, resumed, spared: openIds(state) }
+	return { ...landed, strikes: [...landed.strikes, strike] }
 }
 
 /** A stride that was no time passing does not count as lived. */
@@ -90,11 +114,11 @@ export const skip = (state, seconds) =>
 export const isPutRight = ({ at, trip }, now) =>
 	trip !== null && now >= trip.to && at - trip.origin < (trip.to - trip.from) / 2
 
-/** Puts back the session that was open when the trip began. If the block has gone on without it, it ended then. */
+/** Puts back the session that was open when the trip began. If a person has begun another since, it ended then. */
 const restore = (state, original, serialBefore, moment) => {
 	const { session } = findBlock(state, original.blockId)
 	const restored = withBlock(state, original.blockId, { session: original })
-	if (session && (session.id === original.id || serialOf(session) > serialBefore)) {
+	if (session && (session.id === original.id || serialOf(session) > serialBefore || session.source === 'SCHEDULE')) {
 		return restored
 	}
 	return withBlock(closeSession(restored, original.blockId, 'SCHEDULE_END', moment), original.blockId, { session })
@@ -109,12 +133,14 @@ export const putRight = (before, zone) => {
 		state = advanceBlock(state, block, moment)
 		const { session } = findBlock(state, block.id)
 		if (session && serialOf(session) > trip.serial && serialOf(session) <= serial) {
-			state = withBlock(state, block.id, { session: startingAt(session, session.startedAt + trip.to - at, zone) })
+			const kept = session.source === 'SCHEDULE' ? 0 : at - session.startedAt
+			state = withBlock(state, block.id, { session: startingAt(session, trip.to - kept, zone) })
 		}
 	}
 	const originals = state.trip.sessions.filter(({ blockId }) => findBlock(state, blockId))
 	state = originals.reduce((next, original) => restore(next, original, serial, moment), state)
-	const strikes = serial > trip.serial ? [{ serials: [trip.serial, serial], from: 0, to: trip.to, resumed: [] }] : []
+	const strikes =
+		serial > trip.serial ? [{ serials: [trip.serial, serial], from: 0, to: trip.to, resumed: [], spared: [] }] : []
 	return { ...state, at: trip.to, trip: null, strikes: [...state.strikes, ...strikes] }
 }
 
