@@ -2,28 +2,29 @@ import fc from 'fast-check'
 
 import { peek } from '../../preview/phone/peek'
 import { phone } from '../../preview/phone/phone'
-import { HOME, metresFrom } from '../../testing/storeSteps'
 import { sync } from '../../store/transact'
-import { DAY, windowsBetween } from './model/calendar'
-import { seeFix } from './model/world'
+import { HOME, metresFrom } from '../../testing/storeSteps'
+import { isGood, metresBetween, wouldChangeASide } from './model/places'
 
-export const ZONES = ['America/New_York', 'Europe/London', 'Asia/Tokyo', 'Australia/Lord_Howe', 'Pacific/Honolulu']
+const accuracy = fc.constantFrom(10, 10, 10, 10, 20, 60, 60, 100, 101, 250, -1)
 
-/** With the radii in userSteps.js, every distance is at least 5 m from a boundary, with or without its accuracy. */
-const reading = fc.record({
-	metres: fc.constantFrom(0, 0, 0, 30, 60, 90, 150, 180, 450, 1500),
-	accuracy: fc.constantFrom(10, 10, 10, 60, 60, 100, 101, 250, -1),
+/** With the radii in editSteps.js, every distance is at least 5 m from a boundary, with or without its accuracy. */
+const reading = fc.record({ metres: fc.constantFrom(0, 0, 0, 0, 30, 60, 90, 180, 450, 1500, 1500), accuracy })
+const stray = fc.record({ metres: fc.constantFrom(0, 1500, 5000), accuracy, age: fc.constantFrom(0, 0, 0, 600) })
+
+/** Further than any errors and a train could explain. */
+const WILD_M = 1000
+
+const positionOf = (given) => metresFrom(HOME, given.metres, given.accuracy)
+const strayOf = (given) => ({
+	...positionOf(given),
+	age: given.age,
+	...(given.age > 0 && { at: peek.now() - given.age }),
 })
-const stray = fc.record({ reading, age: fc.constantFrom(0, 30, 31, 600) })
 
-const positionOf = ({ metres, accuracy }) => metresFrom(HOME, metres, accuracy)
-const strayOf = (given) => ({ ...positionOf(given.reading), age: given.age, at: peek.now() - given.age })
-
-const setTime = (trial, at) => trial.happen(() => phone.setTime(at))
-
-const setPermission = (trial, name, value, changes) => {
-	Object.assign(trial.model, changes, { proof: null })
-	return trial.happen(() => phone.setPermission(name, value))
+const setPermission = (trial, name, value, changes, options) => {
+	Object.assign(trial.model, changes, { proofs: {} })
+	return trial.happen(() => phone.setPermission(name, value), options)
 }
 
 export const setScreenTime = (trial, access) =>
@@ -31,77 +32,65 @@ export const setScreenTime = (trial, access) =>
 
 const fault = (weight, name, values) => ({
 	weight,
-	inputs: { value: fc.constantFrom(null, null, ...values) },
+	inputs: { value: fc.constantFrom(null, null, null, ...values) },
 	run: (trial, { value }) => {
+		if (name === 'callbacks' && (value || trial.faults.callbacks)) {
+			trial.unreliableUntil = value ? Infinity : peek.uptime() + 1
+		}
 		trial.faults[name] = value
 		return trial.happen(() => phone.setFault(name, value))
 	},
 })
 
+/** Only a running app can ask iOS to watch its places. */
+const hearsOfMoves = ({ model, faults }) =>
+	model.isWatching && model.location === 'always' && !['lost', 'late'].includes(faults.regionEvents)
+
+const move = (trial, position, given) => {
+	const isWild = (fix) => !isGood(fix) || metresBetween(fix, position) > WILD_M
+	// A doubled event would give the stray twice, and an invalid position could not contradict it.
+	const strays = !trial.faults.regionEvents && position.accuracy >= 0 ? given.map(strayOf).filter(isWild) : []
+	trial.position = position
+	trial.count(strays.some((fix) => wouldChangeASide(trial.model, fix)) && 'stray on the other side')
+	return trial.happen(() => phone.moveTo(position, strays), { mustLocate: hearsOfMoves(trial) })
+}
+
 /** What happens to the phone, with the app open or not. */
 export const PHONE_STEPS = {
-	wait: {
-		weight: 16,
-		inputs: { seconds: fc.constantFrom(1, 59, 240, 600, 1800, 1800, 3600, 7200, 30_000, DAY) },
-		run: (trial, { seconds }) => setTime(trial, peek.now() + seconds),
-	},
-	waitForEdge: {
-		weight: 8,
-		inputs: { early: fc.constantFrom(0, 0, 1) },
-		run: (trial, { early }) => {
-			const now = peek.now()
-			const edges = trial.model.schedules
-				.flatMap((schedule) => windowsBetween([schedule], trial.zone, now, now + DAY))
-				.flatMap(({ start, end }) => [start, end])
-			return setTime(trial, Math.min(now + DAY, ...edges.filter((edge) => edge > now)) - early)
-		},
-	},
-	jump: {
-		weight: 5,
-		inputs: { seconds: fc.constantFrom(-1, -600, -1800, -3600, -7200, -30_000, -DAY, -14 * DAY, 14 * DAY, 3 * DAY) },
-		run: (trial, { seconds }) => setTime(trial, peek.now() + seconds),
-	},
-	fly: {
-		weight: 2,
-		inputs: { zone: fc.constantFrom(...ZONES) },
-		run: (trial, { zone }) => {
-			trial.zone = zone
-			return trial.happen(() => phone.setZone(zone))
-		},
-	},
 	move: {
-		weight: 16,
+		weight: 14,
 		inputs: { to: reading, strays: fc.array(stray, { maxLength: 1 }) },
-		run: (trial, { to, strays }) => {
-			const readings = trial.faults.regionEvents === 'late' ? [] : strays.map(strayOf)
-			trial.position = positionOf(to)
-			return trial.happen(() => phone.moveTo(trial.position, readings), readings)
-		},
+		run: (trial, { to, strays }) => move(trial, positionOf(to), strays),
 	},
-	/** The Unlock screen hands every fix to the store, unfiltered. */
-	fixOnScreen: {
-		weight: 4,
+	strayFix: {
+		weight: 2,
 		inputs: { given: stray },
-		run: async (trial, { given }) => {
-			if (trial.inFront) {
-				const { age, ...fix } = strayOf(given)
-				await trial.app.dispatch(sync(fix))
-				seeFix(trial.model, { ...fix, age })
-				await trial.check()
-			}
+		run: (trial, { given }) => trial.happen(() => phone.sendFix(strayOf(given))),
+	},
+	/** The Unlock screen hands every fix to the store, unfiltered. It is a cue and no more. */
+	fixOnScreen: {
+		weight: 3,
+		inputs: { given: fc.option(stray, { freq: 2 }) },
+		run: (trial, { given }) => {
+			const { age, ...fix } = { at: peek.now(), ...(given ? strayOf(given) : trial.position) }
+			const mustLocate = wouldChangeASide(trial.model, { ...fix, age })
+			return trial.inFront && trial.happen(() => trial.app.dispatch(sync(fix)), { mustLocate })
 		},
 	},
 	screenTime: {
 		weight: 3,
-		inputs: { revoke: fc.constantFrom(false, false, false, false, true) },
+		inputs: { revoke: fc.constantFrom(false, false, false, false, false, true) },
 		run: (trial, { revoke }) => (revoke || !trial.model.access) && setScreenTime(trial, !trial.model.access),
 	},
 	location: {
 		weight: 2,
-		inputs: { value: fc.constantFrom('whenInUse', 'approximate', 'denied') },
+		inputs: { value: fc.constantFrom('always', 'always', 'whenInUse', 'approximate', 'denied') },
 		run: (trial, { value }) => {
 			const location = trial.model.location === 'always' ? value : 'always'
-			return setPermission(trial, 'location', location, { location })
+			const mustLocate = trial.inFront
+			return (
+				location !== trial.model.location && setPermission(trial, 'location', location, { location }, { mustLocate })
+			)
 		},
 	},
 	callbacks: fault(2, 'callbacks', ['lost', 'late', 'doubled']),

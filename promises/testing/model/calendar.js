@@ -1,67 +1,101 @@
-// The model's own calendar. "Wall" times are local clock readings, written as seconds as if they were UTC.
+// The model's own calendar. "Wall" times are local clock readings, written as seconds as if they were UTC. A "stretch"
+// is `[from, to]` in wall time.
 
 export const DAY = 86_400
 
-const formats = new Map()
-const offsets = new Map()
-/** Every zone that the tests visit changes its clocks on a half hour. */
+const zones = new Map()
+/** Every zone that the tests visit changes its clocks on a half hour, and at most once in a day. */
 const SLOT = 1800
 
 const readOffset = (zone, at) => {
-	if (!formats.has(zone)) {
-		formats.set(zone, new Intl.DateTimeFormat('sv-SE', { timeZone: zone, dateStyle: 'short', timeStyle: 'medium' }))
+	if (!zones.has(zone)) {
+		const format = new Intl.DateTimeFormat('sv-SE', { timeZone: zone, dateStyle: 'short', timeStyle: 'medium' })
+		zones.set(zone, { format, offsets: new Map() })
 	}
-	const reading = formats.get(zone).format(at * 1000)
-	return Date.parse(`${reading.replace(' ', 'T')}Z`) / 1000 - at
+	const { format, offsets } = zones.get(zone)
+	if (!offsets.has(at)) {
+		offsets.set(at, Date.parse(`${format.format(at * 1000).replace(' ', 'T')}Z`) / 1000 - at)
+	}
+	return offsets.get(at)
 }
 
 export const offsetAt = (zone, at) => {
-	const slot = at - (at % SLOT)
-	const key = zone + slot
-	if (!offsets.has(key)) {
-		offsets.set(key, readOffset(zone, slot))
-	}
-	return offsets.get(key)
+	const midnight = at - (at % DAY)
+	const offset = readOffset(zone, midnight)
+	return offset === readOffset(zone, midnight + DAY) ? offset : readOffset(zone, at - (at % SLOT))
+}
+
+export const wallAt = (zone, at) => at + offsetAt(zone, at)
+
+/** The latest wall time that has come, which differs only in a repeated hour. */
+export const wallReached = (zone, at) => {
+	const changed = [at - (at % SLOT), at - (at % SLOT) - SLOT]
+	return Math.max(wallAt(zone, at), ...changed.map((slot) => wallAt(zone, slot - 1)))
 }
 
 /** The first instant at which the clock reads this or later, which settles skipped and repeated times alike. */
-const instantOf = (zone, wall) => {
+export const instantOf = (zone, wall) => {
 	let at = wall - Math.max(offsetAt(zone, wall - DAY), offsetAt(zone, wall + DAY))
-	while (at + offsetAt(zone, at) < wall) {
+	while (wallAt(zone, at) < wall) {
 		at += 60
 	}
 	return at
 }
 
-const wallSpans = (schedules, firstDay, lastDay) => {
-	const spans = []
-	for (let day = firstDay; day <= lastDay; day += 1) {
-		const weekday = new Date(day * DAY * 1000).getUTCDay()
-		for (const { enabled, weekdays, startMin, endMin } of schedules) {
-			if (enabled && weekdays.includes(weekday)) {
-				spans.push({ start: day * DAY + startMin * 60, end: (endMin < startMin ? day + 1 : day) * DAY + endMin * 60 })
-			}
+const weekdayOf = (day) => (day + 4) % 7
+
+/** One stretch for each day on which a schedule starts. Those of an until-my-key schedule have no length. */
+export const stretchesOf = ({ enabled, kind, weekdays, startMin, endMin }, from, to) => {
+	const start = kind === 'ALL_DAY' ? 0 : startMin * 60
+	const length = { ALL_DAY: DAY, UNTIL_KEY: 0 }[kind] ?? ((endMin - startMin + 1440) % 1440) * 60
+	const stretches = []
+	for (let day = Math.floor(from / DAY); enabled && day * DAY <= to; day += 1) {
+		if (weekdays.includes(weekdayOf(day))) {
+			stretches.push([day * DAY + start, day * DAY + start + length])
 		}
 	}
+	return stretches
+}
+
+/** Stretches that overlap become one. Those that only touch do not. */
+const mergedStretches = (schedules, from, to) => {
 	const merged = []
-	for (const span of spans.sort((a, b) => a.start - b.start)) {
+	const all = schedules.flatMap((schedule) => (schedule.kind === 'UNTIL_KEY' ? [] : stretchesOf(schedule, from, to)))
+	for (const stretch of all.sort((a, b) => a[0] - b[0])) {
 		const last = merged.at(-1)
-		if (last && span.start < last.end) {
-			last.end = Math.max(last.end, span.end)
+		if (last && stretch[0] < last[1]) {
+			last[1] = Math.max(last[1], stretch[1])
 		} else {
-			merged.push(span)
+			merged.push(stretch)
 		}
 	}
 	return merged
 }
 
-/** The merged windows `{ start, end }` that end after `from` and start by `to`. None is longer than a week. */
-export const windowsBetween = (schedules, zone, from, to) =>
-	wallSpans(schedules, Math.floor(from / DAY) - 9, Math.floor(to / DAY) + 9)
-		.filter(({ start, end }) => end > from - DAY && start < to + DAY)
-		.map(({ start, end }) => ({ start: instantOf(zone, start), end: instantOf(zone, end) }))
+export const overlap = (a, b) => a[0] < b[1] && b[0] < a[1]
+
+export const contains = (outer, inner) => outer[0] <= inner[0] && inner[1] <= outer[1]
+
+const without = (stretches, cut) =>
+	stretches.flatMap((stretch) =>
+		overlap(stretch, cut)
+			? [
+					[stretch[0], cut[0]],
+					[cut[1], stretch[1]],
+				].filter(([from, to]) => from < to)
+			: [stretch],
+	)
+
+/**
+ * The merged windows that end after the instant `from` and start by `to`, less the `released` stretches. Each has a
+ * `start` and an `end`, what is left of it as a stretch (`part`), and all of it (`stretch`). None is longer than a week.
+ */
+export const windowsBetween = (schedules, zone, from, to, released = []) =>
+	mergedStretches(schedules, from - 9 * DAY, to + 9 * DAY)
+		.filter((stretch) => overlap(stretch, [from - DAY, to + DAY]))
+		.flatMap((stretch) => released.reduce(without, [stretch]).map((part) => ({ stretch, part })))
+		.map((window) => ({ ...window, start: instantOf(zone, window.part[0]), end: instantOf(zone, window.part[1]) }))
 		.filter(({ start, end }) => start < end && end > from && start <= to)
 
-export const windowAt = (schedules, zone, at) => windowsBetween(schedules, zone, at, at)[0]
-
-export const neverEnds = (schedules) => wallSpans(schedules, 0, 21).some(({ start, end }) => end - start > 7 * DAY)
+export const neverEnds = (schedules) =>
+	mergedStretches(schedules, 0, 21 * DAY).some(([from, to]) => to - from > 7 * DAY)

@@ -1,148 +1,118 @@
-import { DAY, windowAt, windowsBetween } from './calendar'
+import { contains, windowsBetween } from './calendar'
 
 // What the product promises, as plain data that is changed in place. It shares no code with the rules that it judges.
 
-const PERIOD = 14 * DAY
-const METRES_PER_DEGREE = 111_250
+const REMEMBERED_RELEASES = 8
 
-export const newModel = (at, zone) => ({
+export const newModel = (at, uptime, zone) => ({
 	at,
+	uptime,
 	zone,
 	access: true,
+	/** Access was taken away, and the app has not yet been in front to find that out. */
 	accessLost: false,
 	location: 'always',
+	isWatching: true,
 	blocks: [],
 	schedules: [],
+	/** The closed ones. */
 	sessions: [],
+	/** Spans of time that the clock was set across, in which the exact history is a matter of judgement. */
+	blurred: [],
+	/** What history has shown of each closed session that no schedule made alone, by its id. */
+	witnessed: {},
 	switches: { denyAppRemoval: true, automaticClock: true },
-	proof: null,
-	newestFix: null,
+	/** What a key was just presented for, by block id. */
+	proofs: {},
 	ledger: { first: at, used: {} },
 })
 
-/** `until` is the running window's end, and `released` the last instant at which all holds were removed. */
-export const NO_HOLDS = { manual: false, away: false, until: null, released: null }
-export const INSIDE = { outside: false, clearlyOutside: false, absenceSpent: false }
+/**
+ * `window` is the running one, as `{ end, stretches }`. `isThere` means on the blocking side of the place.
+ */
+export const NO_HOLDS = { manual: false, untilKey: false, window: null, breakEnd: null }
+export const NOWHERE = { isThere: false, wasClearlyAway: false, isPlaceReleased: false }
 
-export const isBlocking = (block) => block.manual || block.away || block.until !== null
+export const newBlock = (id) => ({
+	id,
+	apps: null,
+	keys: [],
+	place: null,
+	needsKey: false,
+	...NO_HOLDS,
+	...NOWHERE,
+	pauseEnd: null,
+	released: [],
+	session: null,
+})
+
+export const blockIn = (model, id) => model.blocks.find((block) => block.id === id)
 
 export const schedulesOf = (model, block) => model.schedules.filter(({ blockId }) => blockId === block.id)
+
+export const methodOf = ({ keys }) => ({ NFC: 'NFC', QR: 'QR', BARCODE: 'QR' })[keys[0]?.kind] ?? 'LOCATION'
+
+const sourcesOf = (block) =>
+	[
+		block.manual && 'MANUAL',
+		(block.untilKey || block.window) && 'SCHEDULE',
+		block.isThere && !block.isPlaceReleased && block.pauseEnd === null && 'LOCATION',
+	].filter(Boolean)
+
+export const isBlocking = (block) => block.breakEnd === null && sourcesOf(block).length > 0
+
+export const isLocked = (block) => block.breakEnd !== null || isBlocking(block)
+
+export const isGuarded = (model, block) => isLocked(block) || (block.needsKey && !model.proofs[block.id])
+
+/** The key was presented for a change of keys, and is now offered for another change. */
+export const isProofBorrowed = (model, block) => block.needsKey && model.proofs[block.id] === 'keys'
 
 export const shieldedApps = (model) =>
 	model.accessLost ? [] : [...new Set(model.blocks.filter(isBlocking).flatMap(({ apps }) => apps))].sort()
 
-export const hold = (model, block, holds, source, at = model.at) => {
-	if (!isBlocking(block)) {
-		const { id: blockId, name: blockName, method } = block
-		model.sessions.push({ blockId, blockName, method, source, startedAt: at, endedAt: null, endReason: null })
-	}
-	Object.assign(block, holds)
-}
+export const allSessions = (model) => [...model.sessions, ...model.blocks.flatMap(({ session }) => session ?? [])]
 
-const letGo = (model, block, holds, endReason, at = model.at) => {
-	Object.assign(block, holds)
-	const session = model.sessions.findLast(({ blockId, endedAt }) => blockId === block.id && endedAt === null)
-	if (session && !isBlocking(block)) {
-		Object.assign(session, { endedAt: Math.max(at, session.startedAt), endReason })
-	}
-}
+/** Where holds begin together, any of them may be the source. */
+export const newSession = (block, sources, at) => ({
+	blockId: block.id,
+	method: methodOf(block),
+	sources,
+	startedAt: at,
+	endedAt: null,
+	endReason: null,
+})
 
-export const release = (model, block, endReason) => {
-	const released = windowAt(schedulesOf(model, block), model.zone, model.at) ? model.at : null
-	letGo(model, block, { ...NO_HOLDS, released, absenceSpent: block.outside }, endReason)
-}
-
-export const isSpent = (block, window) =>
-	block.released !== null && window.start <= block.released && block.released < window.end
-
-const runWindows = (model, block, from, to) => {
-	const endBy = (at) =>
-		block.until !== null && block.until <= at && letGo(model, block, { until: null }, 'SCHEDULE_END', block.until)
-	for (const window of block.apps ? windowsBetween(schedulesOf(model, block), model.zone, from, to) : []) {
-		// A window that was under way at the last look, and was not taken up then, is a new zone's or a new schedule's.
-		const start = window.start > from || block.until !== null ? Math.max(window.start, from) : to
-		endBy(start)
-		if (start < window.end && !isSpent(block, window)) {
-			hold(model, block, { until: Math.max(window.end, block.until) }, 'SCHEDULE', start)
-		}
-	}
-	endBy(to)
-}
-
-/** Starts whatever should be holding at this moment. */
-export const startHolds = (model) => {
-	for (const block of model.blocks) {
-		forgetSpent(model, block)
-		runWindows(model, block, model.at, model.at)
-		if (block.outside && !block.absenceSpent) {
-			hold(model, block, { away: true }, 'LOCATION')
-		}
+/** Opens or closes the session, so that there is one exactly while the block is blocking. */
+export const followHolds = (model, block, endReason = null, at = model.at) => {
+	if (isBlocking(block)) {
+		block.session ??= newSession(block, sourcesOf(block), at)
+	} else if (block.session) {
+		model.sessions.push({ ...block.session, endedAt: at, endReason })
+		block.session = null
 	}
 }
 
-/** A window is spent only until the clock leaves it, either way. */
-const forgetSpent = (model, block) => {
-	const window = windowAt(schedulesOf(model, block), model.zone, model.at)
-	if (!(window && isSpent(block, window))) {
-		block.released = null
-	}
+export const dueWindows = (model, block, from, to) =>
+	block.apps ? windowsBetween(schedulesOf(model, block), model.zone, from, to, block.released) : []
+
+/** The merged window that is under way, released or not. */
+export const presentWindow = (model, block) => dueWindows(model, { ...block, released: [] }, model.at, model.at)[0]
+
+/** Adds a stretch to a list, where it stands for any that it contains. */
+export const including = (stretches, added) =>
+	stretches.some((stretch) => contains(stretch, added))
+		? stretches
+		: [...stretches.filter((stretch) => !contains(added, stretch)), added]
+
+export const letGo = (model, block, endReason, kept) => {
+	Object.assign(block, NO_HOLDS, { isPlaceReleased: block.isThere }, kept)
+	followHolds(model, block, endReason)
 }
 
-/** The phone looks at the clock. It cannot know when a zone changed, so the time since its last look is in the new one. */
-export const wakeUp = (model, now, zone) => {
-	model.zone = zone
-	for (const block of model.blocks) {
-		if (model.accessLost) {
-			letGo(model, block, { ...NO_HOLDS, ...INSIDE, apps: null }, null)
-		} else if (now > model.at) {
-			runWindows(model, block, model.at, now)
-		}
-	}
-	Object.assign(model, { at: now, accessLost: false, newestFix: model.accessLost ? null : model.newestFix })
-	startHolds(model)
-}
-
-/** Good to a few metres over a town, so the tests keep their positions that far from every boundary. */
-export const metresBetween = (a, b) =>
-	METRES_PER_DEGREE * Math.hypot(a.lat - b.lat, (a.lng - b.lng) * Math.cos((a.lat * Math.PI) / 180))
-
-export const isTrusted = ({ accuracy, age = 0 }) => accuracy >= 0 && accuracy <= 100 && age <= 30
-
-export const seeFix = (model, fix) => {
-	const takenAt = model.at - (fix.age ?? 0)
-	if (!isTrusted(fix) || (takenAt < model.newestFix && model.newestFix <= model.at)) {
-		return
-	}
-	model.newestFix = takenAt
-	for (const block of model.blocks.filter(({ place, apps }) => place && apps)) {
-		const beyond = metresBetween(block.place, fix) - block.place.radius
-		if (beyond > 0) {
-			block.outside = true
-			block.clearlyOutside ||= beyond > fix.accuracy
-		} else if (block.outside) {
-			if (block.clearlyOutside) {
-				release(model, block, 'RETURNED')
-			}
-			letGo(model, block, { ...INSIDE, away: false }, 'RETURNED')
-		}
-	}
-	startHolds(model)
-}
-
-const periodOf = ({ at, ledger }) => ledger.first + Math.floor((at - ledger.first) / PERIOD) * PERIOD
-
-/** Only the app keeps the allowance, so only a clock that it sees can open an earlier period. */
-export const appLooks = (model) => {
-	const { ledger } = model
-	if (model.at < ledger.first) {
-		const first = periodOf(model)
-		ledger.used[first] = ledger.used[ledger.first]
-		ledger.first = first
-	}
-}
-
-export const emergenciesLeft = (model) => 3 - (model.ledger.used[periodOf(model)] ?? 0)
-
-export const payEmergency = (model) => {
-	model.ledger.used[periodOf(model)] = 4 - emergenciesLeft(model)
+/** What a key, a return or an emergency does. */
+export const release = (model, block, endReason, kept) => {
+	const present = [...(block.window?.stretches ?? []), presentWindow(model, block)?.stretch].filter(Boolean)
+	block.released = present.reduce(including, block.released).slice(-REMEMBERED_RELEASES)
+	letGo(model, block, endReason, kept)
 }

@@ -1,0 +1,36 @@
+import { contains, DAY, neverEnds, stretchesOf } from './calendar'
+import { restartSchedules, startHolds } from './time'
+import { blockIn, isGuarded, isProofBorrowed } from './world'
+
+/** Whether any stretch that `old` has in this span of wall time is missing from `next`. */
+const losesTime = (old, next, span) => {
+	const near = (schedule) => stretchesOf(schedule, span[0] - 2 * DAY, span[1] + DAY)
+	const isAlike = next?.blockId === old.blockId && (next.kind === 'UNTIL_KEY') === (old.kind === 'UNTIL_KEY')
+	const kept = isAlike ? near(next) : []
+	return near(old).some((part) => contains(span, part) && !kept.some((other) => contains(other, part)))
+}
+
+/** Saves `next` under this id, or deletes the schedule if it is null. See unlockActs.js for the form of an act. */
+export const putSchedule = (model, id, next) => {
+	const old = model.schedules.find((schedule) => schedule.id === id)
+	const schedules = [...model.schedules.filter((schedule) => schedule !== old), ...(next ? [{ ...next }] : [])]
+	const owner = old && blockIn(model, old.blockId)
+	const running = old?.kind === 'UNTIL_KEY' ? [] : (owner?.window?.stretches ?? [])
+	const needsKey = owner?.needsKey && losesTime(old, next, [7 * DAY, 15 * DAY])
+	return {
+		refuse: {
+			cutWindow: running.some((stretch) => losesTime(old, next, stretch)),
+			cutGuardedSchedule: needsKey && isGuarded(model, owner),
+			emptySchedule: next && ((next.kind === 'TIMED' && next.startMin === next.endMin) || next.weekdays.length === 0),
+			endless: next && neverEnds(schedules.filter(({ blockId }) => blockId === next.blockId)),
+		},
+		// After a change of clock or zone, the running window is no longer one that the schedules give.
+		free: owner?.window?.isDisplaced || (needsKey && isProofBorrowed(model, owner)),
+		apply: () => {
+			model.schedules = schedules
+			const started = [old, next].filter((schedule) => schedule?.kind === 'UNTIL_KEY')
+			started.forEach(({ blockId }) => restartSchedules(model, blockIn(model, blockId)))
+			startHolds(model)
+		},
+	}
+}
