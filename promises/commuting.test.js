@@ -1,17 +1,21 @@
 import { diceOf } from '../preview/phone/dice'
 import { peek } from '../preview/phone/peek'
 import { phone } from '../preview/phone/phone'
+import { savePlace } from '../store/places'
 import { freshPhone } from '../testing/freshPhone'
 import { addBlock, HOME, metresFrom, seconds, sessionsOf, startOnboarded } from '../testing/storeSteps'
 import { report } from './testing/report'
 
 // Everything lies along one road, and is given in metres from home. Each place has an app of its own, and its name.
+// A block is on while away from its place, or with `isStay` while there.
 const PLACES = [
 	{ name: 'Clips', along: 0, radius: 150 },
 	{ name: 'Chatter', along: 200, radius: 400 },
+	{ name: 'Pictures', along: 1500, radius: 200, isStay: true },
 	{ name: 'Radio', along: 620, radius: 100 },
 	{ name: 'News', along: 2700, radius: 600 },
 	{ name: 'Bazaar', along: 3000, radius: 50 },
+	{ name: 'Arcade', along: 2960, radius: 150, isStay: true },
 ]
 /** Each day's stops, as `[hour of leaving, where to]`. The one at 600 m is on the very edge of a place. */
 const DAY_PLAN = [
@@ -80,13 +84,21 @@ const receptionAt = ({ at, along }, dice) => ({
 	position: readingAt(along, dice.chance(0.1) ? dice.whole(30, 110) : dice.whole(5, 30), dice),
 })
 
+const addPlace = async (app, { name, along, radius, isStay }) => {
+	const place = metresFrom(HOME, along)
+	const { id } = await addBlock(app, { name, apps: [name], method: isStay ? 'NFC' : 'LOCATION', place, radius })
+	if (isStay) {
+		await app.dispatch(savePlace(id, { radius, point: place }))
+	}
+}
+
 const median = (numbers) => [...numbers].sort((a, b) => a - b)[Math.floor(numbers.length / 2)]
 
 test('a month of commuting with lost events and wild strays: no false unlock, no false session, little GPS', async () => {
 	freshPhone({ now: FIRST_DAY })
 	const app = await startOnboarded()
-	for (const { name, along, radius } of PLACES) {
-		await addBlock(app, { name, apps: [name], method: 'LOCATION', place: metresFrom(HOME, along), radius })
+	for (const place of PLACES) {
+		await addPlace(app, place)
 	}
 	await phone.moveTo(HOME)
 	await phone.quitApp()
@@ -113,11 +125,12 @@ test('a month of commuting with lost events and wild strays: no false unlock, no
 			const hasChanged = isOn !== before.shielded.includes(place.name)
 			const beyond = metresBeyond(place, stride.along)
 			// Within the receiver's error of the edge, either side is true.
-			const isWrong = isOn !== beyond > 0 && Math.abs(beyond) > position.accuracy + 1
+			const isWrong = isOn !== (place.isStay ? beyond <= 0 : beyond > 0) && Math.abs(beyond) > position.accuracy + 1
 			if (isWrong && (hasChanged || (isCued && position.accuracy <= 100))) {
 				seen.wrong.push({ ...stride, place: place.name, isOn, hasChanged })
 			}
-			changes.push(...(hasChanged ? [`${stride.at} ${place.name} ${isOn ? 'LOCATION' : 'RETURNED'}`] : []))
+			const endReason = place.isStay ? 'LEFT' : 'RETURNED'
+			changes.push(...(hasChanged ? [`${stride.at} ${place.name} ${isOn ? 'LOCATION' : endReason}`] : []))
 		}
 	}
 	await phone.setFault('strayFixes', null)
@@ -137,4 +150,5 @@ test('a month of commuting with lost events and wild strays: no false unlock, no
 	// The month really had what it set out to have.
 	expect(seen.lostEvents).toBeGreaterThan(seen.crossings / 15)
 	expect(Math.min(strayFixes, sessions.length)).toBeGreaterThan(150)
+	expect(sessions.filter(({ endReason }) => endReason === 'LEFT').length).toBeGreaterThan(60)
 })
