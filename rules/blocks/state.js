@@ -45,10 +45,10 @@ export const withBlock = (state, blockId, fields) => ({
 const NO_WEEK = { windows: [], starts: [] }
 
 /** @returns {import('../shapes').Terms} */
-export const termsOf = (state, block) => ({
-	...(hasApps(block) ? weekOfBlock(state.schedules, block.id) : NO_WEEK),
-	stay: isStay(block),
-})
+export const termsOf = (state, block) => {
+	const { windows, starts } = hasApps(block) ? weekOfBlock(state.schedules, block.id) : NO_WEEK
+	return { windows, starts, stay: isStay(block) }
+}
 
 /** Whether the user is where the place would block, and has been let off for this absence or stay. */
 export const isPlaceReleased = (block) =>

@@ -116,7 +116,7 @@ export const advance = (from, terms, { now, zone, side }, onChange) => {
 export const nextEdge = (holds, { windows }, { now, zone }) => {
 	const local = localTime(zone, now)
 	const windowStart = nextComes(
-		windows.map(([start]) => start),
+		windows.map((window) => window[0]),
 		local,
 	)
 	const scheduled = [windowStart, holds.nextStart, ...holds.released.map(([, end]) => end)]

@@ -11,19 +11,25 @@ export const PLAN_VERSION = 2
 const secondOfDay = (at, zone) => (at + offsetAt(zone, at)) % DAY
 
 /** The times of day at which a schedule can change a shield. A window that began in another zone ends off its own. */
-const edgesOf = ({ windows, starts, holds }, zone) => {
-	const minutes = [...windows.flat(), ...starts]
-	if (holds.windowEnd !== null) {
-		minutes.push(Math.ceil(secondOfDay(holds.windowEnd, zone) / MINUTE))
+const edgesOf = (blocks, zone) => {
+	const edges = new Set()
+	const add = (minute) => edges.add((minute * MINUTE) % DAY)
+	for (const { windows, starts, holds } of blocks) {
+		starts.concat(...windows).forEach(add)
+		if (holds.windowEnd !== null) {
+			add(Math.ceil(secondOfDay(holds.windowEnd, zone) / MINUTE))
+		}
 	}
-	return minutes.map((minute) => (minute * MINUTE) % DAY)
+	return [...edges]
 }
 
 /** Only a new break waits for its activities. Any other change, a key above all, must not fail for want of one. */
 const activitiesOf = (blocks, zone, before) => {
-	const startsBreak = blocks.some(({ id, holds }) => holds.breakEnd > (findBlock(before, id)?.holds.breakEnd ?? 0))
+	const startsBreak = blocks.some(
+		({ id, holds }) => holds.breakEnd && holds.breakEnd > (findBlock(before, id)?.holds.breakEnd ?? 0),
+	)
 	const activities = activitiesFor(
-		[...new Set(blocks.flatMap((block) => edgesOf(block, zone)))],
+		edgesOf(blocks, zone),
 		blocks.filter(({ holds }) => holds.breakEnd !== null).map(({ holds }) => secondOfDay(holds.breakEnd, zone)),
 	)
 	return startsBreak ? activities : activities.map(({ required, ...activity }) => activity)

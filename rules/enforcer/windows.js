@@ -1,31 +1,35 @@
-import { DAY, MINUTE, WEEK, weekOf, weekStart } from '../time/units'
+import { DAY, MINUTE, WEEK, WEEK_MINUTES, weekOf, weekStart } from '../time/units'
 import { instantOf, offsetAt } from '../time/zone'
 
 // A weekly time is minutes from Sunday 00:00, and a window is `[start, end]` of them; its end may pass Saturday.
 // A stretch is one occurrence of a window, as `[start, end]` in local time.
 
-/** When a weekly time last came, in local time. */
-export const lastCame = (minute, local) => {
-	const thisWeek = weekStart(weekOf(local)) + minute * MINUTE
+const sundayOf = (local) => weekStart(weekOf(local))
+
+/** When a weekly time last came, in local time. A caller with many to look at passes the week's start. */
+export const lastCame = (minute, local, sunday = sundayOf(local)) => {
+	const thisWeek = sunday + minute * MINUTE
 	return thisWeek <= local ? thisWeek : thisWeek - WEEK
 }
 
 /** When the first of some weekly times next comes, or null if there are none. */
-export const nextComes = (minutes, local) =>
-	minutes.length === 0 ? null : Math.min(...minutes.map((minute) => lastCame(minute, local))) + WEEK
+export const nextComes = (minutes, local) => {
+	const sunday = sundayOf(local)
+	return minutes.length === 0 ? null : Math.min(...minutes.map((minute) => lastCame(minute, local, sunday))) + WEEK
+}
 
 export const covers = (stretch, local) => stretch[0] <= local && local < stretch[1]
 
 /** The stretch of the window that covers a local time, or null. */
 export const stretchAt = (windows, local) => {
-	for (const window of windows) {
-		const start = lastCame(window[0], local)
-		const end = start + (window[1] - window[0]) * MINUTE
-		if (local < end) {
-			return [start, end]
-		}
+	const sunday = sundayOf(local)
+	const minute = (local - sunday) / MINUTE
+	const found = windows.find((window) => (window[0] <= minute ? minute : minute + WEEK_MINUTES) < window[1])
+	if (!found) {
+		return null
 	}
-	return null
+	const start = lastCame(found[0], local, sunday)
+	return [start, start + (found[1] - found[0]) * MINUTE]
 }
 
 /** The windows that end after `from` and start by `to`, as instants in time order. */
