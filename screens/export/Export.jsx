@@ -54,6 +54,7 @@ const Export = () => {
 			subtitle="A CSV file with one row for each session."
 			footer={
 				<ExportFooter
+					isEmpty={hasNoHistory}
 					run={run}
 					preview={preview}
 					readError={error}

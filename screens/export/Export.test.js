@@ -99,6 +99,7 @@ test('with no history it says so, until a session starts', async () => {
 	await addSchedule(app, work.id, '10:00-11:00')
 	await openExport()
 	expectText('Nothing to export')
+	expect(screen.queryByText(/^0 sessions/)).toBeNull()
 	expect(exportButton()).toBeDisabled()
 	await phone.setTime('2027-03-08T10:30:00-05:00')
 	expectText('1 session · 0.5 hours')

@@ -12,12 +12,13 @@ import Strip from '../../ui/Strip'
 import { resultText, totalText } from './exportText'
 
 /** One line over the button: the progress, else a failure or how the export went, else what it would hold. */
-const Status = ({ run: { progress, cancel, error, result }, preview, readError, onRetry }) => {
+const Status = ({ run: { progress, cancel, error, result }, preview, isEmpty, readError, onRetry }) => {
 	if (progress !== null) return <ProgressLine label="Writing the file" value={progress} onCancel={cancel} />
 	if (readError) return <ErrorStrip error={readError} action={{ title: 'Retry', onPress: onRetry }} />
 	if (error) return <ErrorStrip error={error} />
 	if (result)
 		return <Strip tone={result.incompleteWeeks.length > 0 ? 'warning' : 'success'} message={resultText(result)} />
+	if (isEmpty) return null
 	return (
 		<Stack center style={styles.total}>
 			<Text variant="label" tone={preview?.count ? 'main' : 'soft'} center tabular>

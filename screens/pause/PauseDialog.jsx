@@ -17,7 +17,7 @@ import ConfirmDialog from '../../ui/ConfirmDialog'
 import ErrorStrip from '../../ui/ErrorStrip'
 import { useChange } from '../refusals/useChange'
 
-import { afterPauseText, pauseEndText } from './pauseText'
+import { afterPauseText, pauseDayText } from './pauseText'
 
 const FIRST_OFFER_DAYS = 7
 
@@ -57,7 +57,8 @@ const PauseDialog = ({ block, onClose, onPaused }) => {
 					label="Until"
 					error={problem}
 					hint={
-						!problem && `The pause ends at ${pauseEndText(day)}. ${afterPauseText(live, block, day, moment)}`.trim()
+						!problem &&
+						`The pause ends at the start of ${pauseDayText(day)}. ${afterPauseText(live, block, day, moment)}`.trim()
 					}
 				>
 					<DateField

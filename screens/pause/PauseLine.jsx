@@ -11,7 +11,7 @@ import Stack from '../../ui/basics/Stack'
 import ErrorStrip from '../../ui/ErrorStrip'
 import Strip from '../../ui/Strip'
 
-import { pauseEndText, resumeWarning } from './pauseText'
+import { pauseDayText, resumeWarning } from './pauseText'
 
 const Paused = ({ block }) => {
 	const live = useSelector(selectLive)
@@ -20,10 +20,10 @@ const Paused = ({ block }) => {
 	const { run, busy, error } = useAction()
 	const canResume = !isLocked(block)
 	const start = canResume && resumeWarning(live, block, moment)
-	const end = pauseEndText(block.holds.pauseEnd / DAY)
+	const end = pauseDayText(block.holds.pauseEnd / DAY)
 	return (
 		<Stack gap="sm">
-			<Strip tone="soft" icon="pause" message={`Nothing starts it by itself until ${end}.`} />
+			<Strip tone="soft" icon="pause" message={`Nothing starts it by itself before ${end}.`} />
 			{start && <Strip icon="lock" message={start} />}
 			{canResume && (
 				<Button

@@ -26,7 +26,7 @@ test('a pause says when it ends, and ends then with the app closed', async () =>
 	expectText('The pause ends at the start of Thu, Mar 11, 2027. A schedule starts the block at that moment.')
 	await confirm()
 	expectState('Work', 'Paused')
-	expectInRow('Work', 'Nothing starts it by itself until the start of Thu, Mar 11, 2027.')
+	expectInRow('Work', 'Nothing starts it by itself before Thu, Mar 11, 2027.')
 
 	await phone.quitApp()
 	await at(10, '23:59:59')

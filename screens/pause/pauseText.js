@@ -7,8 +7,8 @@ import { instantOf } from '../../rules/time/zone'
 import { resumeText } from '../breaks/breakText'
 import { placeName } from '../places/placeText'
 
-/** "Until the 15th" could mean either end of that day. */
-export const pauseEndText = (day) => `the start of ${weekdayText(day)}, ${dayText(day)}`
+/** Put "before" or "the start of" ahead of it, since "until the 15th" could mean either end of that day. */
+export const pauseDayText = (day) => `${weekdayText(day)}, ${dayText(day)}`
 
 const blockingSide = (block) => `${isStay(block) ? 'at' : 'away from'} ${placeName(block)}`
 

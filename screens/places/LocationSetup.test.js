@@ -60,7 +60,8 @@ describe('a new Location block', () => {
 	test('takes no typed place, and points those who want to be blocked there elsewhere', async () => {
 		await openSetup()
 		expect(screen.queryByLabelText('Coordinates')).toBeNull()
-		expectBesideSave(/To be blocked while you are there instead, choose NFC or QR/)
+		expectBesideSave('At the place, tap Use current location.')
+		expectText(/To be blocked while you are there instead, choose NFC or QR/)
 	})
 
 	test('is spoken of by its place’s name', async () => {
@@ -313,6 +314,15 @@ describe('a saved place', () => {
 		expectText('Where you are now, 100 m from the old centre.')
 		expectNoText(/fresh position/)
 		expect(await watchedPlaces()).toMatchObject([HOME])
+	})
+
+	test('gives no distance that is smaller than the position’s error', async () => {
+		await openSaved()
+		await goTo(6, 10)
+		await setValue('Radius', 400)
+		expectText('You are at its centre.')
+		await press('Use current location')
+		expectText('Where you are now.')
 	})
 
 	test.each([

@@ -9,6 +9,7 @@ import { selectLocationAccess, selectMayChange } from '../../store/selectors'
 import Button from '../../ui/basics/Button'
 import Input from '../../ui/basics/Input'
 import Stack from '../../ui/basics/Stack'
+import Text from '../../ui/basics/Text'
 import TextLink from '../../ui/basics/TextLink'
 import ErrorStrip from '../../ui/ErrorStrip'
 import Page from '../../ui/Page'
@@ -33,6 +34,8 @@ const AWAY = {
 		'Blocking starts when you leave this circle, and lasts until you are back. So do not block your maps or tickets.',
 	names: 'Home, Campus…',
 }
+
+const OTHER_WAY = 'To be blocked while you are there instead, choose NFC or QR, then add the place in Edit.'
 
 /** The footer says these itself, and only for as long as they are true. */
 const SAID_LIVE = ['poorFix', 'noLocation']
@@ -120,6 +123,11 @@ const PlaceEditor = ({ stay = false, block, apps, startsHere, onSave, busy, erro
 					title={name.trim() || 'Your place'}
 					detail={typed?.point ? null : relation}
 				/>
+				{!stay && source === null && (
+					<Text variant="caption" tone="soft">
+						{OTHER_WAY}
+					</Text>
+				)}
 				{saved && source !== 'kept' && <TextLink title="Keep the old place" onPress={() => choice.setHere(false)} />}
 			</Stack>
 			<RadiusField radius={radius} onChange={choice.setRadius} />

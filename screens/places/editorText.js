@@ -12,11 +12,7 @@ import { outcomeOf } from './usePlaceChoice'
 const WIDER = 'Widen the circle, or step outside and wait.'
 
 const NO_CENTRE = { tone: 'soft', news: 'First use your current location, or give coordinates.' }
-const NOT_STOOD_THERE = {
-	tone: 'soft',
-	news: 'At the place, tap Use current location.',
-	detail: 'To be blocked while you are there instead, choose NFC or QR, then add the place in Edit.',
-}
+const NOT_STOOD_THERE = { tone: 'soft', news: 'At the place, tap Use current location.' }
 
 const warning = (news) => ({ tone: 'warning', news })
 
