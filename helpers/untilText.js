@@ -1,4 +1,5 @@
-import { hasKeys, needsTrip } from '../rules/blocks/state'
+import { hasKeys, isStay, needsTrip } from '../rules/blocks/state'
+import { forecastOf } from '../rules/schedules/forecast'
 
 import { whenText } from './timeText'
 
@@ -7,4 +8,20 @@ export const untilText = (block, endsAt, moment) => {
 	if (endsAt !== null) return whenText(endsAt, moment)
 	if (hasKeys(block)) return 'you use its key'
 	return needsTrip(block) ? 'you have left its place and come back' : 'you come back to its place'
+}
+
+/** When a locked block ends if the user does nothing, or null if it does not. `changes` are as for `forecastOf`. */
+export const ownEndOf = (state, block, moment, changes) => {
+	const { isOn, endsAt } = forecastOf(state, block, moment, { ...changes, breakEnd: null })
+	const { breakEnd } = { ...block.holds, ...changes }
+	return isOn ? endsAt && Math.max(endsAt, breakEnd) : (breakEnd ?? moment.now)
+}
+
+/** `untilText` for a locked block as it stands, which leaving the place that started it may end too. */
+export const lastsUntilText = (state, block, moment, changes) => {
+	const endsAt = ownEndOf(state, block, moment, changes)
+	const onceLeft =
+		endsAt === null && isStay(block) ? ownEndOf(state, block, moment, { ...changes, place: false }) : null
+	if (onceLeft === null) return untilText(block, endsAt, moment)
+	return `you leave its place${onceLeft > moment.now ? `, and at least until ${whenText(onceLeft, moment)}` : ''}`
 }

@@ -1,6 +1,5 @@
 import { atText } from '../../helpers/timeText'
-import { untilText } from '../../helpers/untilText'
-import { isStay } from '../../rules/blocks/state'
+import { lastsUntilText } from '../../helpers/untilText'
 import { forecastOf } from '../../rules/schedules/forecast'
 import { MINUTE } from '../../rules/time/units'
 
@@ -16,13 +15,8 @@ export const afterBreakText = (state, block, minutes, moment) =>
 
 /** What Resume would do, since it locks with no question. */
 export const resumeText = (state, block, moment) => {
-	const resumed = (changes) => forecastOf(state, block, moment, { breakEnd: null, ...changes })
-	const { isOn, endsAt } = resumed()
-	if (!isOn) return 'Resume ends the break, and blocks nothing now.'
-	const onceLeft = isStay(block) && block.holds.place ? resumed({ place: false }) : null
-	if (!onceLeft || (onceLeft.isOn && onceLeft.endsAt === null)) {
-		return `Resume blocks until ${untilText(block, endsAt, moment)}.`
-	}
-	const atLeast = onceLeft.isOn ? `, and at least until ${untilText(block, onceLeft.endsAt, moment)}` : ''
-	return `Resume blocks until you leave its place${atLeast}.`
+	const resumed = { breakEnd: null }
+	return forecastOf(state, block, moment, resumed).isOn
+		? `Resume blocks until ${lastsUntilText(state, block, moment, resumed)}.`
+		: 'Resume ends the break, and blocks nothing now.'
 }

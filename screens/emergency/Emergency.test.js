@@ -230,8 +230,8 @@ describe('with none left', () => {
 			'stays on until you come back to its place',
 			{ method: 'LOCATION', prepare: () => phone.moveTo(metresFrom(HOME, 2000)) },
 		],
-		['ends by itself when you leave its place', { prepare: stayAtHome }],
-		['ends by itself when you leave its place, but not before 5:00 PM', { prepare: atItsPlaceOnSchedule }],
+		['stays on until you leave its place', { prepare: stayAtHome }],
+		['stays on until you leave its place, and at least until 5:00 PM', { prepare: atItsPlaceOnSchedule }],
 	])('it says that the block %s', async (ending, scene) => {
 		await openEmergency({ spent: 3, ...scene })
 		expectText(`You have used all 3. “Work” ${ending}.`)

@@ -1,8 +1,8 @@
 import { namesText } from '../../helpers/countText'
 import { atText, lengthText, whenText } from '../../helpers/timeText'
-import { untilText } from '../../helpers/untilText'
+import { lastsUntilText, ownEndOf } from '../../helpers/untilText'
 import { releasedHolds } from '../../rules/blocks/blocking'
-import { isLocked, isOnBreak, isStay } from '../../rules/blocks/state'
+import { isLocked, isOnBreak } from '../../rules/blocks/state'
 import { forecastOf } from '../../rules/schedules/forecast'
 import { HOUR, MINUTE } from '../../rules/time/units'
 
@@ -20,23 +20,14 @@ export const effectText = (block, purpose, moment) => {
 		: `This ends the current session of ${name}${then}.`
 }
 
-/** When a locked block ends if the user does nothing, or null if it does not. */
-const endOf = (state, block, moment, changes) => {
-	const { isOn, endsAt } = forecastOf(state, block, moment, { breakEnd: null, ...changes })
-	const { breakEnd } = block.holds
-	return isOn ? endsAt && Math.max(endsAt, breakEnd) : (breakEnd ?? moment.now)
-}
-
 /** How the block ends, or lets a change through, with no unblock. */
 export const ownEndText = (state, block, moment) => {
 	const name = `“${block.name}”`
 	if (!isLocked(block)) return `Only the key of ${name} can let this change through.`
-	const endsAt = endOf(state, block, moment)
-	if (endsAt !== null) return `${name} ends by itself ${atText(endsAt, moment)}.`
-	const onceLeft = isStay(block) ? endOf(state, block, moment, { place: false }) : null
-	if (onceLeft === null) return `${name} stays on until ${untilText(block, null)}.`
-	const notBefore = onceLeft > moment.now ? `, but not before ${whenText(onceLeft, moment)}` : ''
-	return `${name} ends by itself when you leave its place${notBefore}.`
+	const endsAt = ownEndOf(state, block, moment)
+	return endsAt === null
+		? `${name} stays on until ${lastsUntilText(state, block, moment)}.`
+		: `${name} ends by itself ${atText(endsAt, moment)}.`
 }
 
 export const isSoon = (at, { now }) => at !== null && at <= now + HOUR
@@ -46,7 +37,7 @@ const waitText = (at, { now }) => (at - now < MINUTE ? 'under a minute' : length
 /** Why the time makes an unblock of a locked block a poor buy: none, one or two sentences. */
 export const timeWarnings = (state, block, purpose, moment) => {
 	// Waiting would not let a change through if changes need the key.
-	const endsAt = purpose && block.needsKey ? null : endOf(state, block, moment)
+	const endsAt = purpose && block.needsKey ? null : ownEndOf(state, block, moment)
 	const { startsAt } = forecastOf(state, block, moment, releasedHolds(state, block, moment))
 	return [
 		isSoon(endsAt, moment) &&
