@@ -4,7 +4,9 @@ import { failWith } from './parts/failure'
 
 /** iOS shows its prompt only once; after that this gives the stored answer. */
 export const requestCamera = async () => {
-	const granted = await VisionCamera.requestCameraPermission().catch(failWith('iOS could not ask for the camera.'))
+	const granted = await VisionCamera.requestCameraPermission().catch(
+		failWith('iOS could not ask for the camera. Try again.'),
+	)
 	return granted ? 'granted' : 'denied'
 }
 

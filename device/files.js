@@ -14,7 +14,7 @@ let made = 0
 
 const tempFolder = () => `${fs.dirs.CacheDir}/outgoing`
 
-const removeFolder = (folder) => fs.unlink(folder).catch(failWith('A temporary file could not be removed.'))
+const removeFolder = (folder) => fs.unlink(folder).catch(failWith('A temporary file could not be removed. Try again.'))
 
 const writeFailure = (cause) =>
 	NO_SPACE.test(cause.message)

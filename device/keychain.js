@@ -10,11 +10,11 @@ import { failWith } from './parts/failure'
 
 // The library keeps one item for each service, and lists those of every other library in the app too.
 const PREFIX = 'physical-blocker.'
-const UNREADABLE = 'The keychain could not be read.'
+const UNREADABLE = 'Your saved codes could not be read. Try again in a moment.'
 
 export const writeSecret = async (name, text) => {
 	const options = { service: PREFIX + name, accessible: ACCESSIBLE.WHEN_UNLOCKED_THIS_DEVICE_ONLY }
-	await setGenericPassword(name, text, options).catch(failWith('The key could not be saved in the keychain.'))
+	await setGenericPassword(name, text, options).catch(failWith('This phone could not keep a copy of the code.'))
 }
 
 /** Null only when there is no such item. A locked keychain rejects. */
@@ -24,7 +24,9 @@ export const readSecret = async (name) => {
 }
 
 export const removeSecret = async (name) => {
-	await resetGenericPassword({ service: PREFIX + name }).catch(failWith('The key could not be removed.'))
+	await resetGenericPassword({ service: PREFIX + name }).catch(
+		failWith('An old code could not be removed. Try again in a moment.'),
+	)
 }
 
 export const listSecrets = async () => {

@@ -32,6 +32,9 @@ test('a locked keychain is an error, not an absent key', async () => {
 	native.getGenericPasswordForOptions.mockRejectedValueOnce(locked)
 	native.setGenericPasswordForOptions.mockRejectedValueOnce(locked)
 
-	await expect(readSecret('a')).rejects.toMatchObject({ message: 'The keychain could not be read.', cause: locked })
+	await expect(readSecret('a')).rejects.toMatchObject({
+		message: 'Your saved codes could not be read. Try again in a moment.',
+		cause: locked,
+	})
 	await expect(writeSecret('a', 'one')).rejects.toThrow('could not be saved')
 })

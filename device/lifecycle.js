@@ -25,4 +25,5 @@ export const isActive = () => uncovered(AppState.currentState)
 
 export const onActiveChange = onChangeOf(uncovered)
 
-export const openSettings = () => Linking.openSettings().catch(failWith('Settings did not open. Open it yourself.'))
+export const openSettings = () =>
+	Linking.openSettings().catch(failWith('Settings did not open. Open it from the Home Screen.'))

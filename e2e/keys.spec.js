@@ -232,9 +232,9 @@ test('tags that would lock their owner out are refused, and a cancelled set-up s
 	await onboard(page)
 	await startBlock(page)
 	for (const [reads, reason] of [
-		[['27AABBCCDDEE01', '27AABBCCDDEE02'], 'different ids'],
-		[['08EC947F'], 'random id'],
-		[[''], 'gave no id'],
+		[['27AABBCCDDEE01', '27AABBCCDDEE02'], 'different IDs'],
+		[['08EC947F'], 'random ID'],
+		[[''], 'gave no ID'],
 	]) {
 		for (const id of reads) await phone.tapTag(id)
 		await expect(page.getByRole('alert')).toContainText(reason)

@@ -24,7 +24,7 @@ const readCode = async (blockId, hash) => {
 		const text = await readSecret(secretName(blockId, hash))
 		return text !== null && sha256(text) === hash
 			? { text, problem: null }
-			: { text: null, problem: 'The code is not in this phone’s keychain.' }
+			: { text: null, problem: 'This phone no longer has a copy of the code.' }
 	} catch (error) {
 		return { text: null, problem: error.message }
 	}

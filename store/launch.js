@@ -17,7 +17,7 @@ const open = () => async (dispatch, getState) => {
 	const report = await dispatch(askEnforcer({}))
 	// Until the phone's first unlock, stored data looks gone.
 	if (!report.protectedData) {
-		throw new Error('Your data cannot be read until the phone has been unlocked.')
+		throw new Error('Your data cannot be read yet. Unlock your phone and try again.')
 	}
 	const found = await dispatch(openLiveState(report))
 	if (!found) {

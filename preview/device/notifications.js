@@ -11,7 +11,7 @@ const isValid = ({ id, title = '', body = '' }) => id && [id, title, body].every
 export const notify = (notice) =>
 	callLibrary(() => {
 		if (state.disk.permissions.notifications === 'granted' && !isValid(notice)) {
-			throw failure('A notification could not be shown.')
+			throw failure('A notification could not be shown. Check that Settings allows them.')
 		}
 		post(notice, 'app')
 	})

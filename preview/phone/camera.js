@@ -20,7 +20,7 @@ export const startCamera = (scanner) => {
 		soon(() => {
 			if (isListening('camera', scanner)) {
 				stop()
-				scanner.onError(failure('The camera could not start.'))
+				scanner.onError(failure('The camera could not start. Try again.'))
 			}
 		})
 	}

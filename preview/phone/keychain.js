@@ -10,11 +10,11 @@ const request = (message, work) =>
 		return work(state.disk.keychain, app)
 	})
 
-const UNREADABLE = 'The keychain could not be read.'
+const UNREADABLE = 'Your saved codes could not be read. Try again in a moment.'
 
 /** The library deletes an item before it adds the new one, so a kill can leave neither. */
 export const writeSecret = (name, text) =>
-	request('The key could not be saved in the keychain.', (items, app) => {
+	request('This phone could not keep a copy of the code.', (items, app) => {
 		if (name in items) {
 			write(app, () => delete items[name])
 		}
@@ -24,6 +24,8 @@ export const writeSecret = (name, text) =>
 export const readSecret = (name) => request(UNREADABLE, (items) => items[name] ?? null)
 
 export const removeSecret = (name) =>
-	request('The key could not be removed.', (items, app) => write(app, () => delete items[name]))
+	request('An old code could not be removed. Try again in a moment.', (items, app) =>
+		write(app, () => delete items[name]),
+	)
 
 export const listSecrets = () => request(UNREADABLE, (items) => Object.keys(items))

@@ -58,7 +58,7 @@ export const endInEmergency = (before, { blockId, typed, purpose }, moment) => {
 		return before
 	}
 	if (allowanceAt(before.emergency, moment.now).left <= 0) {
-		throw new Refusal('noneLeft', 'You have no emergency unblocks left.')
+		throw new Refusal('noneLeft', 'You have no emergency unblocks left. Go back to see what else ends this block.')
 	}
 	const paid = { ...before, emergency: spendOne(before.emergency, moment.now) }
 	// With no session to end, an empty one records the emergency, so that it still costs the day its streak.

@@ -32,7 +32,7 @@ export const findBlock = (state, blockId) => state.blocks.find((block) => block.
 export const requireBlock = (state, blockId) => {
 	const block = findBlock(state, blockId)
 	if (!block) {
-		throw new Refusal('noBlock', 'This block no longer exists.')
+		throw new Refusal('noBlock', 'This block no longer exists. Go back to Home.')
 	}
 	return block
 }

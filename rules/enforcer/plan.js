@@ -74,7 +74,7 @@ export const planOf = (state, zone, before = state) => {
 export const liveStateIn = ({ rev, ack, at, zone, blocks, app: { version = 1, ...app } }) => {
 	const enforced = new Map(blocks.map((block) => [block.id, { appSelection: block.selection, holds: block.holds }]))
 	if (app.blocks.filter(({ id }) => enforced.has(id)).length !== blocks.length) {
-		throw new Error('The plan enforces a block that it does not describe.')
+		throw new Error('The two saved lists of blocks disagree.')
 	}
 	const whole = app.blocks.map((block) => ({ ...block, ...enforced.get(block.id) }))
 	return { version, state: { rev, ack, at, zoneName: zone, ...app, blocks: whole } }

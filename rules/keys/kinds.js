@@ -16,7 +16,7 @@ const cleanTagId = (id) => {
 		.replace(/0x|[^0-9a-z]/gi, '')
 		.toUpperCase()
 	if (!/^[0-9A-F]+$/.test(clean)) {
-		throw new Refusal('emptyTag', `This tag gave no id. ${TAG_ADVICE}`)
+		throw new Refusal('emptyTag', `This tag gave no ID. ${TAG_ADVICE}`)
 	}
 	return clean
 }
@@ -26,12 +26,12 @@ export const steadyTagId = (reads) => {
 	const [id, ...others] = reads.map(cleanTagId)
 	// By ISO 14443, a 4-byte id that starts with 08 is drawn afresh at each tap.
 	if (/^08.{6}$/.test(id)) {
-		throw new Refusal('randomTag', `This tag makes up a random id each time, so it could not unlock. ${TAG_ADVICE}`)
+		throw new Refusal('randomTag', `This tag makes up a random ID each time, so it could not unlock. ${TAG_ADVICE}`)
 	}
 	if (others.some((other) => other !== id)) {
 		throw new Refusal(
 			'changingTag',
-			`The two reads gave different ids. Either they were two tags, or this one changes its id. ${TAG_ADVICE}`,
+			`The two reads gave different IDs. Either they were two tags, or this one changes its ID. ${TAG_ADVICE}`,
 		)
 	}
 	return id

@@ -3,7 +3,7 @@ import Strip from '../../ui/Strip'
 
 const reasonOf = (block) => {
 	if (!isLocked(block)) return 'This block asks for its key before changes.'
-	return isOnBreak(block) ? 'This block is on a break, and still guarded.' : 'This block is on.'
+	return isOnBreak(block) ? 'This block is only on a break.' : 'This block is on.'
 }
 
 const LockNote = ({ block }) => (

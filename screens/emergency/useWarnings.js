@@ -28,7 +28,7 @@ export const useWarnings = (block, purpose, moment) => {
 	useEffect(() => {
 		let isWanted = true
 		dispatch(overlapWarnings(live, block, moment))
-			.catch((error) => [`Other blocks may hold the same apps. That could not be checked. ${error.message}`])
+			.catch((error) => [`Other blocks may be blocking the same apps. That could not be checked. ${error.message}`])
 			.then((found) => isWanted && setOverlaps(found))
 		return () => {
 			isWanted = false

@@ -91,6 +91,16 @@ test.each([
 	expect(screen.queryByRole('alert')).toBeNull()
 })
 
+test.each([
+	['planWrites', 'Your blocks could not be saved.'],
+	['planReads', 'Your blocks could not be read just now.'],
+])('the fault %s is told in the user’s words, with what to do', async (fault, what) => {
+	await startWithBlocks({})
+	await phone.setFault(fault, true)
+	await press('Block Now')
+	expectText(`${what} Try again, and restart your phone if it keeps happening.`)
+})
+
 describe('with no emergency unblocks left', () => {
 	const askFor = async (block) => {
 		const app = await startOnboarded()

@@ -8,7 +8,7 @@ export const tag = async (app) => {
 	await app.stop('tag, cancelled', 'was cancelled')
 	await app.press('Retry')
 	await app.phone.tapTag('08EC947F')
-	await app.stop('tag, refused', 'random id')
+	await app.stop('tag, refused', 'random ID')
 	await app.press('Retry')
 	await app.phone.tapTag(TAG)
 	await app.stop('tag, once more', 'Tap 2 of 2')

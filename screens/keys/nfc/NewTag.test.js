@@ -39,10 +39,10 @@ test('a tag is read twice, however its id is spelt, and the id is stored nowhere
 })
 
 test.each([
-	['a changing id', ['27AABBCCDDEE01', '27AABBCCDDEE02'], /different ids/],
-	['a random id, at the first read', ['08EC947F'], /random id/],
-	['an empty id', [''], /gave no id/],
-	['no id', [undefined], /gave no id/],
+	['a changing id', ['27AABBCCDDEE01', '27AABBCCDDEE02'], /different IDs/],
+	['a random id, at the first read', ['08EC947F'], /random ID/],
+	['an empty id', [''], /gave no ID/],
+	['no id', [undefined], /gave no ID/],
 ])('%s is refused, with the reason', async (_, reads, message) => {
 	await openSetup()
 	for (const id of reads) await phone.tapTag(id)
@@ -86,7 +86,7 @@ test('the reason for refusing a tag is still there after a visit to another app'
 	await phone.tapTag('08EC947F')
 	await phone.leaveApp()
 	await phone.openApp()
-	await expectRefusalThenRecovery(/random id/)
+	await expectRefusalThenRecovery(/random ID/)
 })
 
 test('a tag may serve two blocks, and unlocks only the one on screen', async () => {
