@@ -1,3 +1,4 @@
+import { editsOf, formOf } from '../blocks/form'
 import { requireMayChangeKeys } from '../blocks/guard'
 import { findBlock, requireBlock } from '../blocks/state'
 import { Refusal } from '../Refusal'
@@ -48,6 +49,12 @@ export const withSetupEdited = (state, blockId, edits) => {
 /** A code that was made for a form may be printed, so if another way to unlock comes first it waits on as a spare. */
 export const withSetupAsSpare = (state, blockId) =>
 	findSetup(state, blockId)?.form ? changeSetup(state, blockId, { form: null }) : state
+
+/** What a saved block's waiting change of method would change besides. */
+export const editsWaiting = (block, setup) => {
+	const { method, ...edits } = block && setup?.form ? editsOf(formOf(block), setup.form) : {}
+	return edits
+}
 
 /** Refuses a scan, given by its hash, that is not the waiting code. */
 export const requireSetupCode = (state, blockId, hash) => {

@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { useSelector } from 'react-redux'
 
 import { editsOf, formOf } from '../../rules/blocks/form'
+import { editsWaiting } from '../../rules/keys/setups'
 import { newBlockForm } from '../../store/blocks'
 import { selectBlock, selectSetup } from '../../store/selectors'
 import { METHOD_VIEWS } from '../keys/methodViews'
@@ -22,8 +23,11 @@ export const useBlockForm = ({ blockId, form: resumed }) => {
 	const base = block ? formOf(block) : blank
 	const [edits, setEdits] = useState(() => (resumed ? editsOf(base, resumed) : {}))
 	const form = { ...base, ...edits }
-	const waiting = useSelector((state) => selectSetup(state, form.id)?.form)
+	const setup = useSelector((state) => selectSetup(state, form.id))
+	const waiting = setup?.form
 	const differsFrom = (other) => Object.keys(editsOf(other, form)).length > 0
+	// A change of method takes the place of the one that waits, so it takes up that one's edits, in plain sight.
+	const takenUp = (fields) => (fields?.method && !edits.method ? editsWaiting(block, setup) : null)
 
 	return {
 		block,
@@ -31,6 +35,6 @@ export const useBlockForm = ({ blockId, form: resumed }) => {
 		isNewMethod: !block || form.method !== base.method,
 		hasSetup: Boolean(waiting),
 		unsaved: differsFrom(base) && (!waiting || differsFrom(waiting)),
-		change: (fields) => setEdits((before) => editsOf(base, { ...base, ...before, ...fields })),
+		change: (fields) => setEdits((before) => editsOf(base, { ...base, ...takenUp(fields), ...before, ...fields })),
 	}
 }

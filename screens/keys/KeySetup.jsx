@@ -1,10 +1,11 @@
 import { useState } from 'react'
 import { useSelector } from 'react-redux'
 
+import { editsWaiting } from '../../rules/keys/setups'
 import { saveBlock } from '../../store/blocks'
 import { discardSetup } from '../../store/codes'
 import { saveKey } from '../../store/keys'
-import { selectBlock } from '../../store/selectors'
+import { selectBlock, selectSetup } from '../../store/selectors'
 import { showToast } from '../../ui/toast'
 import Gate from '../refusals/Gate'
 import { useChange } from '../refusals/useChange'
@@ -14,6 +15,7 @@ import ConfirmedKey from './ConfirmedKey'
 import { closeKeyScreens } from './keyRoutes'
 import { KIND_VIEWS } from './kindViews'
 import { METHOD_VIEWS } from './methodViews'
+import EditsWait from './qr/EditsWait'
 import { useWaitingCode } from './qr/useWaitingCode'
 
 const guardOf = ({ form, replaces }) =>
@@ -30,6 +32,8 @@ const KeySetup = ({ navigation, route }) => {
 	const gate = useGate(block, ...guardOf(target))
 	const { run, busy, error, offer, clearError } = useChange()
 	const code = useWaitingCode(target.blockId, kind)
+	const setup = useSelector((state) => selectSetup(state, target.blockId))
+	const [mayDropEdits, setMayDropEdits] = useState(Boolean(form))
 
 	const leave = () => (form ? navigation.popToTop() : closeKeyScreens(navigation))
 	const save = (gathered) =>
@@ -49,6 +53,11 @@ const KeySetup = ({ navigation, route }) => {
 		const fix = form && error?.field && { title: 'Edit the block', onPress: () => closeKeyScreens(navigation) }
 		const saving = { busy, error, offer: offer ?? fix }
 		return <ConfirmedKey {...{ target, evidence, code, saving }} onSave={save} onRestart={restart} />
+	}
+
+	const edits = editsWaiting(block, setup)
+	if (kind === 'QR' && !mayDropEdits && Object.keys(edits).length > 0) {
+		return <EditsWait block={block} edits={edits} onDiscard={() => setMayDropEdits(true)} />
 	}
 
 	if (gate && !busy) return <Gate {...gate} />

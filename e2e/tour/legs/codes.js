@@ -59,3 +59,17 @@ export const waitingSetups = async (app) => {
 	await app.press('Back')
 	await app.stop('home, two set-ups', 'A new code waits')
 }
+
+export const waitingEdits = async (app) => {
+	await app.open({ history: 0, now: NOW })
+	await app.press('Edit')
+	await app.type('Name', 'Study')
+	await app.pickApps(['Maps'])
+	await app.choose('QR')
+	await app.press('Next')
+	await app.press('Finish later')
+	await app.press('Edit')
+	await app.press('Add a key')
+	await app.press('QR code')
+	await app.stop('code, edits wait', 'A code is already waiting')
+}

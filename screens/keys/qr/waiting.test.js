@@ -134,6 +134,48 @@ test('finishing a change of method keeps its own edits and those saved since', a
 	expect(screen.getByRole('switch', { name: 'Changes need the key' })).toBeChecked()
 })
 
+describe('a change of method that waits with other edits', () => {
+	const putOffWithApps = async () => {
+		await startWithBlocks({})
+		await edit()
+		await pickApps('News')
+		await press('QR')
+		await press('Next')
+		const code = await putOff()
+		await edit()
+		return code
+	}
+
+	test('is asked about before its code becomes a spare, and can be kept', async () => {
+		const code = await putOffWithApps()
+		await startKey('QR')
+		expectText(/also changed its apps/)
+		await press('Keep those changes')
+		await relaunchApp()
+		await finish('Work', code)
+		expectText(/^2 apps/)
+	})
+
+	test('gives its code up as a spare once the edits are discarded', async () => {
+		const code = await putOffWithApps()
+		await startKey('QR')
+		await press('Discard those changes')
+		await saveNewKey(code)
+		await press('Back')
+		expectText(/^1 app/)
+		expectText('Unlocks with your tag or your code')
+	})
+
+	test('hands its edits to a change of method that is begun afresh', async () => {
+		const code = await putOffWithApps()
+		await press('QR')
+		expectText('2 apps')
+		await press('Next')
+		await saveNewKey(code)
+		expectText(/^2 apps/)
+	})
+})
+
 test('a code that waits for what has become a Location block is offered as a change of method', async () => {
 	await startWithBlocks({})
 	const code = await putOffNewMethod()
