@@ -21,7 +21,7 @@ const Emergency = ({ route: { params } }) => {
 	const block = findBlock(live, params.blockId)
 	// With nothing left to buy, the screen is on its way out.
 	if (isDone) return <Page title="Emergency" />
-	if (left > 0) return <SpendOne block={block} purpose={params.purpose} moment={moment} />
+	if (left > 0) return <SpendOne block={block} purpose={params.purpose} lost={params.lost} moment={moment} />
 
 	return (
 		<Page title="Emergency" centered>

@@ -278,7 +278,9 @@ describe('in place of the key', () => {
 		await startKey('NFC')
 		await press('Use key')
 		await press(/^Emergency unblock/)
-		expectText(/This stands in for its key, once, so that you can change its keys.$/)
+		expectText(
+			/This stands in for its key, once, so that you can change its keys. Finish that before you leave this app.$/,
+		)
 		await spend()
 		await saveNewKey(OTHER_TAG)
 		await press('Back')

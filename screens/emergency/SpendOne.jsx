@@ -19,7 +19,7 @@ import { effectText } from './emergencyText'
 import { useAllowance } from './useAllowance'
 import { useWarnings } from './useWarnings'
 
-const SpendOne = ({ block, purpose, moment }) => {
+const SpendOne = ({ block, purpose, lost, moment }) => {
 	const { left, refreshDate } = useAllowance()
 	const warnings = useWarnings(block, purpose, moment)
 	const { run, busy, error, clearError } = useAction()
@@ -54,7 +54,7 @@ const SpendOne = ({ block, purpose, moment }) => {
 	)
 
 	return (
-		<Page title="Emergency" subtitle={effectText(block, purpose, moment)} footer={footer} scrollRef={scroll}>
+		<Page title="Emergency" subtitle={effectText(block, { purpose, lost }, moment)} footer={footer} scrollRef={scroll}>
 			<Card row accessible gap="lg">
 				<IconCircle name="life-ring" tone="warning" size={56} />
 				<Stack fill gap="xs">

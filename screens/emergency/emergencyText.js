@@ -8,16 +8,19 @@ import { HOUR, MINUTE } from '../../rules/time/units'
 
 const ALLOWS = { change: 'make the change that you asked for', keys: 'change its keys' }
 
-/** What one unblock buys. The `purpose` is a refusal's, if the user came from one. */
-export const effectText = (block, purpose, moment) => {
+/** What one unblock buys. The `purpose` is a refusal's, if the user came from one, and `lost` a key to replace. */
+export const effectText = (block, { purpose, lost }, moment) => {
 	const name = `“${block.name}”`
+	const change = lost ? 'replace the lost key' : ALLOWS[purpose]
+	// Such a block refuses again once the app has been left, and the unblock would be wasted.
+	const hurry = purpose && block.needsKey ? ' Finish that before you leave this app.' : ''
 	if (!isLocked(block)) {
-		return `${name} is not blocking. This stands in for its key, once, so that you can ${ALLOWS[purpose]}.`
+		return `${name} is not blocking. This stands in for its key, once, so that you can ${change}.${hurry}`
 	}
-	const then = purpose ? `, and lets you ${ALLOWS[purpose]}` : ''
+	const then = `${purpose ? `, and lets you ${change}` : ''}.${hurry}`
 	return isOnBreak(block)
-		? `${name} is on a break until ${whenText(block.holds.breakEnd, moment)}. This ends its session for good${then}.`
-		: `This ends the current session of ${name}${then}.`
+		? `${name} is on a break until ${whenText(block.holds.breakEnd, moment)}. This ends its session for good${then}`
+		: `This ends the current session of ${name}${then}`
 }
 
 /** How the block ends, or lets a change through, with no unblock. */

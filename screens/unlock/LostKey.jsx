@@ -17,6 +17,8 @@ import { useAllowance } from '../emergency/useAllowance'
 import { keyCaption, keyTitle } from '../keys/keyText'
 import { KIND_VIEWS } from '../keys/kindViews'
 
+import NoWayLeft from './NoWayLeft'
+
 const QUESTION = 'Which one is lost?'
 const PURPOSE = 'change'
 
@@ -57,6 +59,8 @@ const LostKey = ({ navigation, route }) => {
 	const open = (name) => () => navigation.navigate(name, { blockId, purpose: PURPOSE, lost })
 	const copy = !hasSpare && COPIES[block.keys[0].kind]
 
+	if (!hasSpare && left <= 0) return <NoWayLeft block={block} copy={copy} refreshDate={refreshDate} />
+
 	const footer = (
 		<>
 			{hasSpare && <Button title="Use a spare key" icon="key" onPress={open(Route.UNLOCK)} />}
@@ -92,7 +96,6 @@ const LostKey = ({ navigation, route }) => {
 				</Field>
 			)}
 			{copy && <Strip message={copy} />}
-			{!hasSpare && left <= 0 && <Strip tone="warning" message={`No emergency unblocks until ${refreshDate}.`} />}
 			{!hasSpare && (
 				<RowGroup>
 					{STEPS.map((step) => (

@@ -15,7 +15,7 @@ import {
 	unlockWith,
 	WRONG_KEY,
 } from '../../testing/keySteps'
-import { blockRow, flip, phone, press } from '../../testing/startApp'
+import { blockRow, confirm, flip, phone, press } from '../../testing/startApp'
 import { TAG } from '../../testing/storeSteps'
 
 const JAR = { kind: 'BARCODE', name: 'Coffee jar' }
@@ -145,6 +145,30 @@ describe('Lost your key?', () => {
 	test('with no spare, one emergency unblock does both', async () => {
 		await open({ needsKey: true })
 		expect(button('Use a spare key')).toBeNull()
+		await press(/^Emergency unblock/)
+		expectText(/and lets you replace the lost key. Finish that before you leave this app.$/)
+		await press('Back')
+		await spendEmergency()
+		await expectReplaced()
+	})
+
+	test('with no spare and no emergency unblock, it leads to Help until they refresh', async () => {
+		await startWithBlocks({ blocking: true })
+		for (let spent = 0; spent < 3; spent += 1) {
+			await press('Unlock')
+			await spendEmergency()
+			await press('Block Now')
+		}
+		await confirm()
+		await press('Unlock')
+		await press('Lost your key?')
+		expectText('No emergency unblocks until Mar 22, 2027.')
+		expect(button(/^Emergency unblock/)).toBeNull()
+		await press('Open Help')
+		expectText(/They refresh on Mar 22, 2027. If you cannot wait/)
+
+		await press('Back')
+		await phone.advance(14 * 24 * 3600)
 		await spendEmergency()
 		await expectReplaced()
 	})

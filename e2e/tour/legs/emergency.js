@@ -19,6 +19,9 @@ export const emergencies = async (app) => {
 	await app.confirm()
 	await app.openEmergency()
 	await app.stop('emergency, none left', 'You have used all')
+	await app.press('Back')
+	await app.press('Lost your key?')
+	await app.stop('lost key, none left', 'Help has a last resort')
 }
 
 export const poorBuys = async (app) => {
