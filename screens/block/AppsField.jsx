@@ -22,7 +22,7 @@ const AppsField = ({ form, voided, locked, error, onChoose }) => {
 	return (
 		<Field
 			label="What to block"
-			hint={locked && !voided ? `You can add apps, but removing one is locked. ${HINT}` : HINT}
+			hint={locked && !voided ? `Removing an app is locked. ${HINT}` : HINT}
 			error={isAboutAccess ? undefined : error?.message}
 		>
 			{voided && !form.appSelection && (

@@ -3,7 +3,7 @@ import RowGroup from '../../ui/RowGroup'
 import SwitchRow from '../../ui/SwitchRow'
 
 const NeedsKeyField = (props) => (
-	<Field hint="Nothing weakens this block without a scan, even while it is not blocking. That covers its schedules, and this switch.">
+	<Field hint="With this on, weakening the block or its schedules always takes a scan. So does turning this off.">
 		<RowGroup>
 			<SwitchRow icon="shield-halved" title="Changes need the key" {...props} />
 		</RowGroup>

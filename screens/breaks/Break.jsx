@@ -39,7 +39,7 @@ const Break = ({ navigation, route }) => {
 			<KeyReader block={block} title="Scan for a break" onScan={(scan) => dispatch(takeBreak(blockId, minutes, scan))}>
 				<Strip
 					icon="mug-hot"
-					message={`${minutes} minutes, from the scan. ${afterBreakText(live, block, minutes, moment)}.`}
+					message={`${minutes} minutes from the scan.\n${afterBreakText(live, block, minutes, moment)}.`}
 				/>
 			</KeyReader>
 		)
@@ -59,7 +59,7 @@ const Break = ({ navigation, route }) => {
 					</RowGroup>
 				))}
 			</Stack>
-			<Strip tone="soft" message={`“${block.name}” keeps the time by itself, also with this app closed.`} />
+			<Strip tone="soft" message="A break ends by itself, even with this app closed." />
 		</Page>
 	)
 }

@@ -19,7 +19,7 @@ const SWITCHES = { tag: { title: 'Use a tag', icon: 'tag' }, camera: { title: 'U
  * @param {function} props.onScan Takes a scan, and rejects unless it is a key of the block.
  * @param {import('react').ReactNode} [props.children] Sits above the reader, where iOS's NFC sheet does not cover it.
  */
-const KeyReader = ({ block, keys = block.keys, title, onScan, footer, children }) => {
+const KeyReader = ({ block, keys = block.keys, title, subtitle = block.name, onScan, footer, children }) => {
 	const [chosen, setChosen] = useState(null)
 	const held = readersOf({ ...block, keys })
 	const readers = held.length > 1 && !canReadTags() ? ['camera'] : held
@@ -33,7 +33,7 @@ const KeyReader = ({ block, keys = block.keys, title, onScan, footer, children }
 	}
 	const page = {
 		title,
-		subtitle: block.name,
+		subtitle,
 		footer: (other || footer) && (
 			<>
 				{other && <Button compact variant="tinted" {...SWITCHES[other]} onPress={() => setChosen(other)} />}

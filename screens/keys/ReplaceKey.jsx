@@ -36,7 +36,10 @@ const ReplaceKey = ({ navigation }) => {
 	)
 
 	return (
-		<Page title="Re-register key" subtitle="Choose the key to replace. It works until you save the new one.">
+		<Page
+			title="Re-register key"
+			subtitle={rows.length > 0 && 'Choose the key to replace. It works until you save the new one.'}
+		>
 			{rows.length > 0 ? (
 				<RowGroup>{rows}</RowGroup>
 			) : (

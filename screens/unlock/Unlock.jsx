@@ -41,7 +41,7 @@ const Unlock = ({ navigation, route }) => {
 					title: `Emergency unblock (${left} left)`,
 					tone: 'soft',
 					icon: 'life-ring',
-					onPress: () => navigation.navigate(Route.EMERGENCY, { blockId, purpose }),
+					onPress: () => navigation.navigate(Route.EMERGENCY, { blockId, purpose, lost }),
 				},
 			]}
 		/>
@@ -63,10 +63,12 @@ const Unlock = ({ navigation, route }) => {
 			block={block}
 			keys={block.keys.filter(({ hash }) => hash !== lost)}
 			title={lost ? 'Use a spare' : purpose ? 'Use your key' : 'Unlock'}
+			// What ends the block already names it.
+			subtitle={(!purpose && message) || block.name}
 			onScan={onScan}
 			footer={links}
 		>
-			{note}
+			{purpose && note}
 		</KeyReader>
 	)
 }

@@ -39,10 +39,10 @@ const breakText = (block, moment) =>
 /** What ends the block, and how long an unlock would last. */
 export const endText = (state, block, moment) => {
 	if (!isLocked(block)) return ''
-	const { endsAt } = forecastOf(state, block, moment, { breakEnd: null })
+	const { isOn, endsAt } = forecastOf(state, block, moment, { breakEnd: null })
 	const { startsAt } = forecastOf(state, block, moment, releasedHolds(state, block, moment))
 	// Windows that only touch are freed one at a time.
-	const isBackEarly = isSoon(startsAt, moment) || (startsAt !== null && endsAt !== null && startsAt < endsAt)
+	const isBackEarly = isSoon(startsAt, moment) || (isOn && startsAt !== null && endsAt !== null && startsAt < endsAt)
 	// A Location block's own page says that returning ends it.
 	const isKnown = !hasKeys(block) && endsAt === null
 	return [

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native'
+
 import { canReadTags } from '../../device/hardware'
 import Button from '../../ui/basics/Button'
 import Stack from '../../ui/basics/Stack'
@@ -54,11 +56,11 @@ const Welcome = () => {
 			) : (
 				<>
 					<WelcomePicture />
-					<Stack gap="sm">
+					<Stack center gap="sm">
 						<Text variant="title" center>
 							Lock apps with a real key
 						</Text>
-						<Text tone="soft" center>
+						<Text tone="soft" center style={styles.line}>
 							{`To unlock, ${canReadTags() ? 'tap a tag, ' : ''}scan a code or return to a place.`}
 						</Text>
 					</Stack>
@@ -72,5 +74,8 @@ const Welcome = () => {
 		</Page>
 	)
 }
+
+// Breaks the sentence into two even lines.
+const styles = StyleSheet.create({ line: { width: 240 } })
 
 export default Welcome
