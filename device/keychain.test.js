@@ -36,5 +36,5 @@ test('a locked keychain is an error, not an absent key', async () => {
 		message: 'Your saved codes could not be read. Try again in a moment.',
 		cause: locked,
 	})
-	await expect(writeSecret('a', 'one')).rejects.toThrow('could not be saved')
+	await expect(writeSecret('a', 'one')).rejects.toThrow('could not keep a copy')
 })
