@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native'
 
+import { useFewLines } from '../hooks/useLargeText'
 import { SPACE } from '../theme/metrics'
 
 import { useAnnouncement } from './announce'
@@ -16,9 +17,10 @@ import { OPEN_SETTINGS } from './settingsAction'
  */
 const Notice = ({ icon = 'triangle-exclamation', tone = 'warning', title, message, settings, action, children }) => {
 	useAnnouncement(title)
+	const hasRoom = !useFewLines()
 	return (
 		<Stack gap="xl" style={styles.notice}>
-			<Message icon={icon} iconSize={72} tone={tone} title={title} message={message} />
+			<Message icon={hasRoom && icon} iconSize={72} tone={tone} title={title} message={message} />
 			{children}
 			{(settings || action) && (
 				<Stack>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import Animated, { useReducedMotion } from 'react-native-reanimated'
 import { useSelector } from 'react-redux'
 
+import { useFewLines } from '../../hooks/useLargeText'
 import { hasApps, hasKeys, isBlocking, isOnBreak } from '../../rules/blocks/state'
 import { selectBlocks, selectHasAccess, selectSchedules } from '../../store/selectors'
 import { CORNER, SPACE } from '../../theme/metrics'
@@ -47,6 +48,7 @@ const selectFace = (state) => {
 const Headline = () => {
 	const { colors, tint } = useTheme()
 	const isStill = useReducedMotion()
+	const hasRoom = !useFewLines()
 	const panel = useRef(null)
 	const face = useSelector(selectFace)
 	const streak = useStreak()
@@ -64,10 +66,17 @@ const Headline = () => {
 	const circle = { backgroundColor: isFilled ? colors.onFill : tint(tone, 'badge') }
 
 	return (
-		<View ref={panel} accessible testID="headline" style={[styles.panel, { backgroundColor: fills[tone] }]}>
-			<Animated.View style={[styles.circle, circle, success && !isStill && POP]}>
-				<Icon name={icon} size={26} tone={isFilled ? 'accent' : tone} style={isFilled && { color: fills.onFill }} />
-			</Animated.View>
+		<View
+			ref={panel}
+			accessible
+			testID="headline"
+			style={[styles.panel, hasRoom && styles.tall, { backgroundColor: fills[tone] }]}
+		>
+			{hasRoom && (
+				<Animated.View style={[styles.circle, circle, success && !isStill && POP]}>
+					<Icon name={icon} size={26} tone={isFilled ? 'accent' : tone} style={isFilled && { color: fills.onFill }} />
+				</Animated.View>
+			)}
 			<Stack center gap="xs">
 				<Text variant="title" level={null} tone={isFilled ? tone : 'main'} center>
 					{title}
@@ -86,7 +95,8 @@ const Headline = () => {
 
 const styles = StyleSheet.create({
 	// One height for every face, so that the rows stay put when it changes.
-	panel: { ...CORNER.button, minHeight: 180, justifyContent: 'center', gap: SPACE.md, padding: SPACE.md },
+	panel: { ...CORNER.button, minHeight: 108, justifyContent: 'center', gap: SPACE.md, padding: SPACE.md },
+	tall: { minHeight: 180 },
 	circle: {
 		...CORNER.round,
 		width: 60,

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native'
+import { useWindowDimensions } from 'react-native'
 
 import { canReadTags } from '../../device/hardware'
 import Button from '../../ui/basics/Button'
@@ -23,7 +23,11 @@ const POINTS = [
 	},
 ]
 
+/** Breaks the opening sentence into two even lines. */
+const LINE = 240
+
 const Welcome = () => {
+	const { fontScale } = useWindowDimensions()
 	const { granted, declined, busy, error, ask, goOnWithout } = useWelcome()
 
 	const footer = (
@@ -60,7 +64,7 @@ const Welcome = () => {
 						<Text variant="title" center>
 							Lock apps with a real key
 						</Text>
-						<Text tone="soft" center style={styles.line}>
+						<Text tone="soft" center style={{ width: LINE * fontScale }}>
 							{`To unlock, ${canReadTags() ? 'tap a tag, ' : ''}scan a code or return to a place.`}
 						</Text>
 					</Stack>
@@ -74,8 +78,5 @@ const Welcome = () => {
 		</Page>
 	)
 }
-
-// Breaks the sentence into two even lines.
-const styles = StyleSheet.create({ line: { width: 240 } })
 
 export default Welcome

@@ -8,6 +8,7 @@ import CodeScanner from '../camera/CodeScanner'
 import SaveFooter from '../SaveFooter'
 import { READS, useTwoReads } from '../useTwoReads'
 
+const ADVICE = 'Choose something that you will keep. Any copy of the same product unlocks too.'
 const FIRST = `Scan 1 of ${READS}. Point the camera at the barcode.`
 const SECOND = `Scan ${READS} of ${READS}. Point the camera at it again.`
 const READ_ONCE = 'Got it. Now move it out of view for a moment.'
@@ -30,7 +31,8 @@ const NewBarcode = ({ onConfirm, onSwitch }) => {
 	return (
 		<Page
 			title="Scan a barcode"
-			subtitle="Choose something that you will keep. Any copy of the same product unlocks too."
+			// A strip takes its place, or the camera would leave a small screen.
+			subtitle={count === 0 && !refusal && ADVICE}
 			footer={
 				<SaveFooter step={{ title: 'Print a code instead', variant: 'outline', onPress: () => onSwitch('QR') }} />
 			}
