@@ -24,8 +24,12 @@ const javaScriptTexts = (source) => {
 	const texts = []
 	const tree = parseSync(source, { configFile: false, babelrc: false, parserOpts: { plugins: ['jsx'] } })
 	traverse(tree, {
-		'StringLiteral|JSXText': ({ node }) => void texts.push(node.value.trim()),
-		TemplateLiteral: ({ node }) => void texts.push(node.quasis.map(({ value }) => value.cooked).join('x')),
+		'StringLiteral|JSXText': ({ node }) => {
+			texts.push(node.value.trim())
+		},
+		TemplateLiteral: ({ node }) => {
+			texts.push(node.quasis.map(({ value }) => value.cooked).join('x'))
+		},
 	})
 	return texts
 }
