@@ -78,7 +78,7 @@ test('set-up waits for Always, and losing it later unlocks nothing', async ({ pa
 	await phone.setPermission('location', 'denied')
 	await phone.moveTo(north(0))
 	await expectInRow(page, 'not being watched')
-	await expect(button(blockRow(page, 'Flat'), 'Open Settings')).toBeVisible()
+	await expect(button(page.getByTestId('unwatched-places'), 'Open Settings')).toBeVisible()
 	expect(await phone.shielded()).toEqual(['Clips'])
 })
 
