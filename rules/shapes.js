@@ -38,8 +38,15 @@
  * @property {number} createdAt
  * @property {number} updatedAt
  * @property {number} actedAt When something other than a schedule last decided its sessions.
- * @property {{ startedAt: number, endedAt: number, isInferred: boolean }} [oddSession] The last closed one that did not
- *   begin with a window.
+ * @property {OddSpan} oddSpan
+ */
+
+/**
+ * @typedef {object} OddSpan A block's last session that was not simply one window, or the moment at which its schedules or
+ *   the zone last changed. From its end on, the schedules tell when each scheduled session began.
+ * @property {number} startedAt
+ * @property {number} endedAt
+ * @property {boolean} isInferred It is a session that a schedule made alone.
  */
 
 /**
@@ -137,7 +144,8 @@
  * @property {number} serial The last one given before it.
  * @property {boolean} wasIdle Only schedules did anything between `from` and `to`.
  * @property {Session[]} sessions Those that were open and had begun after `from`, as they were.
- * @property {string[]} resumed The blocks whose window at `from` is running again.
+ * @property {Object<string, number>} resumed When each session began that is running again at `from`, by block id.
+ * @property {Object<string, OddSpan>} oddSpans The blocks' own, for when the clock is put right.
  * @property {string[]} spared The sessions that were open when it began. They go on under the new clock.
  */
 
@@ -146,7 +154,8 @@
  * @property {number[]} serials Those made after the first serial, up to the second…
  * @property {number} from …that ended after this…
  * @property {number} to …and by this.
- * @property {string[]} resumed A session under way at `from` is cut off there, or hidden whole for these blocks.
+ * @property {Object<string, number>} resumed A session under way at `from` is cut off there, or hidden whole if it was
+ *   resumed. As in a trip.
  * @property {string[]} spared Sessions that it leaves alone, by id.
  */
 
@@ -181,7 +190,6 @@
  *   The activities to register, with seconds into the day or hour.
  * @property {{ denyAppRemoval: boolean, automaticClock: boolean }} switches
  * @property {boolean} [erasing] Delete all data is under way, so a damaged plan that was set aside goes too.
- * @property {boolean} [erasing] The enforcer removes what it has set aside.
  * @property {object} app The rest of the live state, with its own `version`. The enforcer does not read it.
  */
 
@@ -195,7 +203,6 @@
  * @property {string} zone
  * @property {number} [stoodAt] When access was last known to stand.
  * @property {number} [stoodSeq] The last journal entry by then. The step does not use it.
- * @property {number} [stoodSeq] The last entry by then.
  * @property {number} seq
  * @property {JournalEntry[]} journal
  */

@@ -10,11 +10,13 @@ const flag = (value) => typeof value === 'boolean'
 const oneOf = (values) => (value) => values.includes(value)
 const orNull = (check) => (value) => value === null || check(value)
 const listOf = (check) => (value) => Array.isArray(value) && value.every(check)
+const mapOf = (check) => (value) => Boolean(value) && Object.values(value).every(check)
 const shape = (fields) => (value) => Boolean(value) && Object.keys(fields).every((name) => fields[name](value[name]))
 
 const pair = (value) => whole(value?.[0]) && whole(value[1])
 const counts = shape({ apps: whole, categories: whole, websites: whole })
 const session = shape({ id: text, blockId: text, blockName: text, source: text, startedAt: whole, startOffset: whole })
+const oddSpan = shape({ startedAt: whole, endedAt: whole, isInferred: flag })
 
 const holds = shape({
 	manual: flag,
@@ -41,6 +43,7 @@ const blockFields = shape({
 	holds,
 	session: orNull(session),
 	actedAt: whole,
+	oddSpan,
 })
 
 /** A block can always be unlocked, and has a session and apps whenever it is on. */
@@ -79,12 +82,13 @@ const liveFields = shape({
 			origin: whole,
 			serial: whole,
 			sessions: listOf(session),
-			resumed: listOf(text),
+			resumed: mapOf(whole),
 			spared: listOf(text),
+			oddSpans: mapOf(oddSpan),
 		}),
 	),
-	strikes: listOf(shape({ serials: pair, from: whole, to: whole, resumed: listOf(text), spared: listOf(text) })),
-	emergency: shape({ firstStart: whole, used: (used) => Boolean(used) && Object.values(used).every(whole) }),
+	strikes: listOf(shape({ serials: pair, from: whole, to: whole, resumed: mapOf(whole), spared: listOf(text) })),
+	emergency: shape({ firstStart: whole, used: mapOf(whole) }),
 	prefs: shape({
 		theme: oneOf(['LIGHT', 'DARK', 'SYSTEM']),
 		onboarded: flag,

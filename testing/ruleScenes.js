@@ -50,6 +50,7 @@ export const aBlock = (fields) => ({
 	createdAt: 0,
 	updatedAt: 0,
 	actedAt: 0,
+	oddSpan: { startedAt: 0, endedAt: 0, isInferred: false },
 	...fields,
 })
 

@@ -3,6 +3,7 @@ import { putKey } from '../keys/edit'
 import { withoutSetup, withSetupAsSpare, withSetupEdited } from '../keys/setups'
 import { makeLocationBlock } from '../places/edit'
 import { Refusal } from '../Refusal'
+import { emptySpan } from '../replay/oddSpans'
 import { noteAct } from '../replay/wrongClock'
 import { editsOf, formOf, holdsAll, nameOf, requireApps, requireRoomForBlock, tokenRefusal } from './form'
 import { requireMayChange } from './guard'
@@ -45,6 +46,7 @@ const newBlock = (id, now) => ({
 	id,
 	createdAt: now,
 	actedAt: now,
+	oddSpan: emptySpan(now),
 	keys: [],
 	lastReader: null,
 	place: null,

@@ -1,16 +1,17 @@
-import { isInferred, serialOf } from '../replay/sessions'
+import { isInferred } from '../replay/oddSpans'
+import { serialOf } from '../replay/sessions'
 import { DAY } from '../time/units'
 
 // A strike hides what a wrong clock invented; rules/replay/wrongClock.js makes them. Stored rows are never changed.
 
 /** Those for good, and one for whatever lies ahead of the clock just now. */
-export const strikesOf = ({ strikes, trip }) =>
-	trip
-		? [
-				...strikes,
-				{ serials: [0, trip.serial], from: trip.from, to: trip.to, resumed: trip.resumed, spared: trip.spared },
-			]
-		: strikes
+export const strikesOf = ({ strikes, trip }) => {
+	if (!trip) {
+		return strikes
+	}
+	const { serial, from, to, resumed, spared } = trip
+	return [...strikes, { serials: [0, serial], from, to, resumed, spared }]
+}
 
 const strike = (session, { serials, from, to, resumed, spared }) => {
 	const { startedAt, endedAt } = session
@@ -19,7 +20,7 @@ const strike = (session, { serials, from, to, resumed, spared }) => {
 	if (!(serial > serials[0] && serial <= serials[1]) || spared.includes(session.id)) {
 		return session
 	}
-	if (isInferred(session) && (startedAt >= from || resumed.includes(session.blockId))) {
+	if (isInferred(session) && startedAt >= Math.min(from, resumed[session.blockId] ?? from)) {
 		return null
 	}
 	// A session that a person ended is real, but not the days by which the clock had run ahead.

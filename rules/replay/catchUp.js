@@ -3,6 +3,7 @@ import { followClock } from '../emergency'
 import { afterSetBack } from '../enforcer/holds'
 import { awaitingPosition, restingHolds } from '../places/watching'
 import { localTime } from '../time/zone'
+import { noteNewWindows } from './oddSpans'
 import { passTime } from './passTime'
 import { advanceBlock, setHolds } from './sessions'
 import { beginTrip, endTrip, inferFrom, isPutRight, noteAct, putRight, skip } from './wrongClock'
@@ -63,12 +64,19 @@ const extendWindows = (state, zone) =>
 		block.holds.windowEnd === null ? next : advanceBlock(next, block, { now: state.at, zone }),
 	)
 
+const inZone = (state, zoneName) =>
+	zoneName === state.zoneName
+		? state
+		: eachBlock({ ...state, zoneName }, (next, { id }) => noteNewWindows(next, id, state.at))
+
 /** What each type of journal entry does. `zone` is the table of the zone that the replay is in. */
 const ENTRIES = {
-	place: (replay, { blockId, at, side }, zone) => {
-		if (!findBlock(replay.state, blockId)?.appSelection) {
-			return replay
+	place: (before, { blockId, at, side }, zone) => {
+		if (!findBlock(before.state, blockId)?.appSelection) {
+			return before
 		}
+		// During a trip, any reading of the clock may be the one that puts it right.
+		const replay = before.state.trip ? readClock(before, { now: at, zone, moved: 0 }) : before
 		const moved = moveBlock(replay, blockId, at, zone)
 		const crossed = advanceBlock(moved, findBlock(moved, blockId), { now: at, zone, side })
 		const isCrossing = side !== findBlock(moved, blockId).holds.side
@@ -82,10 +90,7 @@ const ENTRIES = {
 		const { state, reached } = upTo(before, entry, zone)
 		const moved = entry.moved ?? Math.min(0, entry.at - entry.after)
 		const landed = moved >= 0 ? extendWindows(state, zones[entry.zone]) : state
-		return readClock(
-			{ state: { ...landed, zoneName: entry.zone }, reached },
-			{ now: entry.at, zone: zones[entry.zone], moved },
-		)
+		return readClock({ state: inZone(landed, entry.zone), reached }, { now: entry.at, zone: zones[entry.zone], moved })
 	},
 	accessLost: (before, entry, zone) => {
 		const { state, reached } = upTo(before, entry, zone)
@@ -121,7 +126,7 @@ const followAccess = (state, { access, zones }) => {
 export const catchUp = (before, moment) => {
 	const { now, zone, zoneName } = moment
 	const replay = replayJournal(before, moment)
-	const present = { ...followAccess(replay.state, moment), zoneName }
+	const present = inZone(followAccess(replay.state, moment), zoneName)
 	const { state } = readClock({ ...replay, state: present }, { now, zone, moved: 0 })
 	return { ...awaitingPosition(state, moment), emergency: followClock(state.emergency, now) }
 }

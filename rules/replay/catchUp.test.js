@@ -38,3 +38,10 @@ test('an entry of an unknown type is acknowledged and changes nothing', () => {
 		ack: 1,
 	})
 })
+
+test('a crossing that is the first sign of a clock put right keeps its own time', () => {
+	const library = aBlock({ place: { lat: 0, lng: 0, radius: 150 }, holds: { ...aBlock().holds, side: 'far' } })
+	const behind = catchUp(aState({ blocks: [library] }), momentAt('Sun 08:00'))
+	const journal = [entry(1, 'Mon 09:00', { type: 'place', blockId: 'work', side: 'inside' })]
+	expect(catchUp(behind, momentAt('Mon 10:00', { journal })).blocks[0].session.startedAt).toBe(on('Mon 09:00'))
+})

@@ -3,7 +3,8 @@ import { nextEdge } from '../enforcer/advance'
 import { newRun } from '../history/runs'
 import { DAY } from '../time/units'
 import { localTime } from '../time/zone'
-import { advanceBlock, isWindowAlone, setHolds, windowStartAt } from './sessions'
+import { windowAt } from './oddSpans'
+import { advanceBlock, isWindowAlone, setHolds } from './sessions'
 
 /** Windows that ended longer ago than this cannot show on Home, so they need not be replayed one by one. */
 const REPLAYED = 2 * DAY
@@ -15,7 +16,7 @@ const isPlainFrom = (edge, holds, windows, zone) =>
 	holds.nextStart === null &&
 	(holds.windowEnd ?? edge) === edge &&
 	holds.released.every(([, end]) => end <= localTime(zone, edge)) &&
-	windowStartAt(windows, zone, edge) === edge
+	windowAt(windows, zone, edge)?.start === edge
 
 /** Stores the windows between two instants as one run, which history expands later. */
 const addRun = (before, block, { windows, zone, from, to }) => {
@@ -39,7 +40,7 @@ export const passTime = (before, blockId, { zone, from, to }) => {
 		const { holds } = block
 		now = now < to ? Math.min(to, nextEdge(holds, terms, { now, zone })) : to
 		if (now < recent && !isSuspended(holds)) {
-			const runEnd = windowStartAt(terms.windows, zone, recent) ?? recent
+			const runEnd = windowAt(terms.windows, zone, recent)?.start ?? recent
 			// Windows only attach to any other hold, so they leave no mark.
 			if (!isWindowAlone(holds)) {
 				now = recent

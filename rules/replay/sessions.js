@@ -1,18 +1,15 @@
 import { findBlock, methodOf, termsOf, withBlock } from '../blocks/state'
 import { advance } from '../enforcer/advance'
 import { isOn } from '../enforcer/holds'
-import { stretchAt } from '../enforcer/windows'
 import { DAY, dayOf } from '../time/units'
-import { instantOf, localTime, offsetAt } from '../time/zone'
+import { instantOf, offsetAt } from '../time/zone'
+import { oddSpanAfter } from './oddSpans'
 
 /** The letter keeps spreadsheets from reading an id as a number or a date. */
 export const sessionId = (startedAt, serial) => `s${startedAt.toString(36)}-${serial}`
 
 /** Serials rise as sessions are made, whatever the clock says. */
 export const serialOf = ({ id }) => Number(id.slice(id.indexOf('-') + 1))
-
-/** A session that a schedule made alone, and that so follows from the clock. */
-export const isInferred = ({ source, endReason }) => source === 'SCHEDULE' && endReason === 'SCHEDULE_END'
 
 /** A session has its own copy of these, so that history outlives the block. */
 export const identityOf = (block) => ({ blockId: block.id, blockName: block.name, method: methodOf(block) })
@@ -34,19 +31,6 @@ export const openSession = (state, blockId, { now, zone }) => {
 	return withBlock({ ...state, serial }, blockId, { session })
 }
 
-/** When the window that covers an instant began, or null. */
-export const windowStartAt = (windows, zone, at) => {
-	const stretch = stretchAt(windows, localTime(zone, at))
-	return stretch && instantOf(zone, stretch[0])
-}
-
-/** The schedules cannot tell of a session that began otherwise than with its window, and a clock put right needs to know. */
-const oddOne = (state, block, closed, zone) => {
-	const { source, startedAt, endedAt } = closed
-	const isUsual = source === 'SCHEDULE' && windowStartAt(termsOf(state, block).windows, zone, startedAt) === startedAt
-	return isUsual ? null : { oddSession: { startedAt, endedAt, isInferred: isInferred(closed) } }
-}
-
 export const closeSession = (state, blockId, endReason, { now, zone }) => {
 	const block = findBlock(state, blockId)
 	const { carriedAfter = Infinity, ...session } = block.session
@@ -63,7 +47,7 @@ export const closeSession = (state, blockId, endReason, { now, zone }) => {
 	const earlier = block.today?.day === day ? block.today.seconds : 0
 	const today = { day, seconds: earlier + endedAt - Math.max(session.startedAt, day * DAY - endOffset) }
 	return {
-		...withBlock(state, blockId, { ...ended, today, ...oddOne(state, block, closed, zone) }),
+		...withBlock(state, blockId, { ...ended, today, oddSpan: oddSpanAfter(state, block, closed, zone) }),
 		unsaved: [...state.unsaved, closed],
 		trip: state.trip && { ...state.trip, sessions: state.trip.sessions.filter(({ id }) => id !== session.id) },
 	}

@@ -1,9 +1,8 @@
 import { findBlock, isBlocking, termsOf, withBlock } from '../blocks/state'
-import { stretchAt } from '../enforcer/windows'
 import { strikesOf } from '../history/strikes'
 import { enabledFor } from '../schedules/weeklyWindows'
 import { DAY, MINUTE, WEEK } from '../time/units'
-import { instantOf, localTime } from '../time/zone'
+import { cutOddSpan, emptySpan, trueStart, windowAt } from './oddSpans'
 import { advanceBlock, closeSession, isCarried, isWindowAlone, serialOf, startingAt } from './sessions'
 
 /*
@@ -14,7 +13,7 @@ import { advanceBlock, closeSession, isCarried, isWindowAlone, serialOf, startin
  * rules/history/strikes.js applies the strikes whenever history is read.
  */
 
-/** A smaller step back is a correction, and too small to invent anything. */
+/** A smaller step back is a mere correction, unless it goes back over a session's end. */
 const CORRECTION = 2 * MINUTE
 
 /** Takes the present clock for the right one. */
@@ -32,17 +31,6 @@ const carry = (state, { id, session, holds }, { now, zone }) => {
 	return withBlock(state, id, { session: { ...startingAt(session, now - kept, zone), carriedAfter } })
 }
 
-/** When the scheduled session that covered the present began, or now if there was none. */
-const trueStart = (state, { id, oddSession: odd, actedAt, holds }, stretch, { now, zone }) => {
-	if (odd?.startedAt <= now && now < odd.endedAt) {
-		return odd.isInferred ? odd.startedAt : now
-	}
-	const releaseEnds = holds.released.map(([, end]) => end).filter((end) => end <= localTime(zone, now))
-	const isDecidedLater = actedAt > now && actedAt < instantOf(zone, stretch[1])
-	const isSavedLater = enabledFor(state.schedules, id).some(({ savedAt }) => savedAt > now)
-	return isDecidedLater || isSavedLater ? now : instantOf(zone, Math.max(stretch[0], ...releaseEnds))
-}
-
 /** A window that the later clock had finished runs again, from the start that it really had. */
 const resume = (before, blockId, { now, zone }) => {
 	// An empty list makes the window that covers the present count as beginning.
@@ -51,59 +39,67 @@ const resume = (before, blockId, { now, zone }) => {
 	const cleared = isAllCarried ? withBlock(before, blockId, { holds: { ...earlier.holds, running: [] } }) : before
 	const state = advanceBlock(cleared, findBlock(cleared, blockId), { now, zone })
 	const block = findBlock(state, blockId)
-	const stretch = stretchAt(termsOf(state, block).windows, localTime(zone, now))
-	if (!stretch || block.session?.source !== 'SCHEDULE' || serialOf(block.session) <= before.serial) {
-		return state
-	}
-	const start = trueStart(state, block, stretch, { now, zone })
-	const resumed = start < now ? [...state.trip.resumed, blockId] : state.trip.resumed
-	const session = startingAt(block.session, start, zone)
-	return { ...withBlock(state, blockId, { session }), trip: { ...state.trip, resumed } }
+	const { session } = block
+	const window = windowAt(termsOf(state, block).windows, zone, now)
+	const isNew = window && session?.source === 'SCHEDULE' && serialOf(session) > before.serial
+	return isNew
+		? withBlock(state, blockId, { session: startingAt(session, trueStart(block, window, now), zone) })
+		: state
 }
 
-const openIds = (state) => state.blocks.filter(isBlocking).map(({ session }) => session.id)
+const openSessions = (state) => state.blocks.filter(isBlocking).map(({ session }) => session)
+
+const openIds = (state) => openSessions(state).map(({ id }) => id)
+
+const newTrip = (state) => ({
+	serial: state.serial,
+	from: state.at,
+	to: state.at,
+	origin: state.at,
+	wasIdle: true,
+	sessions: [],
+	resumed: {},
+	spared: openIds(state),
+	oddSpans: Object.fromEntries(state.blocks.map(({ id, oddSpan }) => [id, oddSpan])),
+})
 
 /** The clock has gone from `state.at` back to `now`. */
 export const beginTrip = (state, moment) => {
-	const { now } = moment
-	const { at, serial, trip: outer } = state
-	const ahead = state.blocks.filter((block) => isBlocking(block) && block.session.startedAt > now)
-	if (at - now <= CORRECTION) {
+	const { now, zone } = moment
+	const { at, serial, blocks, trip: outer } = state
+	const ahead = blocks.filter(({ session }) => session?.startedAt > now)
+	if (at - now <= CORRECTION && !blocks.some(({ lastEnd }) => lastEnd?.at > now && lastEnd.at <= at)) {
 		return ahead.reduce(
-			(next, { id, session }) => withBlock(next, id, { session: startingAt(session, now, moment.zone) }),
+			(next, { id, session }) => withBlock(next, id, { session: startingAt(session, now, zone) }),
 			state,
 		)
 	}
-	const trip = outer ?? {
-		serial,
-		from: now,
-		to: at,
-		origin: at,
-		wasIdle: true,
-		sessions: [],
-		resumed: [],
-		spared: openIds(state),
-	}
-	const realSessions = ahead.map(({ session }) => session).filter((session) => serialOf(session) <= trip.serial)
+	const earlier = outer ?? newTrip(state)
+	const isKept = ({ id }) => earlier.sessions.some((kept) => kept.id === id)
+	const originals = ahead
+		.map(({ session }) => session)
+		.filter((each) => serialOf(each) <= earlier.serial && !isKept(each))
 	const begun = {
 		...state,
 		trip: {
-			...trip,
-			from: Math.min(trip.from, now),
-			origin: trip.origin - (at - now),
-			wasIdle: trip.wasIdle && state.blocks.every(({ actedAt }) => actedAt <= now),
-			sessions: [...trip.sessions, ...realSessions.filter(({ id }) => !trip.sessions.some((kept) => kept.id === id))],
+			...earlier,
+			from: Math.min(earlier.from, now),
+			origin: earlier.origin - (at - now),
+			wasIdle: earlier.wasIdle && blocks.every(({ actedAt }) => actedAt <= now),
+			sessions: [...earlier.sessions, ...originals],
 		},
 	}
 	const carried = ahead.reduce((next, block) => carry(next, block, moment), begun)
-	const landed = state.blocks.reduce((next, { id }) => resume(next, id, moment), carried)
-	if (!outer) {
-		return landed
-	}
+	const landed = blocks.reduce((next, { id }) => cutOddSpan(resume(next, id, moment), id, now), carried)
+	const resumed = Object.fromEntries(
+		openSessions(landed)
+			.filter((session) => serialOf(session) > serial && session.startedAt < now)
+			.map(({ blockId, startedAt }) => [blockId, startedAt]),
+	)
 	// A second step back puts the first one's own sessions ahead of the clock too.
-	const resumed = landed.trip.resumed.slice(outer.resumed.length)
-	const strike = { serials: [outer.serial, serial], from: now, to: at, resumed, spared: openIds(state) }
-	return { ...landed, strikes: [...landed.strikes, strike] }
+	const strikes = outer ? [{ serials: [outer.serial, serial], from: now, to: at, resumed, spared: openIds(state) }] : []
+	const trip = { ...landed.trip, resumed: now < earlier.from ? { ...earlier.resumed, ...resumed } : earlier.resumed }
+	return { ...landed, trip, strikes: [...landed.strikes, ...strikes] }
 }
 
 /** A stride that was no time passing does not count as lived. */
@@ -131,6 +127,7 @@ export const putRight = (before, zone) => {
 	let state = before
 	for (const block of before.blocks) {
 		state = advanceBlock(state, block, moment)
+		state = withBlock(state, block.id, { oddSpan: trip.oddSpans[block.id] ?? emptySpan(trip.to) })
 		const { session } = findBlock(state, block.id)
 		if (session && serialOf(session) > trip.serial && serialOf(session) <= serial) {
 			const kept = session.source === 'SCHEDULE' ? 0 : at - session.startedAt
@@ -140,7 +137,7 @@ export const putRight = (before, zone) => {
 	const originals = state.trip.sessions.filter(({ blockId }) => findBlock(state, blockId))
 	state = originals.reduce((next, original) => restore(next, original, serial, moment), state)
 	const strikes =
-		serial > trip.serial ? [{ serials: [trip.serial, serial], from: 0, to: trip.to, resumed: [], spared: [] }] : []
+		serial > trip.serial ? [{ serials: [trip.serial, serial], from: 0, to: trip.to, resumed: {}, spared: [] }] : []
 	return { ...state, at: trip.to, trip: null, strikes: [...state.strikes, ...strikes] }
 }
 

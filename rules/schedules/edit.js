@@ -2,6 +2,7 @@ import { mayChange, refusalOf } from '../blocks/guard'
 import { findBlock, withBlock } from '../blocks/state'
 import { lastCame } from '../enforcer/windows'
 import { Refusal } from '../Refusal'
+import { noteNewWindows } from '../replay/oddSpans'
 import { noteAct } from '../replay/wrongClock'
 import { DAY_MINUTES } from '../time/units'
 import { isEndless, isWithin, ownStarts, ownWindows, weekOfBlock } from './weeklyWindows'
@@ -81,7 +82,7 @@ const withSchedules = (before, schedules, changed, now) =>
 	changed.filter(Boolean).reduce(
 		(state, { blockId, kind }) => {
 			const { holds } = findBlock(state, blockId)
-			const noted = noteAct(state, blockId, now)
+			const noted = noteNewWindows(noteAct(state, blockId, now), blockId, now)
 			return kind === 'UNTIL_KEY' ? withBlock(noted, blockId, { holds: { ...holds, nextStart: null } }) : noted
 		},
 		{ ...before, schedules },

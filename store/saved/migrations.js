@@ -1,7 +1,8 @@
 import { NO_HOLDS, readHolds } from '../../rules/enforcer/holds'
+import { emptySpan } from '../../rules/replay/oddSpans'
 import { weekOfBlock } from '../../rules/schedules/weeklyWindows'
 
-const blockTo2 = (block, { schedules, zone }) => {
+const blockTo2 = (block, { schedules, zone, at }) => {
 	const { method, keyHash, placeLat, placeLng, radiusM, ...rest } = block
 	// The plan has no holds or selection for a block whose apps are void.
 	const { appSelection, holds } = 'holds' in block ? block : { appSelection: null, holds: NO_HOLDS }
@@ -16,6 +17,7 @@ const blockTo2 = (block, { schedules, zone }) => {
 		needsKey: false,
 		holds: { ...read, checking: place !== null && appSelection === null },
 		actedAt: Math.max(block.updatedAt, block.lastEnd?.at ?? 0, block.session?.startedAt ?? 0),
+		oddSpan: emptySpan(at),
 	}
 }
 
@@ -35,7 +37,7 @@ const to2 = ({ zone: copyZone, zoneName = copyZone, grant, outbox, draft, alerts
 		...state,
 		zoneName,
 		accessId: grant,
-		blocks: state.blocks.map((block) => blockTo2(block, { schedules, zone: zones(zoneName) })),
+		blocks: state.blocks.map((block) => blockTo2(block, { schedules, zone: zones(zoneName), at: state.at })),
 		schedules,
 		setups: draft ? [setupTo2(draft, state.at)] : [],
 		unsaved: outbox,
