@@ -13,9 +13,11 @@ export const ZONES = [
 	...['Asia/Tokyo', 'Australia/Lord_Howe', 'Pacific/Honolulu'],
 ]
 
+const HOUR = 3600
 const YEAR = 365 * DAY
 const SIZES = { decades: 10 * YEAR, years: YEAR, days: DAY, hours: 0 }
 const DISPLACED_WINDOW_LATE = 900
+const OFF_BEAT_BREAK_LATE = 300
 /** The simulated phone's calendar begins in 1970. */
 const CLOCK_RANGE = [Date.UTC(1990) / 1000, Date.UTC(2070) / 1000]
 
@@ -31,8 +33,11 @@ const checkNothingOverdue = (trial) => {
 	const overdue = woken.blocks.filter((due, index) => {
 		const block = model.blocks[index]
 		const differs = String(shieldedApps({ blocks: [due] })) !== String(shieldedApps({ blocks: [block] }))
-		const isDue = isPast(block.breakEnd) || isPast(block.window && block.window.end + DISPLACED_WINDOW_LATE)
-		return differs && (isDue || (isSteady && !block.window?.isDisplaced))
+		const breakLate = block.isBreakOffBeat ? OFF_BEAT_BREAK_LATE : 0
+		const isDue =
+			isPast(block.breakEnd && block.breakEnd + breakLate) ||
+			isPast(block.window && block.window.end + DISPLACED_WINDOW_LATE)
+		return differs && (isDue || (isSteady && !block.window?.isDisplaced && !(block.breakEnd && breakLate)))
 	})
 	expect(overdue.map(({ id }) => `${id} is overdue at ${time(clocks.now)}`)).toEqual([])
 }
@@ -56,13 +61,18 @@ const passTime = async (trial, at) => {
 	await trial.happen(() => phone.setTime(at))
 	countHolds(trial, before)
 	const isAsleep = trial.model.uptime !== peek.uptime()
-	// iOS's intervals end a second before midnight, so in that second none is under way.
-	const isLastSecond = wallAt(trial.zone, at) % DAY === DAY - 1
+	// iOS's intervals end a second before the day or the hour does, so it cannot tell two uses in such a second apart.
+	const isLastOf = (period) => (instant) => wallAt(trial.zone, instant) % period === period - 1
+	const isLastSecond = isLastOf(DAY)(at) || [trial.model.at, at].every(isLastOf(HOUR))
 	if (isAsleep && !isLastSecond && !trial.model.accessLost && trial.model.uptime >= trial.unreliableUntil) {
 		trial.count('asleep with nothing due')
 		checkNothingOverdue(trial)
 	}
 }
+
+/** The callback for a break's end comes at its minute of the hour. Moved off that, the break waits for the next tick. */
+const shiftWall = ({ model }, seconds) =>
+	model.blocks.forEach((block) => (block.isBreakOffBeat ||= seconds % HOUR !== 0))
 
 /** `byHand` leaves the uptime alone. Otherwise going forward is, to the phone, time that has passed. */
 const setClock = (trial, seconds, byHand) => {
@@ -72,6 +82,7 @@ const setClock = (trial, seconds, byHand) => {
 	}
 	trial.clockError += seconds
 	if (byHand || seconds < 0) {
+		shiftWall(trial, seconds)
 		trial.model.blurred.push([Math.min(from, to, trial.model.at), Math.max(from, to)])
 	}
 	const way = seconds < 0 ? 'back' : 'ahead'
@@ -118,6 +129,7 @@ export const CLOCK_STEPS = {
 			const { blocks } = trial.model
 			trial.count(way && blocks.some(({ window }) => window) && `flew ${way} in a window`)
 			trial.count(way && blocks.some((b) => !isLocked(b) && b.released.length > 0) && `flew ${way} after a release`)
+			shiftWall(trial, wallAt(zone, peek.now()) - wallAt(trial.zone, peek.now()))
 			trial.zone = zone
 			return trial.happen(() => phone.setZone(zone))
 		},

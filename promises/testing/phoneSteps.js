@@ -27,8 +27,16 @@ const setPermission = (trial, name, value, changes, options) => {
 	return trial.happen(() => phone.setPermission(name, value), options)
 }
 
+/** On the way to Settings the phone wakes once more, with access still standing. */
+const revokeScreenTime = async (trial) => {
+	const { inFront } = trial
+	await (inFront && trial.leave(phone.leaveApp))
+	await setPermission(trial, 'screenTime', 'denied', { access: false, accessLost: true })
+	await (inFront && trial.open())
+}
+
 export const setScreenTime = (trial, access) =>
-	setPermission(trial, 'screenTime', access ? 'granted' : 'denied', access ? { access } : { access, accessLost: true })
+	access ? setPermission(trial, 'screenTime', 'granted', { access }) : revokeScreenTime(trial)
 
 const fault = (weight, name, values) => ({
 	weight,

@@ -82,7 +82,7 @@ export const takeBreak = (model, id, minutes, text) => {
 		reaches: isLocked(block) && (isCrowded ? 'crowded breaks' : 'break'),
 		apply: () => {
 			if (isLocked(block)) {
-				block.breakEnd = model.at + minutes * 60
+				Object.assign(block, { breakEnd: model.at + minutes * 60, isBreakOffBeat: false })
 				followHolds(model, block, 'KEY')
 				for (const each of isCrowded ? model.blocks : []) {
 					const end = each.breakEnd - (each.breakEnd % 60)
