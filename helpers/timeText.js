@@ -41,11 +41,11 @@ export const whenText = (at, { now, zone, uses24Hour }) => {
 export const atText = (at, moment) =>
 	(localDay(moment.zone, at) === localDay(moment.zone, moment.now) ? 'at ' : '') + whenText(at, moment)
 
-/** Whole minutes, rounded down: "57 min" or "2 h 5 min". */
+/** Whole minutes, rounded down: "57 min", "2 h" or "2 h 5 min". */
 export const lengthText = (seconds) => {
 	const hours = Math.floor(seconds / HOUR)
 	const minutes = Math.floor((seconds % HOUR) / MINUTE)
-	return hours > 0 ? `${hours} h ${minutes} min` : `${minutes} min`
+	return hours === 0 ? `${minutes} min` : minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`
 }
 
 /** Hours to one decimal, rounded down: "1.5". */

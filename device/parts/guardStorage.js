@@ -28,7 +28,7 @@ export const guardStorage = (library) => {
 				// If the list itself can be read, it was one key's file that failed.
 				const [list] = await Promise.allSettled([library.getAllKeys()])
 				hasDroppedKey = list.status === 'fulfilled'
-				throw failure(hasDroppedKey ? MUST_RESTART : 'Storage could not be read.', { cause })
+				throw failure(hasDroppedKey ? MUST_RESTART : 'Storage could not be read. Try again in a moment.', { cause })
 			}
 		})
 

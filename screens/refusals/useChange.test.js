@@ -72,7 +72,7 @@ test('a return stands in for the key of a Location block', async () => {
 	await phone.moveTo(metresFrom(HOME, 400))
 	await press('Settings')
 	await flip(SWITCH)
-	await press('Use key')
+	await press('Unlock')
 	await phone.moveTo(metresFrom(HOME, 0))
 	expect(tamperSwitch()).not.toBeChecked()
 })

@@ -3,8 +3,13 @@ import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { useStore } from 'react-redux'
 
 import { Route } from '../../routes'
-import { selectIsLetThrough } from '../../store/selectors'
+import { hasKeys } from '../../rules/blocks/state'
+import { selectBlock, selectIsLetThrough } from '../../store/selectors'
 import { dropProofs } from '../../store/unlocking'
+
+const USE_KEY = { title: 'Use key', icon: 'key' }
+/** A Location block has no key to use. */
+const UNLOCK = { title: 'Unlock', icon: 'lock-open' }
 
 /**
  * `offer` is a refusal's "Use key" button, which leads to Unlock and back. The key then counts for this screen and those
@@ -49,5 +54,6 @@ export const useKeyOffer = (refusal, on = {}) => {
 		navigation.navigate(Route.UNLOCK, { blockId: refusal.blockId, purpose: refusal.purpose })
 	}
 
-	return { offer: refusal ? { title: 'Use key', icon: 'key', onPress: goForKey } : undefined, forgetKey }
+	const block = refusal && selectBlock(store.getState(), refusal.blockId)
+	return { offer: block ? { ...(hasKeys(block) ? USE_KEY : UNLOCK), onPress: goForKey } : undefined, forgetKey }
 }

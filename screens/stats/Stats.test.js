@@ -126,7 +126,7 @@ test('a scheduled session shows while it runs, and then with its true end', asyn
 	await phone.setFault('callbacks', 'lost')
 	await phone.sleepUntil('2027-03-09T09:01:00-05:00')
 	await phone.openApp()
-	expect(screen.getByTestId('session')).toHaveTextContent(/12 h 0 min21:00 – 09:00 next day/)
+	expect(screen.getByTestId('session')).toHaveTextContent(/12 h21:00 – 09:00 next day/)
 })
 
 test('with the clock set back before its start, an open session reads 0 min', async () => {
@@ -227,14 +227,14 @@ test('the chart and the headings split a night at midnight, count shared time on
 		await focus(20 * MINUTE)
 	})
 	await openStats()
-	expect(dayTotals()).toEqual(['Today | 40 min', 'Yesterday | 7 h 0 min', 'Mon, Mar 8, 2027 | 2 h 0 min'])
+	expect(dayTotals()).toEqual(['Today | 40 min', 'Yesterday | 7 h', 'Mon, Mar 8, 2027 | 2 h'])
 	expect(bars()).toEqual([
 		'Thu, Mar 4, 2027: no focus time',
 		'Fri, Mar 5, 2027: no focus time',
 		'Sat, Mar 6, 2027: no focus time',
 		'Sun, Mar 7, 2027: no focus time',
-		'Mon, Mar 8, 2027: 2 h 0 min, counted',
-		'Yesterday: 7 h 0 min, counted',
+		'Mon, Mar 8, 2027: 2 h, counted',
+		'Yesterday: 7 h, counted',
 		'Today: 40 min',
 	])
 	expect(screen.getByText('9 h 40 min in the last 7 days')).toBeOnTheScreen()
@@ -262,7 +262,7 @@ test('a session that lost access ended is "at least" its length, and an imported
 	await openStats()
 	expect(rows()).toEqual([
 		'Work | at least 50 min | 09:00 – 09:50 | Screen Time access was lost',
-		'Reading | 1 h 0 min | 09:00 – 10:00',
+		'Reading | 1 h | 09:00 – 10:00',
 	])
 })
 
@@ -276,7 +276,7 @@ test('a row gives its ending only when that is not the usual one', async () => {
 		await phone.moveTo(metresFrom(HOME, 2000))
 	})
 	await openStats()
-	expect(rows()).toEqual(['Work | 1 h 0 min | 10:00 – 11:00', 'Work | 1 h 0 min | 09:00 – 10:00, ended by key'])
+	expect(rows()).toEqual(['Work | 1 h | 10:00 – 11:00', 'Work | 1 h | 09:00 – 10:00, ended by key'])
 })
 
 test('a row whose times do not add up to its length says why', async () => {
@@ -287,7 +287,7 @@ test('a row whose times do not add up to its length says why', async () => {
 		await app.dispatch(unlockWithKey(work.id))
 	})
 	await openStats()
-	expect(rows()).toEqual(['Work | 4 h 0 min | 09:00 – 19:00, clocks went forward'])
+	expect(rows()).toEqual(['Work | 4 h | 09:00 – 19:00, clocks went forward'])
 })
 
 test.each([
@@ -317,6 +317,6 @@ test('an emergency unblock with nothing blocking has a row with no length, and c
 		await app.dispatch(unlockInEmergency(work.id, 'UNLOCK', 'change'))
 	})
 	await openStats()
-	expect(rows()).toEqual(['Work | 10:00 | Emergency unblock', 'Work | 1 h 0 min | 09:00 – 10:00'])
-	expect(bars().at(-1)).toBe('Today: 1 h 0 min')
+	expect(rows()).toEqual(['Work | 10:00 | Emergency unblock', 'Work | 1 h | 09:00 – 10:00'])
+	expect(bars().at(-1)).toBe('Today: 1 h')
 })
