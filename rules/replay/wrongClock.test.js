@@ -37,8 +37,8 @@ test('a clock set back to before a flight does not date the window by the new zo
 
 test('a second step back cuts off an earlier session, and does not hide it for the one that was resumed', () => {
 	const twice = [aSchedule(), aSchedule({ id: 'next', weekdays: [2] })]
-	const history = historyAfter(twice, 'Tue 18:00', ['Tue 18:00', 'East'], 'Wed 12:00', 'Tue 10:00', 'Mon 16:00')
-	expect(history).toEqual(spans(['Mon 09:00', 'Mon 16:00']))
+	const history = historyAfter(twice, 'Mon 20:00', ['Mon 20:00', 'East'], 'Tue 18:00', 'Tue 10:00', 'Mon 14:00')
+	expect(history).toEqual(spans(['Mon 09:00', 'Mon 14:00']))
 })
 
 test('a window goes on into the new zone’s, though the flight is noticed only after its end', () => {
