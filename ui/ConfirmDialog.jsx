@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react'
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { useIsFocused } from '@react-navigation/native'
 
@@ -12,6 +13,22 @@ import Message from './Message'
 import TapCover from './TapCover'
 
 /**
+ * A modal would cover a screen that it opens, so it waits out of sight until the user is back. It also waits for any work
+ * that the return starts: iOS can leave a modal that is closed while it opens as an unseen sheet that takes every touch.
+ */
+const useMayShow = (busy) => {
+	const focused = useIsFocused()
+	const [user, setUser] = useState(focused ? 'here' : 'away')
+	if (!focused && user !== 'away') setUser('away')
+	if (focused && user === 'back' && !busy) setUser('here')
+	// Such work starts in an effect too, so `busy` tells of it only at the next render.
+	useEffect(() => {
+		if (focused && user === 'away') setUser('back')
+	}, [focused, user])
+	return user === 'here'
+}
+
+/**
  * Asks before something that cannot be taken back. The question and any children scroll, and the buttons stay in sight.
  * While `busy` it cannot be closed.
  *
@@ -19,13 +36,12 @@ import TapCover from './TapCover'
  */
 const ConfirmDialog = ({ visible, verb, icon, danger, busy, onConfirm, onCancel, children, ...message }) => {
 	const { colors } = useTheme()
-	// A modal would cover a screen that it opens, so it waits out of sight until the user is back.
-	const focused = useIsFocused()
+	const mayShow = useMayShow(busy)
 	const hasRoom = !useLargeText()
 	const close = () => busy || onCancel()
 	const tapOutside = useSingleTap(close)
 	if (!verb) throw new Error(`The dialog “${message.title}” needs a verb for its yes button.`)
-	if (!visible || !focused) return null
+	if (!visible || !mayShow) return null
 	return (
 		<Modal
 			transparent

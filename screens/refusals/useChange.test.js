@@ -1,7 +1,9 @@
+import { Modal } from 'react-native'
 import { screen } from '@testing-library/react-native'
 
 import {
 	button,
+	edit,
 	expectState,
 	expectText,
 	OTHER_TAG,
@@ -122,4 +124,38 @@ test('a dialog that shows a refusal gives way to the reader, and is there again 
 	expect(screen.queryByTestId('block:Work')).toBeNull()
 	expectState('Evening', 'Idle')
 	expect(await phone.shielded()).toEqual([])
+})
+
+describe('a dialog whose change goes ahead after the key', () => {
+	afterEach(() => jest.restoreAllMocks())
+
+	const askForKey = async (...path) => {
+		await startWithBlocks({ needsKey: true, spares: [{ kind: 'NFC', name: 'Spare' }] })
+		await edit()
+		for (const name of path) await press(name)
+		await confirm()
+		await press('Use key')
+	}
+
+	test.each([
+		['Block deleted', ['Delete block']],
+		['Key removed', [/^Spare/, 'Remove']],
+		['Paused', ['Pause']],
+	])('does not open just to close again: %s', async (result, path) => {
+		await askForKey(...path)
+		const shown = jest.spyOn(Modal.prototype, 'render')
+		await phone.tapTag(TAG)
+		expectText(result)
+		expect(shown).not.toHaveBeenCalled()
+	})
+
+	test('opens again if the change is refused after all', async () => {
+		await askForKey('Pause')
+		await phone.sleepUntil('2027-03-20T09:00:00-04:00')
+		await phone.openApp()
+		await phone.tapTag(TAG)
+		expectText('Pause “Work”?')
+		expectText(/Choose a date from tomorrow/)
+		expect(screen.getByTestId('confirm')).toBeEnabled()
+	})
 })
