@@ -86,6 +86,17 @@ describe.each([
 		expect((await spansOf(app))[1]).toBe('Mon 17:00 to Mon 21:00 SCHEDULE SCHEDULE_END')
 	})
 
+	test('that added time blocks to the minute, though no window starts or ends then', async () => {
+		const { app, id } = await liveIn(NEW_YORK)
+		await addSchedule(app, id, '09:00-17:07', [1])
+		await phone.setTime(at(NEW_YORK, 8, '10:00'))
+		await app.dispatch(unlockWithKey(id))
+		await addSchedule(app, id, '16:00-21:00', [1])
+		await leave()
+		expect(await isShieldedAt(NEW_YORK, 8, '17:06')).toBe(false)
+		expect(await isShieldedAt(NEW_YORK, 8, '17:07')).toBe(true)
+	})
+
 	test('a schedule that runs until the key starts at its next time, once a day, wherever the phone flies', async () => {
 		const { app, id } = await liveIn(TOKYO)
 		await phone.setTime(at(TOKYO, 8, '22:30'))

@@ -4,18 +4,27 @@ import { DAY, MINUTE } from '../time/units'
 import { offsetAt } from '../time/zone'
 import { activitiesFor } from './activities'
 import { ACCESS_NOTICE, CAVEATS, noticesFor } from './notices'
+import { stretchAt } from './windows'
 
 /** Raise it when an earlier enforcer would get the plan wrong. A new field with a default needs no second reader. */
 export const PLAN_VERSION = 2
 
 const secondOfDay = (at, zone) => (at + offsetAt(zone, at)) % DAY
 
-/** The times of day at which a schedule can change a shield. A window that began in another zone ends off its own. */
-const edgesOf = (blocks, zone) => {
+/**
+ * The times of day at which a schedule can change a shield. A window that began in another zone ends off its own, and
+ * one that was lengthened after a key goes on where the release ends.
+ */
+const edgesOf = (blocks, { at, zone }) => {
 	const edges = new Set()
 	const add = (minute) => edges.add((minute * MINUTE) % DAY)
 	for (const { windows, starts, holds } of blocks) {
 		starts.concat(...windows).forEach(add)
+		for (const local of holds.released.flat()) {
+			if (local > at - DAY && stretchAt(windows, local)) {
+				add(local / MINUTE)
+			}
+		}
 		if (holds.windowEnd !== null) {
 			add(Math.ceil(secondOfDay(holds.windowEnd, zone) / MINUTE))
 		}
@@ -24,13 +33,13 @@ const edgesOf = (blocks, zone) => {
 }
 
 /** Only a new break waits for its activities. Any other change, a key above all, must not fail for want of one. */
-const activitiesOf = (blocks, zone, before) => {
+const activitiesOf = (blocks, moment, before) => {
 	const startsBreak = blocks.some(
 		({ id, holds }) => holds.breakEnd && holds.breakEnd > (findBlock(before, id)?.holds.breakEnd ?? 0),
 	)
 	const activities = activitiesFor(
-		edgesOf(blocks, zone),
-		blocks.filter(({ holds }) => holds.breakEnd !== null).map(({ holds }) => secondOfDay(holds.breakEnd, zone)),
+		edgesOf(blocks, moment),
+		blocks.filter(({ holds }) => holds.breakEnd !== null).map(({ holds }) => secondOfDay(holds.breakEnd, moment.zone)),
 	)
 	return startsBreak ? activities : activities.map(({ required, ...activity }) => activity)
 }
@@ -62,7 +71,7 @@ export const planOf = (state, zone, before = state) => {
 		blocks,
 		accessNotice: ACCESS_NOTICE,
 		caveats: CAVEATS,
-		wakeUps: blocks.length > 0 ? activitiesOf(blocks, zone, before) : [],
+		wakeUps: blocks.length > 0 ? activitiesOf(blocks, { at, zone }, before) : [],
 		switches: { denyAppRemoval: state.prefs.denyAppRemoval, automaticClock: state.prefs.automaticClock },
 		erasing: state.erasing,
 		// It comes last, because the enforcer stops reading here.
