@@ -1,4 +1,4 @@
-import { aBlock, aSchedule, aState, momentAt, on } from '../../testing/ruleScenes'
+import { aBlock, aSchedule, aState, momentAt, on, UTC } from '../../testing/ruleScenes'
 import { catchUp } from './catchUp'
 
 const spans = ({ unsaved }) =>
@@ -44,4 +44,14 @@ test('a crossing that is the first sign of a clock put right keeps its own time'
 	const behind = catchUp(aState({ blocks: [library] }), momentAt('Sun 08:00'))
 	const journal = [entry(1, 'Mon 09:00', { type: 'place', blockId: 'work', side: 'inside' })]
 	expect(catchUp(behind, momentAt('Mon 10:00', { journal })).blocks[0].session.startedAt).toBe(on('Mon 09:00'))
+})
+
+test('windows count again after a flight has leapt over the end of a pause', () => {
+	const paused = aBlock({ holds: { ...aBlock().holds, pauseEnd: on('Mon 00:00') } })
+	const East = [[0, 2 * 3600]]
+	const journal = [entry(1, 'Tue 12:00', { type: 'clock', after: on('Sun 23:00'), zone: 'East', moved: 0 })]
+	const landed = momentAt('Tue 12:00', { journal, zoneName: 'East', zone: East, zones: { UTC, East } })
+	expect(spans(catchUp({ ...scheduled, at: on('Sun 23:00'), blocks: [paused] }, landed))).toEqual([
+		[on('Mon 07:00'), on('Mon 15:00'), 'SCHEDULE', 'SCHEDULE_END'],
+	])
 })

@@ -11,6 +11,10 @@ const REPLAYED = 2 * DAY
 
 const isSuspended = (holds) => holds.breakEnd !== null || holds.pauseEnd !== null
 
+/** A flight east can leap over a pause's end, and the windows after it still count. */
+const edgeAfter = (holds, terms, moment) =>
+	nextEdge(holds.pauseEnd > localTime(moment.zone, moment.now) ? holds : { ...holds, pauseEnd: null }, terms, moment)
+
 /** Whether a window begins at `edge`, and from there on each window is simply one session. */
 const isPlainFrom = (edge, holds, windows, zone) =>
 	holds.nextStart === null &&
@@ -38,7 +42,7 @@ export const passTime = (before, blockId, { zone, from, to }) => {
 	do {
 		const block = findBlock(state, blockId)
 		const { holds } = block
-		now = now < to ? Math.min(to, nextEdge(holds, terms, { now, zone })) : to
+		now = now < to ? Math.min(to, edgeAfter(holds, terms, { now, zone })) : to
 		if (now < recent && !isSuspended(holds)) {
 			const runEnd = windowAt(terms.windows, zone, recent)?.start ?? recent
 			// Windows only attach to any other hold, so they leave no mark.

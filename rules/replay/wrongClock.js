@@ -96,8 +96,11 @@ export const beginTrip = (state, moment) => {
 			.filter((session) => serialOf(session) > serial && session.startedAt < now)
 			.map(({ blockId, startedAt }) => [blockId, startedAt]),
 	)
-	// A second step back puts the first one's own sessions ahead of the clock too.
-	const strikes = outer ? [{ serials: [outer.serial, serial], from: now, to: at, resumed, spared: openIds(state) }] : []
+	// A second step back puts the first one's own sessions ahead of the clock too, and any that it spared.
+	const spared = openIds(state)
+	const closedSince = earlier.spared.filter((id) => !spared.includes(id)).map((id) => serialOf({ id }))
+	const ranges = outer ? [[outer.serial, serial], ...closedSince.map((one) => [one - 1, one])] : []
+	const strikes = ranges.map((serials) => ({ serials, from: now, to: at, resumed, spared }))
 	const trip = { ...landed.trip, resumed: now < earlier.from ? { ...earlier.resumed, ...resumed } : earlier.resumed }
 	return { ...landed, trip, strikes: [...landed.strikes, ...strikes] }
 }

@@ -1,4 +1,5 @@
-import { aSchedule, aState, momentAt, on, UTC } from '../../testing/ruleScenes'
+import { aBlock, aSchedule, aState, momentAt, on, UTC } from '../../testing/ruleScenes'
+import { NO_HOLDS } from '../enforcer/holds'
 import { afterStrikes, strikesOf } from '../history/strikes'
 import { HOUR } from '../time/units'
 import { catchUp } from './catchUp'
@@ -44,4 +45,19 @@ test('a second step back cuts off an earlier session, and does not hide it for t
 test('a window goes on into the new zone’s, though the flight is noticed only after its end', () => {
 	const evening = [aSchedule(), aSchedule({ id: 'late', startMin: 1020, endMin: 1380 })]
 	expect(historyAfter(evening, 'Mon 16:00', ['Mon 22:00', 'East'])).toEqual(spans(['Mon 09:00', 'Mon 21:00']))
+})
+
+test('a session that went on through one step back, and then ended, is hidden by a second', () => {
+	const held = aBlock({ holds: { ...NO_HOLDS, place: true }, place: { lat: 0, lng: 0, radius: 150 } })
+	const session = { id: 's0-1', blockId: 'work', source: 'SCHEDULE', startedAt: on('Mon 09:00'), endedAt: null }
+	const late = aState({
+		at: on('Sat 12:00'),
+		serial: 1,
+		schedules: workday,
+		blocks: [{ ...held, session, actedAt: on('Sat 11:00') }],
+	})
+	const journal = [{ seq: 1, type: 'place', blockId: 'work', side: 'far', at: on('Mon 11:00') }]
+	const readings = [momentAt('Mon 10:00'), momentAt('Mon 18:00', { journal }), momentAt('Mon 08:00')]
+	const state = readings.reduce(catchUp, late)
+	expect([state.unsaved.length, afterStrikes(state.unsaved, strikesOf(state))]).toEqual([1, []])
 })
