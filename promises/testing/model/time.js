@@ -48,7 +48,9 @@ const passTime = (model, block, to) => {
 	}
 	const edges = [block.window?.end, block.breakEnd, pauseEnd, ...starts, ...windows.flatMap((w) => [w.start, w.end])]
 	const moments = [...new Set(edges)].filter((at) => at > model.at && at < to).sort((a, b) => a - b)
-	if (taken.some((at) => at <= model.at) && moments.length > 0) {
+	// Nobody knows when the flight was that leapt over such a start, or over the end of a pause at a place.
+	const isLeapt = taken.some((at) => at <= model.at) || (pauseEnd && pauseEnd <= model.at && block.isThere)
+	if (isLeapt && moments.length > 0) {
 		model.blurred.push([model.at, to])
 	}
 	let next = 0
@@ -79,10 +81,14 @@ const setBack = (model, seconds, now) => {
 	for (const block of model.blocks) {
 		const { window, session } = block
 		block.window &&= { end: window.end - seconds, stretches: window.stretches.filter(hasBegun), isDisplaced: true }
+		// What is left of a window that began under the later clock is blocked, but is no part of history.
+		if (window && session?.startedAt > now) {
+			model.blurred.push([now, block.window.end])
+		}
 		block.session &&= { ...session, startedAt: Math.min(session.startedAt, now) }
 		block.breakEnd &&= block.breakEnd - seconds
 		block.released = block.released.filter(hasBegun)
-		restartSchedules(model, block)
+		schedulesOf(model, block).forEach((each) => (each.nextStart = Math.min(each.nextStart, firstStart(each, model))))
 	}
 }
 
