@@ -60,12 +60,13 @@ const KeySetup = ({ navigation, route }) => {
 		return <EditsWait block={block} edits={edits} onDiscard={() => setMayDropEdits(true)} />
 	}
 
-	if (gate && !busy) return <Gate {...gate} />
-
+	// A place shows no secret, so Save can refuse it, and nothing typed is lost to a gate.
 	if (kind === 'LOCATION') {
 		const PlaceSetup = METHOD_VIEWS.LOCATION.getSetup()
-		return <PlaceSetup form={form} onSave={save} busy={busy} error={error} />
+		return <PlaceSetup form={form} onSave={save} busy={busy} error={error} offer={offer} />
 	}
+
+	if (gate && !busy) return <Gate {...gate} />
 
 	const Setup = KIND_VIEWS[kind].getSetup()
 	return (

@@ -9,7 +9,7 @@ import { KIND_VIEWS } from './kindViews'
  * - Location, which has no keys, adds `blockNowWarning(block, state)` for Home,
  *   and whole pages from `getSetup()` and `getUnlock()`.
  *
- * Its Setup takes `form`, `onSave(evidence)`, and the save's `busy` and `error`. Its Unlock takes `block` and a
+ * Its Setup takes `form`, `onSave(evidence)`, and the save's `busy`, `error` and `offer`. Its Unlock takes `block` and a
  * `footer` that it shows in every state.
  */
 export const METHOD_VIEWS = {

@@ -1,8 +1,6 @@
 import PlaceEditor from './PlaceEditor'
 
-/** The Location method's set-up, for a new block or a change of method. */
-const LocationSetup = ({ form, onSave, busy, error }) => (
-	<PlaceEditor apps={form} onSave={onSave} busy={busy} error={error} />
-)
+/** The Location method's set-up, for a new block or a change of method. Other props go to the editor. */
+const LocationSetup = ({ form, ...rest }) => <PlaceEditor apps={form} {...rest} />
 
 export default LocationSetup

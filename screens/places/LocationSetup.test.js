@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native'
 
-import { button, expectState, expectText, spendEmergency, startBlock } from '../../testing/keySteps'
+import { button, expectState, expectText, presentKey, spendEmergency, startBlock } from '../../testing/keySteps'
 import { blockRow, confirm, phone, pickApps, press, setValue, type } from '../../testing/startApp'
-import { HOME, metresFrom } from '../../testing/storeSteps'
+import { HOME, metresFrom, TAG } from '../../testing/storeSteps'
 
 import {
 	expectAbove,
@@ -188,6 +188,28 @@ describe('a new Location block', () => {
 		await phone.openApp()
 		await expectSaved({ lat: metresFrom(HOME, 3000).lat })
 	})
+})
+
+test.each([
+	['a schedule starts the block', { schedule: '10:00-11:00' }, () => phone.setTime('2027-03-08T10:00:00-05:00')],
+	['leaving the app lapses the scan', { needsKey: true }, () => phone.leaveApp().then(phone.openApp)],
+])('a change to Location keeps what was typed when %s', async (_, block, interrupt) => {
+	await startAtHome({ name: 'Work', ...block })
+	await openFromEdit('Work', 'Location')
+	await press('Next')
+	if (block.needsKey) await presentKey(TAG)
+	await type('Place name', 'Home')
+	await setValue('Radius', 300)
+	await interrupt()
+	expect(screen.getByLabelText('Place name')).toHaveDisplayValue('Home')
+
+	await press('Use current location')
+	await press('Save')
+	expect(await watchedPlaces()).toEqual([])
+	await phone.advance(60)
+	await presentKey(TAG)
+	expect(await watchedPlaces()).toMatchObject([{ ...HOME, radius: 300 }])
+	expectInRow('Work', 'At Home · Starts when you leave')
 })
 
 describe('an app that two Location blocks share', () => {
