@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native'
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { button, expectState, expectText, presentKey, unlockWith } from '../../testing/keySteps'
@@ -34,6 +35,16 @@ const withLibrary = async (block) => {
 }
 
 describe('adding a place to a tag block', () => {
+	test('marks the coordinates’ box only while it has the focus', async () => {
+		await openNew()
+		const box = () => screen.getByLabelText('Coordinates')
+		const { borderColor } = StyleSheet.flatten(box().props.style)
+		await fireEvent(box(), 'focus')
+		expect(box()).not.toHaveStyle({ borderColor })
+		await fireEvent(box(), 'blur')
+		expect(box()).toHaveStyle({ borderColor })
+	})
+
 	test('while standing in it says that it starts now, and comes back to Edit', async () => {
 		await openNew()
 		expect(button('Save')).toBeDisabled()

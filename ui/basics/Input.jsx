@@ -13,7 +13,7 @@ import Text from './Text'
  *
  * @param {{ count: number, max: number }} [props.counter] Only shown: cutting typed text off would lose it unseen.
  */
-const Input = ({ label, hint, error, counter, ...rest }) => {
+const Input = ({ label, hint, error, counter, onBlur, ...rest }) => {
 	const { colors, scheme, field, fieldText } = useTheme()
 	const [focused, setFocused] = useState(false)
 
@@ -34,7 +34,10 @@ const Input = ({ label, hint, error, counter, ...rest }) => {
 				placeholderTextColor={colors.text.soft}
 				selectionColor={colors.text.accent}
 				onFocus={() => setFocused(true)}
-				onBlur={() => setFocused(false)}
+				onBlur={() => {
+					setFocused(false)
+					onBlur?.()
+				}}
 				style={[
 					field,
 					fieldText,
