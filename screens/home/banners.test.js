@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native'
 
-import { clearTempFiles } from '../../device/files'
+import { clearTempFiles, createTempFile } from '../../device/files'
 import { notify } from '../../device/notifications'
 import { blockNow } from '../../store/blocks'
 import { freshPhone } from '../../testing/freshPhone'
-import { saveNewKey, startBlock } from '../../testing/keySteps'
+import { saveNewKey, startBlock, startWithBlocks } from '../../testing/keySteps'
 import { blockRow, confirm, phone, pickApps, press, startApp } from '../../testing/startApp'
 import { addBlock, addSchedule, startOnboarded, TAG } from '../../testing/storeSteps'
 
-// The simulated phone has no fault for these two.
+// The simulated phone has no fault for these.
 jest.mock('../../device/files', () => {
 	const files = jest.requireActual('../../device/files')
-	return { ...files, clearTempFiles: jest.fn(files.clearTempFiles) }
+	return { ...files, clearTempFiles: jest.fn(files.clearTempFiles), createTempFile: jest.fn(files.createTempFile) }
 })
 jest.mock('../../device/notifications', () => ({
 	...jest.requireActual('../../device/notifications'),
@@ -164,4 +164,19 @@ test('"your apps have been freed" goes once a block is set up again', async () =
 	await startBlock('NFC')
 	await saveNewKey(TAG)
 	expect(screen.queryByText(/have been freed/)).toBeNull()
+})
+
+test('a code’s picture that could not be removed is reported, though its page has gone', async () => {
+	const create = createTempFile.getMockImplementation()
+	const remove = () => Promise.reject(new Error('The file is in use.'))
+	await startWithBlocks({ method: 'QR' })
+	for (const name of ['Edit', 'Printed code', 'Print again']) await press(name)
+	createTempFile.mockImplementationOnce(async (name) => ({ ...(await create(name)), remove }))
+	await phone.holdShareSheet()
+	await press('Share')
+	for (let screens = 0; screens < 3; screens += 1) await press('Back')
+	await phone.answerShareSheet()
+	expectText('Temporary files could not be removed')
+	await press('Retry')
+	expect((await phone.dump()).tempFiles).toEqual({})
 })

@@ -1,6 +1,7 @@
 import { createTempFile } from '../../../device/files'
 import { pictureOf } from '../../../device/picture'
 import { saveToPhotos, shareFile } from '../../../device/share'
+import { reportingTrouble } from '../../../store/troubles'
 import { showToast } from '../../../ui/toast'
 
 import { SHEET } from './PrintSheet'
@@ -32,6 +33,7 @@ export const sendSheet =
 			const delivery = deliver(file.path)
 			await Promise.race([delivery, hidden.then(() => dispatch(guard)).then(() => delivery)])
 		} finally {
-			await file.remove()
+			// The page may have gone by now, so a failure shows on Home.
+			await dispatch(reportingTrouble('tempFiles', file.remove))
 		}
 	}
