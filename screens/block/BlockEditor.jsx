@@ -23,6 +23,7 @@ import LeaveQuestion from './LeaveQuestion'
 import LockNote from './LockNote'
 import MethodField from './MethodField'
 import NeedsKeyField from './NeedsKeyField'
+import RestartNote from './RestartNote'
 import { useBlockForm } from './useBlockForm'
 
 const SETUP_STAYS = { message: 'They have not been saved. The QR set-up still waits on Home, as it was.' }
@@ -68,11 +69,13 @@ const BlockEditor = ({ navigation, route: { params = {} } }) => {
 		await dispatch(saveBlock(form))
 		navigation.popToTop()
 	})
+	const voided = Boolean(block) && !hasApps(block)
 	const errorAt = (field) => (error?.field === field ? error : undefined)
 
 	const footer = (
 		<>
 			{!error?.field && <ErrorStrip error={error} action={offer} />}
+			{voided && form.appSelection && <RestartNote block={block} form={form} />}
 			<Button title={isNewMethod ? 'Next' : 'Save'} onPress={isNewMethod ? next : save} />
 		</>
 	)
@@ -90,13 +93,7 @@ const BlockEditor = ({ navigation, route: { params = {} } }) => {
 				autoFocus={!block && !params.form}
 				returnKeyType="done"
 			/>
-			<AppsField
-				form={form}
-				voided={Boolean(block) && !hasApps(block)}
-				locked={locked}
-				error={errorAt('apps')}
-				onChoose={choose}
-			/>
+			<AppsField form={form} voided={voided} locked={locked} error={errorAt('apps')} onChoose={choose} />
 			{block && (
 				<>
 					{hasKeys(block) && <KeyList block={block} />}

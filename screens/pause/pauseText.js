@@ -1,16 +1,14 @@
 import { atText, dayText, weekdayText } from '../../helpers/timeText'
 import { resumption } from '../../rules/blocks/breaks'
-import { hasApps, isPlaceReleased, isStay } from '../../rules/blocks/state'
+import { hasApps, isPlaceReleased } from '../../rules/blocks/state'
 import { ENDED, forecastOf } from '../../rules/schedules/forecast'
 import { DAY } from '../../rules/time/units'
 import { instantOf } from '../../rules/time/zone'
 import { resumeText } from '../breaks/breakText'
-import { placeName } from '../places/placeText'
+import { blockingSide } from '../places/placeText'
 
 /** Put "before" or "the start of" ahead of it, since "until the 15th" could mean either end of that day. */
 export const pauseDayText = (day) => `${weekdayText(day)}, ${dayText(day)}`
-
-const blockingSide = (block) => `${isStay(block) ? 'at' : 'away from'} ${placeName(block)}`
 
 /** What happens once a pause until `day` is over. Any session must end before a pause can begin. */
 export const afterPauseText = (state, block, day, moment) => {

@@ -9,6 +9,9 @@ import { distanceText } from './distanceText'
 /** For the middle of a sentence. */
 export const placeName = (block) => block.place.name || (isStay(block) ? 'its place' : 'your place')
 
+/** To follow "you are": where the user must be for the place to block. */
+export const blockingSide = (block) => `${isStay(block) ? 'at' : 'away from'} ${placeName(block)}`
+
 export const returnText = (block) => `Unlocks when you return to ${placeName(block)}`
 
 const stayText = (block, where) => {

@@ -41,3 +41,14 @@ export const banners = async (app) => {
 	})
 	await app.stop('home, reset', 'Your blocks could not be read')
 }
+
+export const choosingAgain = async (app) => {
+	await app.open({ history: 0, now: NOW })
+	await app.phone.setPermission('screenTime', 'denied')
+	await app.phone.setPermission('screenTime', 'granted')
+	await app.press('Choose its apps again')
+	await app.press('Add a schedule')
+	await app.saveSchedule({ block: 'Work', days: ['Mon'], start: '00:30', end: '23:30' })
+	await app.pickApps(['News'])
+	await app.stop('editor, saving starts it again', 'will start blocking now')
+}
