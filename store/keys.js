@@ -1,6 +1,6 @@
-import { checkNewKey, putKey, removeKey, renameKey } from '../rules/keys/edit'
+import { putKey, removeKey, renameKey } from '../rules/keys/edit'
 import { sweepSecrets } from './secrets'
-import { apply, check } from './transact'
+import { apply } from './transact'
 
 // A `target` is `{ blockId, replaces }`, where `replaces` is the hash of the key to replace, or absent for a further key.
 
@@ -8,9 +8,6 @@ const thenSweep = (action) => async (dispatch) => {
 	await dispatch(action)
 	dispatch(sweepSecrets())
 }
-
-/** Rejects if no new key could be saved just now. */
-export const checkKeyTarget = (target) => check((state, moment) => checkNewKey(state, target, moment))
 
 /** @param {object} evidence - `{ kind, name }`, with two `reads` of a tag or barcode, or the `scanned` code. */
 export const saveKey = (target, evidence) => thenSweep(apply(putKey, { ...target, evidence }))

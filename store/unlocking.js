@@ -8,7 +8,7 @@ import { offerNotifications } from './access'
 import { proved } from './slices'
 import { transact } from './transact'
 
-// A `scan` comes from `tagScan` or `cameraScan`. One that is no key of the block is rejected with code `wrongKey`.
+// A `scan` is `{ reader, text }`. One that is no key of the block is rejected with code `wrongKey`.
 // A `purpose` comes from a refusal. With it the key also counts as proof, so that the refused change can be tried again.
 
 export { proofsDropped as dropProofs } from './slices'

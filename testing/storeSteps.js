@@ -4,7 +4,6 @@ import { timeText, weekdayText } from '../helpers/timeText'
 import { phone } from '../preview/phone/phone'
 import { selectionOf } from '../preview/phone/selection'
 import { findBlock } from '../rules/blocks/state'
-import { cameraScan, tagScan } from '../rules/keys/kinds'
 import { dayOf } from '../rules/time/units'
 import { requestAccess, requestLocation } from '../store/access'
 import { newBlockForm, saveBlock } from '../store/blocks'
@@ -88,7 +87,7 @@ export const addSchedule = async (app, blockId, times, weekdays = EVERY_DAY) => 
 }
 
 /** A key's text as its reader gives it: a tag's id has letters, and a barcode only digits. */
-export const scanOf = (key) => (/^blk:|^\d{8,13}$/.test(key) ? cameraScan(key) : tagScan(key))
+export const scanOf = (key) => ({ reader: /^blk:|^\d{8,13}$/.test(key) ? 'camera' : 'tag', text: key })
 
 export const unlockWithKey = (blockId, key = TAG, purpose) => unlock(blockId, scanOf(key), purpose)
 

@@ -8,7 +8,7 @@ import { requireMayChange } from './guard'
 import { isLocked, isOnBreak, requireBlock, withBlock } from './state'
 
 export const BREAK_MINUTES = [5, 15, 30, 60]
-export const MOST_PAUSE_DAYS = 60
+const MOST_PAUSE_DAYS = 60
 
 /** iOS has no room to wake at the second for many breaks, and a break must never run over. */
 const withRoomForBreaks = (state) => {

@@ -14,7 +14,7 @@ export class UnclearDate extends BadRow {}
 export class MixedDates extends BadRow {}
 
 /** Days since 1970, or null if there is no such date. */
-export const dayFrom = (yearText, month, day) => {
+const dayFrom = (yearText, month, day) => {
 	const year = Number(yearText) + (yearText.length === 2 ? 2000 : 0)
 	const time = Date.UTC(year, month - 1, day)
 	const exists = year > 1900 && year < 3000 && month >= 1 && month <= 12 && day >= 1 && time < Date.UTC(year, month)

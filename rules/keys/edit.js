@@ -8,8 +8,8 @@ import { findSetup, withoutSetup } from './setups'
 
 export const MAX_KEYS = 5
 
-/** Refuses a new key whatever it is. Set-up also asks before it begins. */
-export const checkNewKey = (state, { blockId, replaces }, { proofs }) => {
+/** Refuses a new key whatever it is. */
+const checkNewKey = (state, { blockId, replaces }, { proofs }) => {
 	const block = requireBlock(state, blockId)
 	const isReplacing = block.keys.some(({ hash }) => hash === replaces)
 	if (!isReplacing && block.keys.length >= MAX_KEYS) {

@@ -1,7 +1,7 @@
 import { aBlock, aKey, aState, hashOf, momentAt } from '../../testing/ruleScenes'
 import { methodOf } from '../blocks/state'
 import { putKey, removeKey } from './edit'
-import { cameraScan, findKey, readersOf, tagScan } from './kinds'
+import { findKey, readersOf } from './kinds'
 
 const moment = momentAt('Mon 08:00')
 const add = (state, evidence, replaces) => putKey(state, { blockId: 'work', evidence, replaces }, moment)
@@ -9,7 +9,7 @@ const barcode = (...reads) => ({ kind: 'BARCODE', reads })
 
 test('a UPC-A code and its EAN-13 form are one key, which counts as QR when it comes first', () => {
 	const [block] = add(aState(), barcode('036000291452', '0036000291452'), hashOf('04AB')).blocks
-	expect(['036000291452', '0036000291452'].map((text) => findKey(block, cameraScan(text), hashOf))).toEqual([
+	expect(['036000291452', '0036000291452'].map((text) => findKey(block, { reader: 'camera', text }, hashOf))).toEqual([
 		block.keys[0],
 		block.keys[0],
 	])
@@ -17,8 +17,8 @@ test('a UPC-A code and its EAN-13 form are one key, which counts as QR when it c
 })
 
 test('a key matches only through its own reader', () => {
-	expect(findKey(aBlock(), tagScan('04:ab'), hashOf)).toBeDefined()
-	expect(findKey(aBlock(), cameraScan('04AB'), hashOf)).toBeUndefined()
+	expect(findKey(aBlock(), { reader: 'tag', text: '04:ab' }, hashOf)).toBeDefined()
+	expect(findKey(aBlock(), { reader: 'camera', text: '04AB' }, hashOf)).toBeUndefined()
 })
 
 test('the reader that was last used comes first, while the block has a key for it', () => {
@@ -39,6 +39,7 @@ test.each([
 test('a code is confirmed only by this block’s own waiting set-up', () => {
 	const waitingFor = (blockId) => aState({ setups: [{ blockId, hash: hashOf('code'), madeAt: 5 }] })
 	expect(() => add(waitingFor('other'), { kind: 'QR', scanned: 'code' })).toThrow('Scan the code')
+	expect(() => add(waitingFor('work'), { kind: 'QR', scanned: 'another code' })).toThrow('Scan the code')
 	expect(add(waitingFor('work'), { kind: 'QR', scanned: 'code' }).setups).toEqual([])
 })
 

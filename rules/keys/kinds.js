@@ -4,10 +4,6 @@ export const SECRET_BYTES = 16
 
 export const codeText = (blockId, secret) => `blk:v1:${blockId}:${secret}`
 
-/** What a reader gave. A key matches only through its own reader, so a tag's id in a printed code opens nothing. */
-export const tagScan = (id) => ({ reader: 'tag', text: id })
-export const cameraScan = (text) => ({ reader: 'camera', text })
-
 const TAG_ADVICE = 'Use a plain NFC sticker or card, such as an NTAG213, 215 or 216.'
 
 /** A tag's id as upper-case hex with no separators, however the reader spells it. */
@@ -88,7 +84,7 @@ export const readersOf = ({ keys, lastReader }) => {
 	return readers.includes(lastReader) ? [...new Set([lastReader, ...readers])] : readers
 }
 
-/** The block's key that a scan matches, if any. */
+/** The key that a scan matches, if any. Only its own reader counts, so a tag's id in a printed code opens nothing. */
 export const findKey = (block, { reader, text }, sha256) =>
 	block.keys.find((key) => readerOf(key) === reader && sha256(KEY_KINDS[key.kind].textOf(text)) === key.hash)
 
