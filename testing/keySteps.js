@@ -71,6 +71,8 @@ export const expectState = (name, state) => expect(blockRow(name).getByText(stat
 
 export const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen()
 
+export const expectNoText = (text) => expect(screen.queryByText(text)).toBeNull()
+
 /** Holds a tag, a code or a barcode to the open reader. */
 export const scan = (key) => (scanOf(key).reader === 'tag' ? phone.tapTag(key) : phone.showCode(key))
 

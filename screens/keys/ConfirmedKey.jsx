@@ -3,16 +3,17 @@ import { Keyboard } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { sha256 } from '../../device/crypto'
+import { namesText } from '../../helpers/countText'
 import { findKey, readerOf } from '../../rules/keys/kinds'
 import { selectBlocks } from '../../store/selectors'
 import { useAnnouncement } from '../../ui/announce'
 import IconCircle from '../../ui/basics/IconCircle'
 import Stack from '../../ui/basics/Stack'
 import TextLink from '../../ui/basics/TextLink'
+import LeaveQuestion from '../../ui/LeaveQuestion'
 import Message from '../../ui/Message'
 import Page from '../../ui/Page'
 import Strip from '../../ui/Strip'
-import LeaveQuestion from '../block/LeaveQuestion'
 
 import KeyNameField from './KeyNameField'
 import { KIND_VIEWS } from './kindViews'
@@ -31,8 +32,7 @@ const LEAVING = {
 
 const sharingText = (owners, blockId, noun) => {
 	if (owners.some(({ id }) => id === blockId)) return `This ${noun} is already a key of this block.`
-	const names = owners.map(({ name }) => `“${name}”`).join(', ')
-	return `This ${noun} is already the key of ${names}. It can serve here too, and one scan can then unlock them together.`
+	return `This ${noun} is already the key of ${namesText(owners)}. It can serve here too, and one scan can then unlock them together.`
 }
 
 /** The last step of every key's set-up. A first key is not asked for a name, to keep a first block quick. */

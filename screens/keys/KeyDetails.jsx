@@ -6,10 +6,10 @@ import { Route } from '../../routes'
 import { saveKeyName } from '../../store/keys'
 import { selectBlock, selectMayChange, selectMayChangeKeys, selectZone } from '../../store/selectors'
 import Field from '../../ui/basics/Field'
+import LeaveQuestion from '../../ui/LeaveQuestion'
 import Page from '../../ui/Page'
 import Row from '../../ui/Row'
 import RowGroup from '../../ui/RowGroup'
-import LeaveQuestion from '../block/LeaveQuestion'
 
 import KeyNameField from './KeyNameField'
 import { closeKeyScreens } from './keyRoutes'
@@ -24,7 +24,7 @@ const KeyDetails = ({ navigation, route }) => {
 	const key = block?.keys.find((each) => each.hash === hash)
 	const zone = useSelector(selectZone)
 	const isCodeLocked = useSelector((state) => Boolean(block) && !selectMayChange(state, block))
-	const isLocked = useSelector((state) => Boolean(block) && !selectMayChangeKeys(state, block))
+	const areKeysLocked = useSelector((state) => Boolean(block) && !selectMayChangeKeys(state, block))
 	const [name, setName] = useState(key?.name)
 	const { run, busy, error, clearError } = useAction()
 	if (!key) return <Page />
@@ -60,10 +60,10 @@ const KeyDetails = ({ navigation, route }) => {
 					<Row
 						icon="arrows-rotate"
 						title="Replace"
-						locked={isLocked}
+						locked={areKeysLocked}
 						onPress={() => navigation.navigate(Route.KEY_CHOICE, { blockId, replaces: hash })}
 					/>
-					{!isOnly && <RemoveKey block={block} blockKey={key} locked={isLocked} />}
+					{!isOnly && <RemoveKey block={block} blockKey={key} locked={areKeysLocked} />}
 				</RowGroup>
 			</Field>
 			<LeaveQuestion unsaved={name !== key.name} />

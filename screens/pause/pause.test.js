@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native'
 
-import { button, expectState, expectText, presentKey, unlockWith } from '../../testing/keySteps'
+import { button, expectNoText, expectState, expectText, presentKey, unlockWith } from '../../testing/keySteps'
 import { blockRow, confirm, phone, press, type } from '../../testing/startApp'
 import { TAG } from '../../testing/storeSteps'
-import { expectInRow, expectNoText, FLAT, goTo, openFromEdit, startAtHome } from '../places/testing/steps'
+import { expectInRow, FLAT, goTo, openFromEdit, startAtHome } from '../places/testing/steps'
 
 const NIGHTS = { name: 'Work', schedule: '22:00-07:00' }
 

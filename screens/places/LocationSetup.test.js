@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native'
 
-import { button, expectState, expectText, presentKey, spendEmergency, startBlock } from '../../testing/keySteps'
+import {
+	button,
+	expectNoText,
+	expectState,
+	expectText,
+	presentKey,
+	spendEmergency,
+	startBlock,
+} from '../../testing/keySteps'
 import { blockRow, confirm, phone, pickApps, press, setValue, type } from '../../testing/startApp'
 import { HOME, metresFrom, TAG } from '../../testing/storeSteps'
 
@@ -8,7 +16,6 @@ import {
 	expectAbove,
 	expectBesideSave,
 	expectInRow,
-	expectNoText,
 	FLAT,
 	goTo,
 	openFromEdit,

@@ -1,9 +1,9 @@
 import { screen, within } from '@testing-library/react-native'
 
-import { button, expectState, expectText, startWithBlocks } from '../../testing/keySteps'
+import { button, expectNoText, expectState, expectText, startWithBlocks } from '../../testing/keySteps'
 import { phone, press } from '../../testing/startApp'
 
-import { expectAbove, expectInRow, expectNoText, FLAT, goTo, startAtHome, strayAt } from './testing/steps'
+import { expectAbove, expectInRow, FLAT, goTo, startAtHome, strayAt } from './testing/steps'
 
 const expectWayLeft = (text) => expect(within(screen.getByTestId('way-left')).getByText(text)).toBeOnTheScreen()
 

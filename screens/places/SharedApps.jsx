@@ -1,13 +1,14 @@
 import { useEffect, useEffectEvent, useState } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 
+import { namesText } from '../../helpers/countText'
 import { unlocksElsewhere } from '../../rules/places/distances'
 import { findOverlap } from '../../store/blocks'
 import { selectBlocks } from '../../store/selectors'
 import Strip from '../../ui/Strip'
 
 const sharedText = ({ overlap, blocks }) => {
-	const names = blocks.map(({ name }) => `“${name}”`).join(' and ')
+	const names = namesText(blocks)
 	const cause = overlap === 'perhaps' ? `A category may share apps with ${names}` : `It shares apps with ${names}`
 	return `${cause}. You cannot be at both places at once, so those apps are blocked everywhere.`
 }

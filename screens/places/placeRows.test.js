@@ -1,19 +1,10 @@
 import { screen, within } from '@testing-library/react-native'
 
-import { button, expectState, expectText, spendEmergency } from '../../testing/keySteps'
+import { button, expectNoText, expectState, expectText, spendEmergency } from '../../testing/keySteps'
 import { blockRow, confirm, phone, press } from '../../testing/startApp'
 import { HOME, metresFrom } from '../../testing/storeSteps'
 
-import {
-	expectAbove,
-	expectInRow,
-	expectNoText,
-	FLAT,
-	goTo,
-	startAtHome,
-	strayAt,
-	watchedPlaces,
-} from './testing/steps'
+import { expectAbove, expectInRow, FLAT, goTo, startAtHome, strayAt, watchedPlaces } from './testing/steps'
 
 const OFFER = /On a trip, pause it/
 

@@ -1,20 +1,11 @@
 import { StyleSheet } from 'react-native'
 import { fireEvent, screen } from '@testing-library/react-native'
 
-import { button, expectState, expectText, presentKey, unlockWith } from '../../testing/keySteps'
+import { button, expectNoText, expectState, expectText, presentKey, unlockWith } from '../../testing/keySteps'
 import { blockRow, confirm, phone, press, setValue, type } from '../../testing/startApp'
 import { HOME, metresFrom, TAG } from '../../testing/storeSteps'
 
-import {
-	expectBesideSave,
-	expectInRow,
-	expectNoText,
-	goTo,
-	openFromEdit,
-	startAtHome,
-	strayAt,
-	watchedPlaces,
-} from './testing/steps'
+import { expectBesideSave, expectInRow, goTo, openFromEdit, startAtHome, strayAt, watchedPlaces } from './testing/steps'
 
 const LIBRARY_M = 2000
 const LIBRARY = metresFrom(HOME, LIBRARY_M)

@@ -10,7 +10,7 @@ import Section from '../../ui/Section'
 import { useChange } from '../refusals/useChange'
 
 import NeedsKeyOffer from './NeedsKeyOffer'
-import { daysText, timesText, traitOf } from './scheduleText'
+import { timesText, traitOf, weekdaysText } from './scheduleText'
 import { useAddSchedule } from './useAddSchedule'
 import { useStanding } from './useStanding'
 
@@ -18,7 +18,7 @@ const ScheduleRow = ({ schedule, block }) => {
 	const navigation = useNavigation()
 	const uses24Hour = useSelector(selectUses24Hour)
 	const standing = useStanding(schedule)
-	const terms = [daysText(schedule.weekdays), traitOf(schedule, block)?.label, !schedule.enabled && 'Off']
+	const terms = [weekdaysText(schedule.weekdays), traitOf(schedule, block)?.label, !schedule.enabled && 'Off']
 	return (
 		<Row
 			icon={standing?.icon ?? 'calendar-days'}

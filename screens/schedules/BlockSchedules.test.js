@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native'
 
-import { button, edit, expectText, expectTitle, startWithBlocks } from '../../testing/keySteps'
+import { button, edit, expectNoText, expectText, expectTitle, startWithBlocks } from '../../testing/keySteps'
 import { confirm, press, type } from '../../testing/startApp'
 
-import { expectNoText, shieldedAt } from './testing/steps'
+import { shieldedAt } from './testing/steps'
 
 const SLEEP = { name: 'Sleep', apps: ['News'], schedule: '22:00-06:00' }
 

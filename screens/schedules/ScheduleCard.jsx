@@ -15,7 +15,7 @@ import Text from '../../ui/basics/Text'
 import TextLink from '../../ui/basics/TextLink'
 import Toggle from '../../ui/basics/Toggle'
 
-import { daysText, timesText, traitOf } from './scheduleText'
+import { timesText, traitOf, weekdaysText } from './scheduleText'
 import { selectIsGuarded } from './useScheduleChange'
 import { useStanding } from './useStanding'
 
@@ -28,7 +28,7 @@ const ScheduleCard = ({ schedule, onFlip }) => {
 	const isGuarded = useSelector((state) => selectIsGuarded(state, id))
 	const standing = useStanding(schedule)
 
-	const days = daysText(schedule.weekdays)
+	const days = weekdaysText(schedule.weekdays)
 	const times = timesText(schedule, uses24Hour)
 	const trait = traitOf(schedule, block)
 	const label = `${block.name}, ${times}, ${days}`

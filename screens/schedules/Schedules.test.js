@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native'
 
 import { MAX_SCHEDULES } from '../../rules/schedules/edit'
 import { blockNow } from '../../store/blocks'
-import { expectText } from '../../testing/keySteps'
+import { expectNoText, expectText } from '../../testing/keySteps'
 import { confirm, flip, phone, press, startApp, type } from '../../testing/startApp'
 import { addBlock, addSchedule, startOnboarded } from '../../testing/storeSteps'
 
-import { expectAlert, expectNoText, fillIn, openSchedules, shieldedAt } from './testing/steps'
+import { expectAlert, fillIn, openSchedules, shieldedAt } from './testing/steps'
 
 const AT_ONCE = /^If you save/
 

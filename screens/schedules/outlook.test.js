@@ -4,7 +4,7 @@ import { dayOf, MINUTE } from '../../rules/time/units'
 import { blockNow, pause } from '../../store/blocks'
 import { saveSchedule } from '../../store/schedules'
 import { takeBreak } from '../../store/unlocking'
-import { expectText, unlockWith } from '../../testing/keySteps'
+import { expectNoText, expectText, unlockWith } from '../../testing/keySteps'
 import { confirm, flip, phone, press, type } from '../../testing/startApp'
 import {
 	addSchedule,
@@ -17,7 +17,7 @@ import {
 	unlockWithKey,
 } from '../../testing/storeSteps'
 
-import { expectAlert, expectNoText, fillIn, openSchedules, shieldedAt } from './testing/steps'
+import { expectAlert, fillIn, openSchedules, shieldedAt } from './testing/steps'
 
 const addOff = async (app, work, times) =>
 	app.dispatch(saveSchedule({ ...(await addSchedule(app, work.id, '23:00-23:30')), ...times, enabled: false }))

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native'
 
 import { blockNow, saveNeedsKey } from '../../store/blocks'
-import { expectText, presentKey } from '../../testing/keySteps'
+import { expectNoText, expectText, presentKey } from '../../testing/keySteps'
 import { confirm, flip, phone, press, type } from '../../testing/startApp'
 import { addBlock, addSchedule, TAG } from '../../testing/storeSteps'
 
-import { expectAlert, expectNoText, openSchedules, shieldedAt } from './testing/steps'
+import { expectAlert, openSchedules, shieldedAt } from './testing/steps'
 
 const whileRunning = (app, work) => addSchedule(app, work.id, '08:00-17:00')
 

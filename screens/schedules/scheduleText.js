@@ -7,7 +7,7 @@ import { localDay } from '../../rules/time/zone'
 export const DAY_SETS = { Weekdays: [1, 2, 3, 4, 5], 'Every day': [0, 1, 2, 3, 4, 5, 6] }
 
 /** @param {number[]} weekdays In order, as the rules save them. */
-export const daysText = (weekdays) => {
+export const weekdaysText = (weekdays) => {
 	const name = Object.keys(DAY_SETS).find((each) => DAY_SETS[each].join() === weekdays.join())
 	return name ?? (weekdays.join() === '0,6' ? 'Sat, Sun' : weekdays.map((day) => WEEKDAYS[day]).join(', '))
 }
@@ -36,7 +36,7 @@ const mergedWindowText = ({ weekdays, startMin, minutes }, uses24Hour) => {
 	if (daysLater > 1) {
 		return weekdays.map((day) => `${WEEKDAYS[day]} ${start} – ${WEEKDAYS[(day + daysLater) % 7]} ${end}`).join('; ')
 	}
-	return `${daysText(weekdays)}, ${start} – ${end}${daysLater === 1 ? ' the next day' : ''}`
+	return `${weekdaysText(weekdays)}, ${start} – ${end}${daysLater === 1 ? ' the next day' : ''}`
 }
 
 /** For what `mergedWindowsOf` gives. */

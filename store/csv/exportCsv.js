@@ -4,9 +4,9 @@ import { shareFile } from '../../device/share'
 import { createLineWriter, fileNameOn, headerOf } from '../../rules/export/csv'
 import { matcherOf, weeksWithin } from '../../rules/export/filter'
 import { NO_GAPS, withGap } from '../../rules/history/weeks'
-import { dayOf } from '../../rules/time/units'
-import { offsetAt } from '../../rules/time/zone'
+import { localDay } from '../../rules/time/zone'
 import { openHistory } from '../history/readHistory'
+import { selectZone } from '../selectors'
 import { reportingTrouble } from '../troubles'
 
 /** In characters: about 1,200 rows. Each append crosses to iOS and checks the file, so a week is too little. */
@@ -52,7 +52,7 @@ const writeSessions = async (file, history, { filter, format }, { at, signal, on
 export const exportCsv = (choice, controls) => async (dispatch, getState) => {
 	const at = now()
 	const history = await dispatch(openHistory())
-	const file = await createTempFile(fileNameOn(dayOf(at, offsetAt(getState().phone.zone, at))))
+	const file = await createTempFile(fileNameOn(localDay(selectZone(getState()), at)))
 	try {
 		const written = await writeSessions(file, history, choice, { ...controls, at })
 		const isWanted = written.count > 0 && !controls.signal.aborted

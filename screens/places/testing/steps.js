@@ -21,8 +21,6 @@ export const strayAt = (metres, accuracy, fields) => phone.sendFix({ ...metresFr
 
 export const expectInRow = (name, text) => expect(blockRow(name).getByText(text)).toBeOnTheScreen()
 
-export const expectNoText = (text) => expect(screen.queryByText(text)).toBeNull()
-
 export const watchedPlaces = async () => (await phone.dump()).regions
 
 /** From Home, through Edit, to one of its rows. */

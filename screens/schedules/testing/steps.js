@@ -28,5 +28,3 @@ export const shieldedAt = async (time) => {
 }
 
 export const expectAlert = (text) => expect(screen.getByRole('alert')).toHaveTextContent(text)
-
-export const expectNoText = (text) => expect(screen.queryByText(text)).toBeNull()

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native'
 
-import ConfirmDialog from '../../ui/ConfirmDialog'
+import ConfirmDialog from './ConfirmDialog'
 
 /** The Back button and iOS's drag from the edge. Saving closes a screen by other actions. */
 const BY_USER = ['GO_BACK', 'POP']
