@@ -111,6 +111,21 @@ test('a window that was unlocked under a later clock runs as usual when its day 
 	expect(await phone.shielded()).toEqual(['Clips'])
 })
 
+test('a night asleep after a fast clock was corrected is time that passed, not the clock leaping back', async () => {
+	const { app, id } = await elevenDays(21)
+	const changeClock = async (seconds) => phone.changeClock((await phone.now()) + seconds)
+	await changeClock(8 * HOUR)
+	await app.dispatch(blockNow(id))
+	await app.dispatch(unlockWithKey(id))
+	await changeClock(-8 * HOUR)
+	await app.dispatch(blockNow(id))
+	await phone.quitApp()
+	await phone.advance(10 * HOUR)
+	await phone.openApp()
+	await app.dispatch(unlockWithKey(id))
+	expect(await spansOf(app)).toContain('Fri 21:00 to Sat 07:00 MANUAL KEY')
+})
+
 test('real sessions outlast a trip back during which their schedule is deleted', async () => {
 	const { app, schedule } = await elevenDays(8)
 	const before = await sessionsOf(app)

@@ -143,6 +143,7 @@
  * @property {number} origin The clock less this is the time lived since.
  * @property {number} serial The last one given before it.
  * @property {boolean} wasIdle Only schedules did anything between `from` and `to`.
+ * @property {boolean} isLivedIn Something other than a schedule has happened under this clock.
  * @property {Session[]} sessions Those that were open and had begun after `from`, as they were.
  * @property {Object<string, number>} resumed When each session began that is running again at `from`, by block id.
  * @property {Object<string, OddSpan>} oddSpans The blocks' own, for when the clock is put right.

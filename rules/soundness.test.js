@@ -14,6 +14,7 @@ const sound = catchUp(
 			origin: 0,
 			serial: 0,
 			wasIdle: false,
+			isLivedIn: false,
 			sessions: [],
 			resumed: {},
 			spared: [],
@@ -26,7 +27,7 @@ const sound = catchUp(
 
 /** No rule can go wrong for want of these. */
 const HARMLESS =
-	/\.(lastReader|lastEnd|today|createdAt|updatedAt|madeAt|accuracy|replaces|wasIdle|recovery|erasing|session\.(method|end\w+))$/
+	/\.(lastReader|lastEnd|today|createdAt|updatedAt|madeAt|accuracy|replaces|wasIdle|isLivedIn|recovery|erasing|session\.(method|end\w+))$/
 
 const pathsIn = (value, path = []) =>
 	Object.entries(value).flatMap(([name, inner]) => [

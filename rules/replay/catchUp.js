@@ -40,7 +40,7 @@ const readClock = ({ state: before, reached }, { now, zone, moved }) => {
 	if (now < state.at) {
 		return moveAll({ state: { ...beginTrip(state, { now, zone }), at: now }, reached: {} }, now, zone)
 	}
-	if (isPutRight(state, now)) {
+	if (isPutRight(state, now, moved)) {
 		return moveAll({ state: putRight(state, zone), reached: {} }, now, zone)
 	}
 	return moveAll({ state, reached }, now, zone, Math.max(0, moved))

@@ -20,8 +20,11 @@ const CORRECTION = 2 * MINUTE
 export const endTrip = (state) => ({ ...state, trip: null, strikes: strikesOf(state) })
 
 /** For anything but the passing of time. If only inferred sessions lie ahead, the user is living by this clock. */
-export const noteAct = (state, blockId, now) =>
-	withBlock(state.trip?.wasIdle ? endTrip(state) : state, blockId, { actedAt: now })
+export const noteAct = (state, blockId, now) => {
+	const { trip } = state
+	const noted = trip?.wasIdle ? endTrip(state) : { ...state, trip: trip && { ...trip, isLivedIn: true } }
+	return withBlock(noted, blockId, { actedAt: now })
+}
 
 /** A session cannot have begun in the future, so it goes on from now. A short one that a person began keeps its length. */
 const carry = (state, { id, session, holds }, { now, zone }) => {
@@ -57,6 +60,7 @@ const newTrip = (state) => ({
 	to: state.at,
 	origin: state.at,
 	wasIdle: true,
+	isLivedIn: false,
 	sessions: [],
 	resumed: {},
 	spared: openIds(state),
@@ -109,9 +113,15 @@ export const beginTrip = (state, moment) => {
 export const skip = (state, seconds) =>
 	state.trip && seconds > 0 ? { ...state, trip: { ...state.trip, origin: state.trip.origin + seconds } } : state
 
-/** Whether going on to `now` puts the clock right: it reaches the trip's end with less than half of the way lived. */
-export const isPutRight = ({ at, trip }, now) =>
-	trip !== null && now >= trip.to && at - trip.origin < (trip.to - trip.from) / 2
+/**
+ * Whether going on to `now` puts the clock right: it reaches the trip's end with less than half of the way lived. For
+ * someone who lives by this clock, a stride of under a week that no hand `moved` is only a phone lying unused.
+ */
+export const isPutRight = ({ at, trip }, now, moved) =>
+	trip !== null &&
+	now >= trip.to &&
+	at - trip.origin < (trip.to - trip.from) / 2 &&
+	(!trip.isLivedIn || moved > 0 || now - at >= WEEK)
 
 /** Puts back the session that was open when the trip began. If a person has begun another since, it ended then. */
 const restore = (state, original, serialBefore, moment) => {
