@@ -70,7 +70,7 @@ export const addSessions = (tally, sessions, { now, offset }, onTime) => {
 	return { ...tally, seconds, coveredUntil, longest, goodDays, spoiledDays }
 }
 
-export const qualifies = ({ goodDays, spoiledDays }, day) => day in goodDays && !spoiledDays.includes(day)
+const qualifies = ({ goodDays, spoiledDays }, day) => day in goodDays && !spoiledDays.includes(day)
 
 /** An offset that rises by over half a day means that the date line was crossed, which takes a date away. */
 const carriesOn = ({ lastDay, lastOffset }, day, offset) =>
