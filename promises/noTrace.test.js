@@ -25,6 +25,7 @@ test(
 		const tally = {}
 		for (const given of fc.sample(twinStory, { seed: SEED, numRuns: LIVES, unbiased: true })) {
 			await runShortening((each) => liveTwice(each, tally), given)
+			jest.clearAllMocks()
 		}
 		report('Reached', tally)
 		expect(MUST_REACH.filter((name) => !(tally[name] >= 3))).toEqual([])

@@ -42,7 +42,8 @@ test(
 		for (let life = 0; tally.steps < STEPS; life += 1) {
 			const [given] = fc.sample(story, { seed: SEED * 1_000_000 + life, numRuns: 1, unbiased: true })
 			await runShortening((each) => play(each, tally), given)
-			console.error.mockClear()
+			// Mocks keep every call, React Native's own too, which a long run has no memory for.
+			jest.clearAllMocks()
 		}
 		report('Reached', tally)
 		expect(MUST_REACH.filter((name) => !(tally[name] >= 3))).toEqual([])
