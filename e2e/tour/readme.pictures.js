@@ -4,7 +4,7 @@ import path from 'node:path'
 import { driverOf } from '../support/driver'
 import { test } from '../support/fixtures'
 
-import { showcase } from './showcase'
+import { showcase } from './legs/showcase'
 import { walk } from './tour'
 
 const FOLDER = path.join(__dirname, '..', '..', 'docs', 'pictures')

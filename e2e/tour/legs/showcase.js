@@ -1,4 +1,4 @@
-import { north } from './scenery'
+import { north } from '../scenery'
 
 /** An ordinary morning with a block of each method. The README's pictures are taken here. */
 export const showcase = async (app) => {
@@ -25,5 +25,5 @@ export const showcase = async (app) => {
 	await app.openTab('Home')
 	await app.phone.moveTo(north(420))
 	await app.press('Unlock', { row: 'Out and about' })
-	await app.stop('place', '420 m')
+	await app.stop('place', 'to the edge')
 }
