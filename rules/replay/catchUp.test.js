@@ -7,9 +7,9 @@ const entry = (seq, time, fields) => ({ seq, at: on(time), after: on(time), zone
 const scheduled = aState({ schedules: [aSchedule()] })
 
 test('a window that passed unseen gets its true times, and replaying again changes nothing', () => {
-	const state = catchUp(scheduled, momentAt('Tue 12:00'))
+	const state = catchUp(scheduled, momentAt('Mon 20:00'))
 	expect(spans(state)).toEqual([[on('Mon 09:00'), on('Mon 17:00'), 'SCHEDULE', 'SCHEDULE_END']])
-	expect(catchUp(state, momentAt('Tue 12:00'))).toEqual(state)
+	expect(catchUp(state, momentAt('Mon 20:00'))).toEqual(state)
 })
 
 test('crossings in the journal open and close sessions', () => {

@@ -1,13 +1,13 @@
-import { findBlock, termsOf } from '../blocks/state'
+import { AFTERGLOW, findBlock, termsOf } from '../blocks/state'
 import { nextEdge } from '../enforcer/advance'
 import { newRun } from '../history/runs'
 import { DAY } from '../time/units'
-import { localTime } from '../time/zone'
+import { instantOf, localDay, localTime } from '../time/zone'
 import { windowAt } from './oddSpans'
 import { advanceBlock, isWindowAlone, setHolds } from './sessions'
 
-/** Windows that ended longer ago than this cannot show on Home, so they need not be replayed one by one. */
-const REPLAYED = 2 * DAY
+/** Windows that ended before this cannot show on Home, so they need not be replayed one by one. */
+const shownSince = (zone, now) => instantOf(zone, localDay(zone, now - AFTERGLOW) * DAY)
 
 const isSuspended = (holds) => holds.breakEnd !== null || holds.pauseEnd !== null
 
@@ -36,7 +36,7 @@ const addRun = (before, block, { windows, zone, from, to }) => {
  */
 export const passTime = (before, blockId, { zone, from, to }) => {
 	const terms = termsOf(before, findBlock(before, blockId))
-	const recent = to - REPLAYED
+	const recent = shownSince(zone, to)
 	let state = before
 	let now = from
 	do {
