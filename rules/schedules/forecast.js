@@ -1,6 +1,6 @@
 import { findBlock, isStay, termsOf } from '../blocks/state'
 import { advance, nextEdge } from '../enforcer/advance'
-import { isOn } from '../enforcer/holds'
+import { isOn, withoutHolds } from '../enforcer/holds'
 import { Refusal } from '../Refusal'
 import { DAY, WEEK } from '../time/units'
 import { withSchedule } from './edit'
@@ -8,7 +8,7 @@ import { withSchedule } from './edit'
 // What the screens say will happen, worked out by the same account that makes it happen.
 
 /** The `changes` for a block whose session has been ended, wherever the user then is. */
-export const ENDED = { manual: false, untilKey: false, windowEnd: null, running: [], breakEnd: null, place: false }
+export const ENDED = withoutHolds({})
 
 /**
  * What a block will do if the user does nothing and stays put: `{ isOn, startsAt, endsAt, againAt }`.
