@@ -113,7 +113,7 @@ test('Edit lists a waiting spare, and finishing it comes back there', async () =
 	expect([button('New code'), Boolean(button('Printed code'))]).toEqual([null, true])
 })
 
-test('finishing a change of method keeps its own edits and those saved since', async () => {
+const putOffWithApps = async () => {
 	await startWithBlocks({})
 	await edit()
 	await pickApps('News')
@@ -121,6 +121,11 @@ test('finishing a change of method keeps its own edits and those saved since', a
 	await press('Next')
 	const code = await putOff()
 	await edit()
+	return code
+}
+
+test('finishing a change of method keeps its own edits and those saved since', async () => {
+	const code = await putOffWithApps()
 	await type('Name', 'Study')
 	await flip('Changes need the key')
 	await press('Save')
@@ -135,17 +140,6 @@ test('finishing a change of method keeps its own edits and those saved since', a
 })
 
 describe('a change of method that waits with other edits', () => {
-	const putOffWithApps = async () => {
-		await startWithBlocks({})
-		await edit()
-		await pickApps('News')
-		await press('QR')
-		await press('Next')
-		const code = await putOff()
-		await edit()
-		return code
-	}
-
 	test('is asked about before its code becomes a spare, and can be kept', async () => {
 		const code = await putOffWithApps()
 		await startKey('QR')
